@@ -1,0 +1,6 @@
+module.exports = {
+  singleQuote: true,
+  bracketSpacing: false,
+  bracketSameLine: true,
+  arrowParens: 'avoid',
+};
