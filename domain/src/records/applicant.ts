@@ -1,0 +1,20 @@
+import {z} from 'zod';
+import {id, instant, latitude, longitude, optional, text} from './values';
+
+export const applicantSchema = z.object({
+  id,
+  fullName: text(160),
+  idNumber: text(64),
+  phone: text(40),
+  address: text(300),
+  lat: optional(latitude),
+  lng: optional(longitude),
+  consentAt: optional(instant),
+  consentText: optional(text(4000)),
+  consentBy: optional(id),
+  createdBy: id,
+  /** Set by the server, which then sends the personal fields empty. */
+  erased: optional(z.boolean()),
+  updatedAt: optional(instant),
+});
+export type Applicant = z.infer<typeof applicantSchema>;
