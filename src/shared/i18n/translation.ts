@@ -1,0 +1,6 @@
+/** The English texts' keys, each with any wording. */
+export type Translation<English> = {
+  [Key in keyof English]: English[Key] extends string
+    ? string
+    : Translation<English[Key]>;
+};
