@@ -1,0 +1,26 @@
+import {MINUTE_MS} from '../time/units';
+import type {RouteStop} from './wire';
+
+const GRACE_MIN = 15;
+
+/** The earliest and the latest time at which a visit may begin. */
+export interface TimeWindow {
+  opens: number;
+  closes: number;
+}
+
+/**
+ * In epoch milliseconds. A confirmed visit is a promise. A scheduled one may
+ * move `flexMin` either way, and never has less grace than a confirmed one.
+ */
+export function visitWindow(
+  {start, status}: Pick<RouteStop, 'start' | 'status'>,
+  flexMin: number,
+): TimeWindow {
+  const startMs = Date.parse(start);
+  const moveMin = status === 'confirmed' ? 0 : flexMin;
+  return {
+    opens: startMs - moveMin * MINUTE_MS,
+    closes: startMs + Math.max(moveMin, GRACE_MIN) * MINUTE_MS,
+  };
+}
