@@ -1,0 +1,35 @@
+import {
+  coreValues,
+  missingCoreFields,
+} from '@vereda/domain/coreBanking/coreFields';
+
+const amount = {key: 'asked', type: 'currency'};
+
+test('a Fineract loan needs an amount, from a mapping or a meaning', () => {
+  const missing = field => missingCoreFields('fineract', 'loan', [field]);
+
+  expect(missing(amount)).toEqual(['amount']);
+  expect(missing({...amount, coreField: 'amount'})).toEqual([]);
+  expect(missing({...amount, meaning: 'amount'})).toEqual([]);
+  expect(missing({key: 'a', type: 'photo', coreField: 'amount'})).toEqual([
+    'amount',
+  ]);
+});
+
+test('savings accounts and HTTP cores need no mapping', () => {
+  expect(missingCoreFields('fineract', 'savings', [amount])).toEqual([]);
+  expect(missingCoreFields('http', 'loan', [amount])).toEqual([]);
+});
+
+test('only mapped answers go to the core, and an unanswered field overwrites none', () => {
+  const fields = [
+    {...amount, meaning: 'amount', coreField: 'principal'},
+    {key: 'crop', type: 'select', coreField: 'purpose'},
+    {key: 'trade', type: 'select', coreField: 'purpose'},
+    {key: 'religion', type: 'text'},
+  ];
+
+  expect(
+    coreValues(fields, {asked: '900', crop: 'Coffee', religion: 'None'}),
+  ).toEqual({amount: '900', principal: '900', purpose: 'Coffee'});
+});
