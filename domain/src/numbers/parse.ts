@@ -78,7 +78,8 @@ export function parseNumber(
     return {problem: 'ambiguous_number'};
   }
   const surplus = fraction.slice(decimals);
-  if (surplus && digits[position] === group) {
+  // As in 1500.000, which may be a million and a half.
+  if (surplus && (digits[position] === group || fraction === '000')) {
     return {problem: 'ambiguous_number'};
   }
   if (/[1-9]/.test(surplus)) {
