@@ -5,6 +5,9 @@ export const colors = {
   primaryPressed: '#1D4ED8',
   primaryDeep: '#1E3A8A',
   primaryTint: '#EFF6FF',
+  primarySoft: '#DBE7FE',
+  primarySoftPressed: '#C7DAFD',
+  errorSoftPressed: '#FDD8D8',
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#EFF6FF',
 
@@ -95,7 +98,7 @@ export const typography = {
 
 /** Values for the `boxShadow` style. */
 export const shadows = {
-  card: '0 1px 2px rgba(17, 24, 39, 0.04), 0 2px 8px rgba(17, 24, 39, 0.04)',
+  card: '0 0 0 1px rgba(17, 24, 39, 0.05), 0 2px 6px rgba(17, 24, 39, 0.04)',
   floating: '0 4px 24px rgba(17, 24, 39, 0.16)',
   primary: '0 6px 16px rgba(37, 99, 235, 0.28)',
 } as const;

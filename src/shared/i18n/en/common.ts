@@ -94,5 +94,18 @@ export const common = {
     datePlaceholder: 'DD/MM/YYYY',
   },
   sheet: {expand: 'Expand panel', collapse: 'Collapse panel'},
-  calendar: {today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow'},
+  calendar: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    tomorrow: 'Tomorrow',
+    justNow: 'just now',
+    patterns: {
+      medium: 'D MMM YYYY',
+      short: 'D MMM',
+      long: 'dddd, D MMMM',
+      weekday: 'ddd',
+      month: 'MMMM YYYY',
+      shortMonth: 'MMM',
+    },
+  },
 } as const;

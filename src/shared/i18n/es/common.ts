@@ -105,5 +105,18 @@ export const common: Translation<typeof english> = {
     datePlaceholder: 'DD/MM/AAAA',
   },
   sheet: {expand: 'Ampliar panel', collapse: 'Reducir panel'},
-  calendar: {today: 'Hoy', yesterday: 'Ayer', tomorrow: 'Mañana'},
+  calendar: {
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    tomorrow: 'Mañana',
+    justNow: 'hace un momento',
+    patterns: {
+      medium: 'D MMM YYYY',
+      short: 'D MMM',
+      long: 'dddd, D [de] MMMM',
+      weekday: 'ddd',
+      month: 'MMMM [de] YYYY',
+      shortMonth: 'MMM',
+    },
+  },
 };

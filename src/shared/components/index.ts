@@ -1,0 +1,60 @@
+export {AppText} from './base/AppText';
+export {Avatar} from './base/Avatar';
+export {Icon, type IconName} from './base/Icon';
+export {IconTile} from './base/IconTile';
+export {Divider, Row, Stack} from './base/layout';
+export {Logo} from './base/Logo';
+
+export {Button, type Action} from './buttons/Button';
+export {Chip} from './buttons/Chip';
+export {FilterChips} from './buttons/FilterChips';
+export {IconButton} from './buttons/IconButton';
+export {SegmentedControl} from './buttons/SegmentedControl';
+
+export {Card} from './cards/Card';
+export {DetailRow} from './cards/DetailRow';
+export {GroupLabel} from './cards/GroupLabel';
+export {HeroCard} from './cards/HeroCard';
+export {ListCard} from './cards/ListCard';
+export {SettingsGroup, SettingsRow} from './cards/SettingsGroup';
+export {StatTile} from './cards/StatTile';
+
+export {Banner} from './feedback/Banner';
+export {
+  APPLICATION_STATUS_LOOKS,
+  APPOINTMENT_STATUS_LOOKS,
+  PRODUCT_ICONS,
+} from './feedback/looks';
+export {Pill} from './feedback/Pill';
+export {ProgressBar} from './feedback/ProgressBar';
+export {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  NoMatches,
+} from './feedback/states';
+export {
+  ApplicationStatusPill,
+  AppointmentStatusPill,
+} from './feedback/statusPills';
+export {Timeline, type TimelineItem} from './feedback/Timeline';
+
+export {Checkbox} from './inputs/Checkbox';
+export {ChoiceRow} from './inputs/ChoiceRow';
+export {DateField} from './inputs/DateField';
+export {Field, FieldError, type FieldProps} from './inputs/Field';
+export type {Option} from './inputs/OptionsSheet';
+export {PickerField} from './inputs/PickerField';
+export {SearchField} from './inputs/SearchField';
+export {MultiSelectField, SelectField} from './inputs/SelectField';
+export {SwitchRow} from './inputs/SwitchRow';
+export {TextField} from './inputs/TextField';
+
+export {Sheet} from './overlays/Sheet';
+export {useConfirm, useToast} from './overlays/uiContext';
+export {UiProvider} from './overlays/UiProvider';
+export {useLeaveGuard} from './overlays/unsavedChanges';
+
+export {ListPage} from './page/ListPage';
+export {MapSheet} from './page/MapSheet';
+export {Page} from './page/Page';

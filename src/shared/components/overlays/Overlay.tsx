@@ -1,0 +1,60 @@
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
+import {BackHandler, Keyboard, Platform} from 'react-native';
+import {useUi} from './uiContext';
+
+interface OverlayProps {
+  onBack: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Shows its children above the app and above every overlay opened before it.
+ * They see the providers around UiProvider, and their screen's navigation.
+ */
+export function Overlay({onBack, children}: OverlayProps) {
+  const id = useId();
+  const {show, close} = useUi().layers.getState();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+
+  useLayoutEffect(() => {
+    show(
+      id,
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          {children}
+        </NavigationRouteContext>
+      </NavigationContext>,
+    );
+  }, [show, id, navigation, route, children]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => close(id);
+  }, [close, id]);
+
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, []);
+
+  return null;
+}

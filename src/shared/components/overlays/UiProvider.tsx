@@ -1,0 +1,54 @@
+import {useCallback, useMemo, useRef, useState, type ReactNode} from 'react';
+import {Dialog} from './Dialog';
+import {LayerHost} from './LayerHost';
+import {createLayers} from './layers';
+import {Toast, type Notice} from './Toast';
+import {UiContext, type Question, type Ui} from './uiContext';
+
+interface OpenQuestion {
+  id: number;
+  question: Question;
+  resolve: (confirmed: boolean) => void;
+}
+
+interface UiProviderProps {
+  sheetTextInput: Ui['SheetTextInput'];
+  children: ReactNode;
+}
+
+export function UiProvider({sheetTextInput, children}: UiProviderProps) {
+  const [layers] = useState(createLayers);
+  const [[asking], setQuestions] = useState<OpenQuestion[]>([]);
+  const [notice, setNotice] = useState<Notice>();
+  const asked = useRef(0);
+  const clearNotice = useCallback(() => setNotice(undefined), []);
+
+  const ui = useMemo<Ui>(
+    () => ({
+      layers,
+      SheetTextInput: sheetTextInput,
+      toast: (message, kind = 'success') => setNotice({message, kind}),
+      confirm: question =>
+        new Promise(resolve => {
+          const id = ++asked.current;
+          setQuestions(open => [...open, {id, question, resolve}]);
+        }),
+    }),
+    [layers, sheetTextInput],
+  );
+
+  function answer(confirmed: boolean) {
+    setQuestions(open => open.filter(question => question !== asking));
+    asking?.resolve(confirmed);
+  }
+
+  return (
+    <UiContext value={ui}>
+      <LayerHost>{children}</LayerHost>
+      {asking && (
+        <Dialog key={asking.id} {...asking.question} onAnswer={answer} />
+      )}
+      <Toast notice={notice} onDone={clearNotice} />
+    </UiContext>
+  );
+}

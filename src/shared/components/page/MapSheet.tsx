@@ -1,0 +1,102 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {colors, spacing} from '@shared/constants/theme';
+import {useIsTablet} from '@shared/hooks/useIsTablet';
+import {Grabber, SHEET_SURFACE} from '../overlays/sheetParts';
+import {InSheetContext} from '../overlays/uiContext';
+
+const SIDE_PANEL_WIDTH = 360;
+
+const ExpandedContext = createContext(false);
+
+function Handle() {
+  const {t} = useTranslation();
+  const {expand, collapse} = useBottomSheet();
+  const expanded = useContext(ExpandedContext);
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(expanded ? 'sheet.collapse' : 'sheet.expand')}
+      hitSlop={spacing.sm}
+      onPress={() => (expanded ? collapse() : expand())}
+      style={styles.handle}>
+      <Grabber />
+    </Pressable>
+  );
+}
+
+interface MapSheetProps {
+  /** Draws the map, given how much of its foot the resting sheet covers. */
+  renderMap: (covered: number) => ReactNode;
+  /** The sheet's height at rest. */
+  peek?: number;
+  children: ReactNode;
+}
+
+/** A map under a sheet that never closes; on a tablet, beside a panel. */
+export function MapSheet({renderMap, peek = 220, children}: MapSheetProps) {
+  const isTablet = useIsTablet();
+  const [expanded, setExpanded] = useState(false);
+  const snapPoints = useMemo(() => [peek, '90%'], [peek]);
+
+  return (
+    <View style={styles.split}>
+      <View style={styles.map}>{renderMap(isTablet ? 0 : peek)}</View>
+      {isTablet ? (
+        <View style={styles.panel}>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[styles.content, styles.panelContent]}>
+            {children}
+          </ScrollView>
+        </View>
+      ) : (
+        <ExpandedContext value={expanded}>
+          <BottomSheet
+            {...SHEET_SURFACE}
+            snapPoints={snapPoints}
+            animateOnMount={false}
+            handleComponent={Handle}
+            keyboardBehavior="extend"
+            onChange={index => setExpanded(index > 0)}>
+            <BottomSheetScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              <InSheetContext value>{children}</InSheetContext>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </ExpandedContext>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: {flex: 1, flexDirection: 'row', overflow: 'hidden'},
+  map: {flex: 1},
+  panel: {
+    width: SIDE_PANEL_WIDTH,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  panelContent: {paddingTop: spacing.lg},
+  handle: {height: 28, paddingTop: spacing.xxs},
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -1,0 +1,138 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useState, type ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, sizes, spacing} from '@shared/constants/theme';
+import {ActionButton} from '../buttons/ActionButton';
+import type {Action} from '../buttons/Button';
+import {PageHeader} from './PageHeader';
+
+export interface PageOptions {
+  /** Without one, the page has no header. */
+  title?: string;
+  subtitle?: string;
+  /** By default, a pushed screen goes back and a tab has no arrow. */
+  onBack?: () => void;
+  right?: ReactNode;
+  /** Stays under the header: a search field, filters, progress. */
+  toolbar?: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** The round button. */
+  action?: Action;
+  wide?: boolean;
+}
+
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'tabIndex'
+>;
+
+interface PageFrameProps extends PageOptions {
+  children: (scroll: ScrollProps, bottomInset: number) => ReactNode;
+}
+
+export function PageFrame({
+  title,
+  subtitle,
+  onBack,
+  right,
+  toolbar,
+  footer,
+  action,
+  wide,
+  children,
+}: PageFrameProps) {
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  // Read once, since it also turns true when another screen covers this one.
+  const [pushed] = useState(() => !inTab && navigation?.canGoBack());
+  const goBack = onBack ?? (pushed ? navigation?.goBack : undefined);
+
+  const homeBar = inTab ? 0 : insets.bottom;
+  const bottomInset = footer ? 0 : homeBar;
+  const actionRoom = action ? sizes.actionButton + spacing.lg : 0;
+  const column = [styles.column, wide && styles.wide];
+
+  return (
+    // Android's edge-to-edge window is not resized for the keyboard either.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBar}
+      style={[
+        styles.page,
+        {paddingLeft: insets.left, paddingRight: insets.right},
+      ]}>
+      {title === undefined ? (
+        <View style={{height: insets.top}} />
+      ) : (
+        <PageHeader
+          title={title}
+          subtitle={subtitle}
+          centred={!goBack}
+          onBack={goBack}
+          right={right}
+        />
+      )}
+      {toolbar ? <View style={[column, styles.toolbar]}>{toolbar}</View> : null}
+      <View style={styles.body}>
+        {children(
+          {
+            keyboardShouldPersistTaps: 'handled',
+            tabIndex: 0,
+            contentContainerStyle: [
+              column,
+              styles.content,
+              Boolean(toolbar) && styles.underToolbar,
+              {paddingBottom: spacing.xl + bottomInset + actionRoom},
+            ],
+          },
+          bottomInset,
+        )}
+        {action && (
+          <View style={[styles.action, {marginBottom: bottomInset}]}>
+            <ActionButton {...action} />
+          </View>
+        )}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, {paddingBottom: homeBar}]}>
+          <View style={[column, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1, backgroundColor: colors.page},
+  column: {alignSelf: 'center', width: '100%', maxWidth: sizes.content},
+  wide: {maxWidth: sizes.wideContent},
+  toolbar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  body: {flex: 1},
+  content: {flexGrow: 1, padding: spacing.lg},
+  underToolbar: {paddingTop: spacing.sm},
+  action: {position: 'absolute', right: spacing.lg, bottom: spacing.lg},
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  footerContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

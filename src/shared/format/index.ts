@@ -1,0 +1,2 @@
+export type {Format} from './createFormat';
+export {FormatProvider, useFormat} from './FormatProvider';
