@@ -1,29 +1,16 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 
-export function memoryJournal(clock) {
+export function memoryJournal() {
   const entries = new Map();
-  const holding = (name, key) => entries.get(name)?.idempotencyKey === key;
+  const holds = (name, {idempotencyKey}) =>
+    entries.get(name)?.idempotencyKey === idempotencyKey;
   return {
     find: async name => entries.get(name),
-    async open(name) {
-      if (!entries.has(name)) {
-        entries.set(name, {
-          idempotencyKey: randomUUID(),
-          openedAt: clock.now(),
-        });
-      }
-      return entries.get(name);
-    },
-    async hold(name, key, heldAs) {
-      if (holding(name, key)) {
-        entries.set(name, {...entries.get(name), heldAs});
-      }
-    },
-    async close(name, key) {
-      if (holding(name, key)) {
-        entries.delete(name);
-      }
-    },
+    open: async name =>
+      entries.get(name) ??
+      entries.set(name, {idempotencyKey: randomUUID()}).get(name),
+    save: async (name, entry) => holds(name, entry) && entries.set(name, entry),
+    close: async (name, entry) => holds(name, entry) && entries.delete(name),
   };
 }
 

@@ -70,7 +70,8 @@ export interface CoreAdapter {
 /** A write whose outcome may be unknown. */
 export interface JournalEntry {
   idempotencyKey: string;
-  openedAt: number;
+  /** When the core first said that it was still working on this key. */
+  busySince?: number;
   /** The core's id for the write, while it waits there for a second officer. */
   heldAs?: number;
 }
@@ -81,8 +82,8 @@ export interface Journal {
   /** The entry of this name, made with a new key if there is none. */
   open(name: string): Promise<JournalEntry>;
   /** These two do nothing if the entry has since been given another key. */
-  hold(name: string, idempotencyKey: string, heldAs: number): Promise<void>;
-  close(name: string, idempotencyKey: string): Promise<void>;
+  save(name: string, entry: JournalEntry): Promise<void>;
+  close(name: string, entry: JournalEntry): Promise<void>;
 }
 
 export interface AdapterPorts {
