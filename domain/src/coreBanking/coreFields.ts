@@ -15,7 +15,7 @@ const CORE_FIELDS = {
   middleName: ['text'],
   lastName: ['text'],
   dateOfBirth: ['date'],
-  phone: ['phone'],
+  phone: ['phone', 'text'],
   email: ['text'],
   purpose: ['text', 'select'],
 } satisfies Record<string, FieldType[]>;

@@ -7,8 +7,8 @@ import {
   copyOf,
   coreApplication,
   coreClient,
-  memoryJournal,
-} from './adapterSupport';
+} from '../../../dev/checkCore/samples';
+import {memoryJournal} from '../../../dev/standIns/core/memoryJournal';
 
 const CREATE_LOAN = /^POST \S+\/loans$/;
 const AUTO_APPROVED = {code: '1', type: 'loan', autoApproveUpTo: '1500.50'};

@@ -1,7 +1,7 @@
 import {createHttpAdapter} from '@vereda/server/coreBanking/adapters/http';
 import {createCertificate, fetchTrusting} from '../../../dev/certificate';
 import {startHttpCore} from '../../../dev/standIns/core/httpCore';
-import {copyOf, coreApplication} from './adapterSupport';
+import {copyOf, coreApplication} from '../../../dev/checkCore/samples';
 
 let tls, core, adapter;
 
