@@ -46,3 +46,6 @@ export const isEntity = (name: string): name is Entity =>
 
 export const parentsFirst = (a: {entity: Entity}, b: {entity: Entity}) =>
   ENTITY_NAMES.indexOf(a.entity) - ENTITY_NAMES.indexOf(b.entity);
+
+/** How long finished work stays on phones. */
+export const DAYS_ON_PHONE = 90;

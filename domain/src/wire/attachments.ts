@@ -20,3 +20,13 @@ export const PIECE_HEADERS = {
  * and gets the same reply, so that the sender resumes from there.
  */
 export const pieceReplySchema = z.object({received: z.int().min(0)});
+
+export const pieceHeaders = (
+  piece: Record<keyof typeof PIECE_HEADERS, string | number>,
+) =>
+  Object.fromEntries(
+    Object.entries(piece).map(([name, value]) => [
+      PIECE_HEADERS[name as keyof typeof piece],
+      String(value),
+    ]),
+  );

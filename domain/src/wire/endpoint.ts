@@ -9,6 +9,8 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Where it is more than the usual 1 MB. */
+  maxBodyBytes?: number;
   reply: z.ZodType;
 }
 
@@ -20,3 +22,19 @@ export type InputOf<E extends Endpoint> = {
 };
 
 export type ReplyOf<E extends Endpoint> = z.output<E['reply']>;
+
+/** An endpoint's path with its parameters and query filled in. */
+export function pathOf<E extends Endpoint>({path}: E, input: InputOf<E>) {
+  const {params = {}, query = {}} = input as Partial<
+    Record<'params' | 'query', Record<string, unknown>>
+  >;
+  const encode = (value: unknown) => encodeURIComponent(String(value));
+  const search = Object.entries(query)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encode(value)}`)
+    .join('&');
+  return (
+    path.replace(/:(\w+)/g, (_, name: string) => encode(params[name])) +
+    (search && `?${search}`)
+  );
+}

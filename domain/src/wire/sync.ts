@@ -70,5 +70,6 @@ export const pushItems = endpoint({
     sentAt: optional(instant),
     since: optional(cursor),
   }),
+  maxBodyBytes: MAX_BODY_BYTES,
   reply: pageSchema.partial().extend({results: z.array(syncResultSchema)}),
 });

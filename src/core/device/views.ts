@@ -1,4 +1,4 @@
-import type {ComponentType, ReactElement, Ref} from 'react';
+import type {ComponentType, PropsWithChildren, ReactElement, Ref} from 'react';
 import type {TextInputProps} from 'react-native';
 import type {Point} from '@vereda/domain/records/values';
 
@@ -44,6 +44,8 @@ export interface MapProps {
 
 /** The pad and the map fill their parent. */
 export interface Views {
+  /** Provides the insets of the status bar and the home bar. */
+  SafeArea: ComponentType<PropsWithChildren>;
   SignaturePad: ComponentType<SignaturePadProps>;
   /** Absent in a build with no Maps key. */
   Map?: ComponentType<MapProps>;

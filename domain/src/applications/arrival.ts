@@ -1,0 +1,19 @@
+import type {Application} from '../records/application';
+import {canRetry} from './status';
+
+type Stored = Pick<
+  Application,
+  'status' | 'attempt' | 'updatedAt' | 'replacedBy'
+>;
+
+/** What a server does with an application, given the one that it holds under that id. */
+export function judgeArrival(sent: Application, stored: Stored | undefined) {
+  if (stored && stored.status !== 'draft') {
+    const isRetry = sent.status === 'queued' && sent.attempt > stored.attempt;
+    return isRetry && canRetry(stored) ? 'retry' : 'already_submitted';
+  }
+  if (sent.status === 'draft') {
+    return stored && stored.updatedAt > sent.updatedAt ? 'superseded' : 'store';
+  }
+  return sent.status === 'queued' ? 'store' : 'wrongStatus';
+}

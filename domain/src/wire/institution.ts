@@ -1,0 +1,10 @@
+import {institutionSchema} from '../records/institution';
+import {endpoint} from './endpoint';
+
+export const changeInstitution = endpoint({
+  method: 'PATCH',
+  path: '/institution',
+  summary: 'Change the institution’s settings',
+  body: institutionSchema.omit({id: true}).partial(),
+  reply: institutionSchema,
+});

@@ -1,0 +1,91 @@
+import {sql} from 'kysely';
+import type {Applicant} from '@vereda/domain/records/applicant';
+import {idNumberKey} from '@vereda/domain/text/idNumber';
+import {Refusal} from '@vereda/domain/wire/errors';
+import type {Tables} from '../platform/database/connect';
+import {anyOf, byId} from '../platform/database/rows';
+import {streamsOf} from '../platform/feed/streams';
+import type {Keyring} from '../platform/sealing/keyring';
+import type {Reader, Transaction} from '../platform/transaction';
+import type {Viewer} from '../platform/viewer';
+import {sealedDetails} from './tables';
+
+export const hashIdNumber = (keyring: Keyring, idNumber: string) =>
+  keyring.fingerprint(idNumberKey(idNumber));
+
+export function toApplicant(
+  keyring: Keyring,
+  row: Tables['applicants'],
+): Applicant {
+  const {id, createdBy, updatedAt, wrappedKey, sealed} = row;
+  const details =
+    wrappedKey && sealed
+      ? sealedDetails.open(keyring.unwrap(wrappedKey, id), id, sealed)
+      : {fullName: '', idNumber: '', phone: '', address: '', erased: true};
+  return {...details, id, createdBy, updatedAt};
+}
+
+export async function loadApplicants({db, keyring}: Reader, ids: string[]) {
+  const rows = await db
+    .selectFrom('applicants')
+    .selectAll()
+    .where('id', '=', anyOf(ids))
+    .execute();
+  return rows.map(row => toApplicant(keyring, row));
+}
+
+/**
+ * Whether the applicant is, or once was, on the viewer's phone. An agent may have
+ * worked with them offline before learning that their visit went to someone else.
+ */
+export const isKnownTo = (viewer: Viewer) => sql<boolean>`
+  applicants.created_by = ${viewer.id} or exists (
+    select from feed
+    where entity_id = applicants.id and entity = 'applicant'
+      and stream = ${anyOf(streamsOf(viewer))}
+  )`;
+
+export interface ApplicantKey {
+  key: Buffer;
+  createdBy: string;
+}
+
+/**
+ * For writing records that name applicants: holds off their erasure until the
+ * commit, and gives each one's key, or why the viewer may not name them.
+ */
+export async function lockApplicants(
+  tx: Transaction,
+  viewer: Viewer,
+  ids: string[],
+) {
+  const rows = byId(
+    await tx.db
+      .selectFrom('applicants')
+      .select([
+        'id',
+        'createdBy',
+        'wrappedKey',
+        isKnownTo(viewer).as('isKnown'),
+      ])
+      .where('id', '=', anyOf(ids))
+      .orderBy('id')
+      .forShare()
+      .execute(),
+  );
+  return (id: string): ApplicantKey | Refusal => {
+    const row = rows.get(id);
+    if (!row) {
+      return new Refusal(
+        'missing_parent',
+        'The applicant has not arrived yet.',
+      );
+    }
+    if (!row.isKnown) {
+      return new Refusal('forbidden');
+    }
+    return row.wrappedKey
+      ? {key: tx.keyring.unwrap(row.wrappedKey, id), createdBy: row.createdBy}
+      : new Refusal('erased');
+  };
+}

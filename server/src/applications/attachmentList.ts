@@ -1,0 +1,74 @@
+import type {Application} from '@vereda/domain/records/application';
+import {Refusal} from '@vereda/domain/wire/errors';
+import {anyOf, byId, saveRows} from '../platform/database/rows';
+import type {Transaction} from '../platform/transaction';
+import type {Captured} from './capture';
+
+/** Keeps the rows of expected attachments in step with a batch of applications. */
+export async function openAttachmentList(tx: Transaction, sent: Application[]) {
+  const stored = await tx.db
+    .selectFrom('attachments')
+    .selectAll()
+    .where(eb =>
+      eb('applicationId', '=', anyOf(sent.map(({id}) => id))).or(
+        'id',
+        '=',
+        anyOf(sent.flatMap(({attachments}) => attachments.map(({id}) => id))),
+      ),
+    )
+    .execute();
+  const storedById = byId(stored);
+  const owners = new Map(
+    stored.map(({id, applicationId}) => [id, applicationId]),
+  );
+
+  return {
+    claim({row, attachments}: Captured): Refusal | undefined {
+      const isTaken = attachments.some(
+        ({id}) => (owners.get(id) ?? row.id) !== row.id,
+      );
+      if (isTaken || byId(attachments).size < attachments.length) {
+        return new Refusal(
+          'invalid_request',
+          'attachments: An id is already in use',
+        );
+      }
+      attachments.forEach(({id}) => owners.set(id, row.id));
+    },
+
+    hasAllOf: ({attachments}: Captured) =>
+      attachments.every(({id}) => {
+        const attachment = storedById.get(id);
+        return attachment && attachment.received === attachment.bytes;
+      }),
+
+    async save(captured: Captured[]) {
+      const listed = captured.flatMap(({row, attachments}) =>
+        attachments.map(({id, kind, bytes}) => ({
+          id,
+          applicationId: row.id,
+          kind,
+          bytes,
+          received: 0,
+        })),
+      );
+      const kept = byId(listed);
+      const saved = byId(captured.map(({row}) => row));
+      const dropped = stored.filter(
+        ({id, applicationId}) => saved.has(applicationId) && !kept.has(id),
+      );
+      if (dropped.length > 0) {
+        await tx.db
+          .deleteFrom('attachments')
+          .where('id', '=', anyOf(dropped.map(({id}) => id)))
+          .execute();
+      }
+      await saveRows(
+        tx.db,
+        'attachments',
+        listed.filter(({id}) => !storedById.has(id)),
+        storedById,
+      );
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import {sql, type Selectable} from 'kysely';
+import {canMove, isDecided} from '@vereda/domain/applications/status';
+import type {
+  ApplicationStatus,
+  CoreFailure,
+  TimelineStep,
+} from '@vereda/domain/records/application';
+import {Refusal} from '@vereda/domain/wire/errors';
+import type {Tables} from '../platform/database/connect';
+import type {Transaction} from '../platform/transaction';
+import {sealedReasons} from './tables';
+
+declare module '../platform/transaction' {
+  interface Jobs {
+    /** Enqueued once an application is submitted and all its attachments are here. */
+    qualify: {applicationId: string};
+  }
+}
+
+export type ApplicationRow = Selectable<Tables['applications']>;
+
+/** The key is absent once the applicant is erased. */
+export type LockedApplication = ApplicationRow & {key?: Buffer};
+
+/** Locks the applicant against erasure first, as every writer does, then the application. */
+export async function lockApplication(
+  tx: Transaction,
+  id: string,
+): Promise<LockedApplication | undefined> {
+  const application = tx.db.selectFrom('applications').where('id', '=', id);
+  const applicant = await tx.db
+    .selectFrom('applicants')
+    .select(['id', 'wrappedKey'])
+    .where('id', '=', application.select('applicantId'))
+    .forShare()
+    .executeTakeFirst();
+  const row =
+    applicant && (await application.selectAll().forUpdate().executeTakeFirst());
+  return (
+    row && {
+      ...row,
+      key: applicant.wrappedKey
+        ? tx.keyring.unwrap(applicant.wrappedKey, applicant.id)
+        : undefined,
+    }
+  );
+}
+
+const timelineWith = (tx: Transaction, ...steps: TimelineStep[]) =>
+  sql<string>`timeline || ${JSON.stringify(steps.map(step => ({step, at: tx.now})))}::jsonb`;
+
+/** Adds a step to a locked application's timeline. */
+export async function recordStep(
+  tx: Transaction,
+  {id, agentId}: ApplicationRow,
+  step: TimelineStep,
+) {
+  await tx.db
+    .updateTable('applications')
+    .set({timeline: timelineWith(tx, step)})
+    .where('id', '=', id)
+    .execute();
+  tx.feed.publish(agentId, 'application', id);
+}
+
+interface Move {
+  status: ApplicationStatus;
+  coreRef?: string;
+  reasons?: string[];
+  failure?: CoreFailure;
+}
+
+/** Moves a locked application on, or updates the reference and reasons of its status. */
+export async function moveApplication(
+  tx: Transaction,
+  application: LockedApplication,
+  move: Move,
+) {
+  const {id, agentId, key} = application;
+  const {status, coreRef, reasons, failure = null} = move;
+  const isNewStatus = status !== application.status;
+  if (isNewStatus && !canMove(application.status, status)) {
+    throw new Refusal('wrong_state');
+  }
+  await tx.db
+    .updateTable('applications')
+    .set({
+      status,
+      failure,
+      coreRef: key && coreRef,
+      sealedReasons:
+        key && reasons ? sealedReasons.seal(key, id, reasons) : null,
+      ...(isNewStatus && {
+        timeline: timelineWith(tx, status),
+        updatedAt: tx.now,
+      }),
+    })
+    .where('id', '=', id)
+    .execute();
+  if (key) {
+    tx.feed.publish(agentId, 'application', id);
+  }
+  if (isNewStatus && isDecided(status)) {
+    tx.announce({type: 'application.decided', id, status});
+  }
+}
+
+/** Takes a locked application that `canRetry` back to submitted, and on to the core. */
+export async function retryApplication(
+  tx: Transaction,
+  {id, agentId}: ApplicationRow,
+  attempt: number,
+) {
+  await tx.db
+    .updateTable('applications')
+    .set({
+      status: 'submitted',
+      attempt,
+      failure: null,
+      timeline: timelineWith(tx, 'retried', 'submitted'),
+      updatedAt: tx.now,
+    })
+    .where('id', '=', id)
+    .execute();
+  tx.feed.publish(agentId, 'application', id);
+  tx.enqueue('qualify', {applicationId: id});
+}
+
+export async function markReplaced(
+  tx: Transaction,
+  original: ApplicationRow,
+  copyId: string,
+) {
+  await tx.db
+    .updateTable('applications')
+    .set({replacedBy: copyId})
+    .where('id', '=', original.id)
+    .execute();
+  await recordStep(tx, original, 'replaced');
+}

@@ -1,0 +1,83 @@
+import {DAY_MS, toInstant} from '@vereda/domain/time/units';
+import {DAYS_ON_PHONE} from '@vereda/domain/sync/entities';
+import {Refusal} from '@vereda/domain/wire/errors';
+import {anyOf} from '../platform/database/rows';
+import type {Services} from '../platform/subject';
+import type {Transaction} from '../platform/transaction';
+import type {Viewer} from '../platform/viewer';
+import {lockApplication} from './progress';
+import {loadApplications} from './read';
+
+const WITHDRAWN_AT_ONCE = 1000;
+
+export async function deleteDraft(
+  tx: Transaction,
+  viewer: Viewer,
+  {id}: {id: string},
+) {
+  const stored = await lockApplication(tx, id);
+  if (!stored) {
+    return;
+  }
+  if (stored.agentId !== viewer.id) {
+    return new Refusal('forbidden');
+  }
+  if (stored.status !== 'draft') {
+    const [held] = await loadApplications(tx, [id]);
+    return stored.key
+      ? new Refusal('already_submitted', undefined, held)
+      : new Refusal('erased');
+  }
+  await tx.db.deleteFrom('applications').where('id', '=', id).execute();
+  tx.feed.withdraw(viewer.id, 'application', id);
+}
+
+/** Keeps only the figures of what was submitted. The core's reference names a person too. */
+export async function eraseApplications(
+  tx: Transaction,
+  applicantIds: string[],
+) {
+  const erased = await tx.db
+    .updateTable('applications')
+    .set({sealedForm: null, sealedReasons: null, coreRef: null})
+    .where('applicantId', '=', anyOf(applicantIds))
+    .returning('id')
+    .execute();
+  const ids = erased.map(({id}) => id);
+  await tx.db
+    .deleteFrom('attachments')
+    .where('applicationId', '=', anyOf(ids))
+    .execute();
+  await tx.db
+    .deleteFrom('applications')
+    .where('id', '=', anyOf(ids))
+    .where('status', '=', 'draft')
+    .execute();
+  await tx.feed.tellHolders('application', ids, 'erased');
+}
+
+export async function withdrawFinishedApplications({write, clock}: Services) {
+  const withdrawSome = async (tx: Transaction) => {
+    const finished = await tx.db
+      .selectFrom('feed')
+      .innerJoin('applications', 'applications.id', 'feed.entityId')
+      .select(['applications.id', 'stream'])
+      .where('entity', '=', 'application')
+      .where('state', '=', 'shared')
+      .where(eb =>
+        eb('status', 'in', ['approved', 'declined']).or(
+          'replacedBy',
+          'is not',
+          null,
+        ),
+      )
+      .where('updatedAt', '<', toInstant(clock.now() - DAYS_ON_PHONE * DAY_MS))
+      .limit(WITHDRAWN_AT_ONCE)
+      .execute();
+    finished.forEach(({id, stream}) =>
+      tx.feed.withdraw(stream, 'application', id),
+    );
+    return finished.length === WITHDRAWN_AT_ONCE;
+  };
+  while (await write(withdrawSome)) {}
+}

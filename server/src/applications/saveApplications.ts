@@ -1,0 +1,215 @@
+import {judgeArrival} from '@vereda/domain/applications/arrival';
+import type {Application} from '@vereda/domain/records/application';
+import {Refusal, type ErrorCode} from '@vereda/domain/wire/errors';
+import {lockApplicants} from '../applicants/store';
+import {readInstitution} from '../institution/settings';
+import {anyOf, byId, saveRows} from '../platform/database/rows';
+import type {Apply, Refusals} from '../platform/subject';
+import type {Transaction} from '../platform/transaction';
+import type {Viewer} from '../platform/viewer';
+import {loadPublishedVersions} from '../templates/store';
+import {openAttachmentList} from './attachmentList';
+import {capture, type Captured} from './capture';
+import {markReplaced, retryApplication, type ApplicationRow} from './progress';
+import {loadApplications} from './read';
+
+const originalOf = ({status, replaces}: Application) =>
+  status === 'queued' ? replaces : undefined;
+
+/** Locks and reads all that decides what becomes of a set of applications. */
+async function openBatch(tx: Transaction, viewer: Viewer, sent: Application[]) {
+  const ids = anyOf(
+    sent.flatMap(application => [
+      application.id,
+      originalOf(application) ?? application.id,
+    ]),
+  );
+  const institution = await readInstitution(tx);
+  const templates = await loadPublishedVersions(
+    tx,
+    sent.map(({templateId}) => templateId),
+  );
+  const applicantOf = await lockApplicants(
+    tx,
+    viewer,
+    sent.map(({applicantId}) => applicantId),
+  );
+  const rows = await tx.db
+    .selectFrom('applications')
+    .selectAll()
+    .where(eb =>
+      eb('id', '=', ids).or(
+        eb('replaces', '=', ids).and('status', '<>', 'draft'),
+      ),
+    )
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  return {
+    agentId: viewer.id,
+    now: tx.now,
+    institution,
+    templates,
+    applicantOf,
+    stored: byId(rows),
+    replaced: new Set(
+      rows.filter(row => row.status !== 'draft').map(row => row.replaces),
+    ),
+    attachments: await openAttachmentList(tx, sent),
+  };
+}
+
+type Batch = Awaited<ReturnType<typeof openBatch>>;
+
+/** Only one of an application and its copies may ever be on its way to the core. */
+function checkReplacing(sent: Application, {stored, replaced, agentId}: Batch) {
+  const originalId = originalOf(sent);
+  if (
+    (sent.status === 'queued' && replaced.has(sent.id)) ||
+    (originalId && replaced.has(originalId))
+  ) {
+    return new Refusal('already_replaced');
+  }
+  if (originalId === sent.id) {
+    return new Refusal(
+      'invalid_request',
+      'replaces: Names the application itself',
+    );
+  }
+  const original = originalId && stored.get(originalId);
+  if (original && original.agentId !== agentId) {
+    return new Refusal('forbidden');
+  }
+  if (original && !['draft', 'declined', 'error'].includes(original.status)) {
+    return new Refusal(
+      'wrong_state',
+      'The application that this one replaces is still open.',
+    );
+  }
+}
+
+type Verdict =
+  Captured | Refusal | {retry: ApplicationRow} | {serverWins: ErrorCode};
+
+function judge(sent: Application, batch: Batch): Verdict {
+  const stored = batch.stored.get(sent.id);
+  if (stored && stored.agentId !== batch.agentId) {
+    return new Refusal('forbidden');
+  }
+  const applicant = batch.applicantOf(sent.applicantId);
+  if (applicant instanceof Refusal) {
+    return applicant;
+  }
+  const arrival = judgeArrival(
+    sent,
+    stored && {...stored, replacedBy: stored.replacedBy ?? undefined},
+  );
+  if (arrival === 'already_submitted' || arrival === 'superseded') {
+    return {serverWins: arrival};
+  }
+  if (arrival === 'wrongStatus') {
+    return new Refusal(
+      'invalid_request',
+      'status: Send an application as draft or queued',
+    );
+  }
+  if (stored && stored.applicantId !== sent.applicantId) {
+    return new Refusal('invalid_request', 'applicantId: Cannot change');
+  }
+  if (stored && arrival === 'retry') {
+    return {retry: stored};
+  }
+  const template = batch.templates.get(sent.templateId);
+  if (!template) {
+    return new Refusal(
+      'missing_parent',
+      'The form’s version has not been published here.',
+    );
+  }
+  const captured =
+    checkReplacing(sent, batch) ??
+    capture(sent, {...batch, template, key: applicant.key});
+  return captured instanceof Refusal
+    ? captured
+    : (batch.attachments.claim(captured) ?? captured);
+}
+
+async function store(tx: Transaction, batch: Batch, captured: Captured[]) {
+  await saveRows(
+    tx.db,
+    'applications',
+    captured.map(({row}) => row),
+    batch.stored,
+  );
+  await batch.attachments.save(captured);
+  for (const application of captured) {
+    const {id, agentId, applicantId, status, replaces} = application.row;
+    const applicant = batch.applicantOf(applicantId);
+    if ('createdBy' in applicant && applicant.createdBy !== agentId) {
+      tx.feed.publish(agentId, 'applicant', applicantId);
+    }
+    tx.feed.publish(
+      agentId,
+      'application',
+      id,
+      status === 'draft' ? 'private' : 'shared',
+    );
+    if (status === 'draft') {
+      continue;
+    }
+    const original = replaces && batch.stored.get(replaces);
+    if (original && original.status !== 'draft') {
+      await markReplaced(tx, original, id);
+    }
+    if (batch.attachments.hasAllOf(application)) {
+      tx.enqueue('qualify', {applicationId: id});
+    }
+  }
+}
+
+const saveSet: Apply<Application> = async (tx, viewer, sent) => {
+  const batch = await openBatch(tx, viewer, sent);
+  const refusals: Refusals = new Map();
+  const serverWins = new Map<string, ErrorCode>();
+  const captured: Captured[] = [];
+  for (const application of sent) {
+    const verdict = judge(application, batch);
+    if (verdict instanceof Refusal) {
+      refusals.set(application.id, verdict);
+    } else if ('serverWins' in verdict) {
+      serverWins.set(application.id, verdict.serverWins);
+    } else if ('retry' in verdict) {
+      await retryApplication(tx, verdict.retry, application.attempt);
+    } else {
+      captured.push(verdict);
+    }
+  }
+  await store(tx, batch, captured);
+
+  const held = byId(
+    serverWins.size > 0
+      ? await loadApplications(tx, [...serverWins.keys()])
+      : [],
+  );
+  serverWins.forEach((code, id) =>
+    refusals.set(id, new Refusal(code, undefined, held.get(id))),
+  );
+  return refusals;
+};
+
+/** A copy goes alone and after the rest, so that it sees what became of its original. */
+export const saveApplications: Apply<Application> = async (
+  tx,
+  viewer,
+  sent,
+) => {
+  const sets = [
+    sent.filter(application => !originalOf(application)),
+    ...sent.filter(originalOf).map(copy => [copy]),
+  ];
+  const refusals: [string, Refusal][] = [];
+  for (const set of sets.filter(({length}) => length > 0)) {
+    refusals.push(...(await saveSet(tx, viewer, set)));
+  }
+  return new Map(refusals);
+};

@@ -1,0 +1,19 @@
+import {changeInstitution} from '@vereda/domain/wire/institution';
+import {audit} from '../platform/audit';
+import type {Subject} from '../platform/subject';
+import {migrations, readInstitution, saveInstitution} from './settings';
+
+export const institution: Subject = {
+  migrations,
+  entities: {
+    institution: {load: async reader => [await readInstitution(reader)]},
+  },
+  routes(api, {write}) {
+    api.route(changeInstitution, ['admin'], ({viewer, body}) =>
+      write(async tx => {
+        await audit(tx, viewer.id, 'institutionChanged');
+        return saveInstitution(tx, body);
+      }),
+    );
+  },
+};

@@ -1,0 +1,41 @@
+import {
+  NEW_INSTITUTION,
+  type Institution,
+} from '@vereda/domain/records/institution';
+import {EVERYONE} from '../platform/feed/streams';
+import type {Reader, Transaction} from '../platform/transaction';
+
+declare module '../platform/database/connect' {
+  interface Tables {
+    /** One row, holding the settings that differ from a new institution's. */
+    institution: {settings: Partial<Institution>};
+  }
+}
+
+export const migrations = {
+  '001-c-institution': `
+    create table institution (settings jsonb not null);
+    insert into institution values ('{}');
+  `,
+};
+
+export async function readInstitution({db}: Reader): Promise<Institution> {
+  const {settings} = await db
+    .selectFrom('institution')
+    .select('settings')
+    .executeTakeFirstOrThrow();
+  return {...NEW_INSTITUTION, ...settings};
+}
+
+export async function saveInstitution(
+  tx: Transaction,
+  changes: Partial<Institution>,
+) {
+  await tx.db
+    .updateTable('institution')
+    .set(eb => ({settings: eb('settings', '||', changes)}))
+    .execute();
+  const institution = await readInstitution(tx);
+  tx.feed.publish(EVERYONE, 'institution', institution.id);
+  return institution;
+}

@@ -1,0 +1,39 @@
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import pg from 'pg';
+import type {Log} from '../log';
+
+/** Each subject adds its own tables to this interface. */
+export interface Tables {}
+
+export type Database = Kysely<Tables>;
+
+const {DATE, INT8, TIMESTAMPTZ} = pg.types.builtins;
+
+function columnTypes() {
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+  types.setTypeParser(DATE, text => text);
+  types.setTypeParser(INT8, Number);
+  return types;
+}
+
+export function createPool(connectionString: string, size: number, log: Log) {
+  const pool = new pg.Pool({
+    connectionString,
+    max: size,
+    connectionTimeoutMillis: 15_000,
+    types: columnTypes(),
+  });
+  // Without these listeners, a restart of PostgreSQL would end the process.
+  const onLost = (err: Error) => log.warn({err}, 'database connection lost');
+  pool.on('error', onLost);
+  pool.on('connect', client => client.on('error', onLost));
+  return pool;
+}
+
+export const connect = (pool: pg.Pool): Database =>
+  new Kysely({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });

@@ -1,0 +1,110 @@
+import {sql} from 'kysely';
+import type {AnyRecord} from '@vereda/domain/sync/entities';
+import {toInstant} from '@vereda/domain/time/units';
+import type {Change, Page} from '@vereda/domain/wire/sync';
+import type {Database, Tables} from '../database/connect';
+import {anyOf} from '../database/rows';
+import type {Services} from '../subject';
+import type {Viewer} from '../viewer';
+import {readCursor, writeCursor} from './cursor';
+import {streamsOf} from './streams';
+
+const PAGE_SIZE = 2500;
+
+type Row = Tables['feed'] & {place: number};
+
+async function readRows(
+  db: Database,
+  viewer: Viewer,
+  streams: string[],
+  positions: number[],
+) {
+  // A record that left one of a supervisor's agents may have gone to another.
+  const {rows} = await sql<Row>`
+    select place.ordinality - 1 as place, entry.entity, entry.entity_id, entry.seq,
+      case when entry.state = 'withdrawn' then coalesce((
+        select state from feed
+        where entity_id = entry.entity_id and entity = entry.entity
+          and stream = ${anyOf(streams)} and state = 'shared'
+        limit 1
+      ), entry.state) else entry.state end as state
+    from unnest(${streams}::uuid[], ${positions}::bigint[]) with ordinality place (stream, seq),
+      lateral (
+        select * from feed
+        where stream = place.stream and seq > place.seq
+          and (state <> 'private' or stream = ${viewer.id})
+        order by seq limit ${PAGE_SIZE}
+      ) entry
+    order by place.ordinality, entry.seq
+    limit ${PAGE_SIZE}
+  `.execute(db);
+  return rows;
+}
+
+async function toChanges(
+  services: Services,
+  viewer: Viewer,
+  rows: Row[],
+): Promise<Change[]> {
+  const distinct = [
+    ...new Map(rows.map(row => [row.entity + row.entityId, row])).values(),
+  ];
+  const held = distinct.filter(
+    ({state}) => state === 'shared' || state === 'private',
+  );
+  const records = new Map<string, AnyRecord>();
+  await Promise.all(
+    [...new Set(held.map(row => row.entity))].map(async entity => {
+      const ids = held
+        .filter(row => row.entity === entity)
+        .map(row => row.entityId);
+      for (const record of (await services.entities[entity]?.load(
+        services,
+        ids,
+        viewer,
+      )) ?? []) {
+        records.set(entity + record.id, record);
+      }
+    }),
+  );
+  return distinct.map(({entity, entityId, state}) => {
+    const data = records.get(entity + entityId);
+    return data
+      ? {entity, entityId, op: 'upsert', data}
+      : {
+          entity,
+          entityId,
+          op: 'delete',
+          erased: state === 'erased' || undefined,
+        };
+  });
+}
+
+/** What changed for a viewer since a cursor, or all that they hold without one. */
+export async function readPage(
+  services: Services,
+  viewer: Viewer,
+  since?: string,
+): Promise<Page> {
+  const {db, clock} = services;
+  const streams = streamsOf(viewer);
+  const {positions, reset} = await readCursor(db, streams, since);
+  const resumed = reset ? undefined : since;
+  const rows = await readRows(db, viewer, streams, positions);
+  for (const {place, seq} of rows) {
+    positions[place] = seq;
+  }
+  const [changes, cursor] = await Promise.all([
+    toChanges(services, viewer, rows),
+    resumed && rows.length === 0
+      ? resumed
+      : writeCursor(db, streams, positions),
+  ]);
+  return {
+    changes: since ? changes : changes.filter(change => change.op === 'upsert'),
+    cursor,
+    more: rows.length === PAGE_SIZE,
+    serverTime: toInstant(clock.now()),
+    reset,
+  };
+}

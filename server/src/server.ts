@@ -1,0 +1,103 @@
+import type {AddressInfo} from 'node:net';
+import {identify} from './accounts/sessions';
+import {connect, createPool} from './platform/database/connect';
+import {migrate} from './platform/database/migrate';
+import {Api, type Access} from './platform/http/Api';
+import {createHttp} from './platform/http/createHttp';
+import {migrateJobs, startJobs} from './platform/jobs';
+import {openKeyring} from './platform/sealing/keyring';
+import type {Settings} from './platform/settings';
+import type {Ports, Services} from './platform/subject';
+import {platformMigrations} from './platform/tables';
+import {createWrite} from './platform/transaction';
+import {SUBJECTS} from './subjects';
+
+const JOB_QUEUE_CONNECTIONS = 4;
+
+/** Connects, migrates and checks the master key. `db.destroy()` lets go again. */
+export async function openServices(
+  settings: Settings,
+  ports: Ports,
+): Promise<Services> {
+  const pool = createPool(
+    settings.databaseUrl,
+    settings.databaseConnections,
+    ports.log,
+  );
+  const db = connect(pool);
+  try {
+    await migrate(
+      db,
+      Object.assign(
+        {},
+        platformMigrations,
+        ...SUBJECTS.map(subject => subject.migrations),
+      ),
+    );
+    await migrateJobs(pool, ports.log);
+    const keyring = await openKeyring(
+      db,
+      settings.masterKey,
+      settings.otherMasterKey,
+    );
+    const listeners = SUBJECTS.flatMap(subject => subject.onOutcomes ?? []);
+    return {
+      ...ports,
+      settings,
+      db,
+      keyring,
+      subjects: SUBJECTS,
+      write: createWrite({db, keyring}, ports.clock, listeners),
+      entities: Object.assign({}, ...SUBJECTS.map(subject => subject.entities)),
+    };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+export interface Server {
+  port: number;
+  services: Services;
+  routes: {method: string; url: string; access?: Access}[];
+  /** Finishes the requests and jobs in hand, then lets go of the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(
+  settings: Settings,
+  ports: Ports,
+): Promise<Server> {
+  const services = await openServices(settings, ports);
+  const http = await createHttp(services, request =>
+    identify(services, request),
+  );
+  const routes: Server['routes'] = [];
+  http.addHook('onRoute', ({method: methods, url, config}) => {
+    routes.push(
+      ...[methods]
+        .flat()
+        .map(method => ({method, url, access: config?.access})),
+    );
+  });
+  const api = new Api(http);
+  SUBJECTS.forEach(subject => subject.routes?.(api, services));
+  await http.listen({host: settings.host, port: settings.port});
+
+  const jobPool = createPool(
+    settings.databaseUrl,
+    JOB_QUEUE_CONNECTIONS,
+    ports.log,
+  );
+  const jobs = await startJobs(jobPool, services);
+
+  return {
+    port: (http.server.address() as AddressInfo).port,
+    services,
+    routes,
+    async stop() {
+      await Promise.all([http.close(), jobs.stop()]);
+      await Promise.all([services.db.destroy(), jobPool.end()]);
+    },
+  };
+}

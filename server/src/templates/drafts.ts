@@ -1,0 +1,63 @@
+import type {FormTemplate} from '@vereda/domain/records/formTemplate';
+import {Refusal} from '@vereda/domain/wire/errors';
+import {saveRows} from '../platform/database/rows';
+import {ADMINISTRATORS} from '../platform/feed/streams';
+import type {Transaction} from '../platform/transaction';
+import type {Viewer} from '../platform/viewer';
+import {loadProducts} from './products';
+import {lockTemplate, toTemplate} from './store';
+
+export async function saveDraft(
+  tx: Transaction,
+  viewer: Viewer,
+  sent: FormTemplate,
+) {
+  const stored = await lockTemplate(tx, sent.id);
+  if (stored) {
+    const sawLastSave =
+      stored.revision === sent.revision ||
+      stored.editorSessionId === viewer.sessionId;
+    if (stored.status !== 'draft' || !sawLastSave) {
+      return new Refusal('edit_conflict', undefined, toTemplate(stored));
+    }
+  }
+  const [product] = await loadProducts(tx, [sent.productId]);
+  if (!product) {
+    return new Refusal('missing_parent', 'The product has not arrived yet.');
+  }
+  await saveRows(
+    tx.db,
+    'formTemplates',
+    [
+      {
+        id: sent.id,
+        productId: product.id,
+        version: sent.version,
+        status: 'draft',
+        content: {sections: sent.sections, rules: sent.rules},
+        revision: (stored?.revision ?? 0) + 1,
+        editorSessionId: viewer.sessionId,
+        updatedAt: tx.now,
+      },
+    ],
+    new Set([stored?.id]),
+  );
+  tx.feed.publish(ADMINISTRATORS, 'formTemplate', sent.id);
+}
+
+export async function deleteDraft(
+  tx: Transaction,
+  _viewer: Viewer,
+  {id}: {id: string},
+) {
+  const stored = await lockTemplate(tx, id);
+  if (stored && stored.status !== 'draft') {
+    return new Refusal(
+      'superseded',
+      'A published version cannot be deleted.',
+      toTemplate(stored),
+    );
+  }
+  await tx.db.deleteFrom('formTemplates').where('id', '=', id).execute();
+  tx.feed.withdraw(ADMINISTRATORS, 'formTemplate', id);
+}
