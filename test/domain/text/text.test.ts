@@ -1,3 +1,4 @@
+import {parsePoint} from '@vereda/domain/text/coordinates';
 import {toAsciiDigits} from '@vereda/domain/text/digits';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {searchMatcher} from '@vereda/domain/text/search';
@@ -53,5 +54,23 @@ describe('a search', () => {
 
   it.each(['maria lopez', '999', 'm.*z'])('for %j does not', query =>
     expect(searchMatcher(query)(...person)).toBe(false),
+  );
+});
+
+describe('coordinates', () => {
+  it.each([
+    '2.1959, -75.6278',
+    '(2.1959°,−75.6278°)',
+    '2,1959; -75,6278',
+    '2,1959, -75,6278',
+  ])('typed as %j are one place', typed => {
+    expect(parsePoint(typed)).toEqual({lat: 2.1959, lng: -75.6278});
+  });
+
+  it.each(['', '2,19', '95.1, 10.2', 'Garzón'])(
+    'typed as %j are no place',
+    typed => {
+      expect(parsePoint(typed)).toBeUndefined();
+    },
   );
 });

@@ -1,1 +1,26 @@
-export const conditions = {} as const;
+export const conditions = {
+  add: 'Add condition',
+  clause: 'Condition {{position}}',
+  subject: 'Field',
+  operator: 'Comparison',
+  operand: 'Value',
+  chooseSubject: 'Choose a field.',
+  giveOperand: 'Give a value that fits this field.',
+  missingSubject: '(a field that was removed)',
+  and: 'and',
+  or: 'or',
+  join: {label: 'Conditions to meet', all: 'Meets all', any: 'Meets any'},
+  operators: {
+    equals: 'is',
+    not: 'is not',
+    greater: 'is more than',
+    less: 'is less than',
+    before: 'is before',
+    after: 'is after',
+    contains: 'contains',
+    includes: 'includes',
+    excludes: 'does not include',
+    answered: 'is filled in',
+    unanswered: 'is blank',
+  },
+} as const;

@@ -1,1 +1,113 @@
-export const forms = {} as const;
+export const forms = {
+  calculated: 'Worked out from other answers',
+  removeAnswer: 'Remove “{{label}}”?',
+  steps: {
+    label: 'Steps',
+    progress: 'Step {{position}} of {{total}}',
+    untitled: 'Section {{position}}',
+    review: 'Review',
+    previous: 'Previous',
+  },
+  review: {
+    ready:
+      'Go over the answers with the applicant. They cannot be changed after you submit.',
+    problems_one: '1 answer needs attention before you submit.',
+    problems_other: '{{count}} answers need attention before you submit.',
+    fix: 'Show me',
+    refer: 'Likely to be referred',
+    decline: 'Likely to be declined',
+    advice: 'This is only advice. You can still submit.',
+    unanswered: 'Not answered',
+  },
+  required: {
+    text: 'This answer is required.',
+    number: 'Enter a number.',
+    currency: 'Enter an amount.',
+    date: 'Enter a date.',
+    select: 'Choose an option.',
+    multiselect: 'Choose at least one option.',
+    phone: 'Enter a phone number.',
+    idNumber: 'Enter the ID number.',
+    photo: 'This photo is required.',
+    signature: 'This signature is required.',
+    geo: 'This location is required.',
+  },
+  problems: {
+    not_a_number: 'This is not a number. Type it like {{example}}.',
+    ambiguous_number:
+      'This could be read two ways. Type it like {{example}}, or with digits only.',
+    too_many_decimals_zero: 'Enter a whole amount, with no decimals.',
+    too_many_decimals_one: 'Use one decimal at most.',
+    too_many_decimals_other: 'Use {{count}} decimals at most.',
+    too_many_digits: 'This number is too large.',
+    not_calculable:
+      'This cannot be worked out. Check the answers that it uses.',
+    wrong_type: 'This answer does not fit the question. Enter it again.',
+    below_min: 'Must be at least {{limit}}.',
+    above_max: 'Must be at most {{limit}}.',
+    not_whole_months: 'Enter a whole number of months.',
+    too_short: 'Too short. Use at least {{count}} characters.',
+    too_long_one: 'Too long. Use one character.',
+    too_long_other: 'Too long. Use {{count}} characters at most.',
+    too_few_choices: 'Choose at least {{count}}.',
+    too_many_choices: 'Choose {{count}} at most.',
+    not_an_option: 'Choose from the options shown.',
+    no_match:
+      'This is not in the expected format. Check it with the applicant.',
+    not_a_phone: 'This does not look like a phone number.',
+    not_an_id: 'An ID number needs letters or digits.',
+    not_a_date: 'Enter a real date as day, month and year, like 25/03/1984.',
+    future_birth: 'A date of birth cannot be in the future.',
+    too_young: 'The applicant must be at least {{count}} years old.',
+    too_old: 'The applicant must be at most {{count}} years old.',
+    attachment_missing: 'This is no longer on the phone. Take it again.',
+    too_many_photos:
+      'An application holds {{count}} photos at most. Remove one.',
+  },
+  attachment: {
+    enlarge: 'View: {{label}}',
+    loading: 'Opening…',
+    lost: 'This picture is not available.',
+    failed: 'This picture could not be opened. It may need a connection.',
+  },
+  photo: {
+    take: 'Take photo',
+    retake: 'Retake',
+    limit: 'An application holds {{limit}} photos at most. Remove one first.',
+    denied:
+      'Vereda needs the camera for this. Allow it in the phone’s settings.',
+    camera: 'The camera gave no photo. Try again.',
+    tooLarge:
+      'That photo is over 1 MB. Take it again, and it will be compressed more.',
+    notSaved:
+      'The photo could not be saved. Free some space on the phone and take it again.',
+  },
+  signature: {
+    sign: 'Sign',
+    again: 'Sign again',
+    hint: 'Sign inside the box with a finger',
+    pad: 'Signature pad',
+    save: 'Save signature',
+    empty: 'Sign before saving.',
+    tooLarge: 'This drawing is too large. Clear it and sign again.',
+    notSaved:
+      'The signature could not be saved. Free some space on the phone and try again.',
+  },
+  geo: {
+    locate: 'Use my location',
+    again: 'Update location',
+    byHand: 'Set it by hand',
+    accuracy: 'Accurate to {{distance}}',
+    denied: 'Location is not allowed. Allow it, or set the place by hand.',
+    blocked:
+      'Location is turned off for Vereda. Allow it in the phone’s settings, or set the place by hand.',
+    noFix: 'No GPS signal. Try again outdoors, or set the place by hand.',
+    map: 'Map. Tap to place the pin.',
+    coordinates: 'Coordinates',
+    tapOrType: 'Tap the map, or type the latitude and longitude.',
+    type: 'Type or paste the latitude and longitude.',
+    notCoordinates:
+      'Give the latitude and then the longitude, like 4.60971, -74.08175.',
+    save: 'Use this place',
+  },
+} as const;

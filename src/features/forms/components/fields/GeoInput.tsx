@@ -1,0 +1,90 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDevice} from '@core/device/context';
+import {AppText, Button, Field, IconTile, Row, Stack} from '@shared/components';
+import {useFormat} from '@shared/format';
+import type {Point} from '@vereda/domain/records/values';
+import {formatPoint} from '@vereda/domain/text/coordinates';
+import {useField, type FieldInputProps} from '../../hooks/useField';
+import {useLocate} from '../../hooks/useLocate';
+import {PointSheet} from '../PointSheet';
+import {CaptureActions} from './CaptureActions';
+import {CaptureButton} from './CaptureButton';
+
+export function GeoInput({form, field}: FieldInputProps) {
+  const {t} = useTranslation('forms');
+  const {links} = useDevice();
+  const format = useFormat();
+  const {answer, frame} = useField({form, field});
+  const [accuracyM, setAccuracyM] = useState<number>();
+  const [placing, setPlacing] = useState(false);
+  const {locate, failure, dismiss} = useLocate(fix => keep(fix, fix.accuracyM));
+  const point =
+    typeof answer === 'object' && 'lat' in answer ? answer : undefined;
+  const error = failure ? t(`geo.${failure}`) : frame.error;
+
+  function keep({lat, lng}: Point, withinM?: number) {
+    form.choose(field, {lat, lng});
+    setAccuracyM(withinM);
+    dismiss();
+  }
+
+  return (
+    <Field {...frame} error={error}>
+      {point ? (
+        <>
+          <Row gap="md">
+            <IconTile icon="map-marker" tone="success" />
+            <Stack gap="none" fill>
+              <AppText variant="strong" tabular>
+                {formatPoint(point)}
+              </AppText>
+              {accuracyM !== undefined && (
+                <AppText variant="meta" tone="secondary">
+                  {t('geo.accuracy', {distance: format.distance(accuracyM)})}
+                </AppText>
+              )}
+            </Stack>
+          </Row>
+          <CaptureActions
+            form={form}
+            field={field}
+            again={{icon: 'crosshairs', label: t('geo.again'), onPress: locate}}
+          />
+        </>
+      ) : (
+        <CaptureButton
+          icon="crosshairs"
+          label={t('geo.locate')}
+          fieldLabel={field.label}
+          invalid={Boolean(error)}
+          onPress={locate}
+        />
+      )}
+      {(!point || failure) && (
+        <Button
+          variant="quiet"
+          compact
+          label={t('geo.byHand')}
+          onPress={() => setPlacing(true)}
+        />
+      )}
+      {failure === 'blocked' && (
+        <Button
+          variant="quiet"
+          compact
+          label={t('actions.openSettings')}
+          onPress={() => links.openSettings()}
+        />
+      )}
+      {placing && (
+        <PointSheet
+          title={field.label}
+          initial={point}
+          onSave={keep}
+          onClose={() => setPlacing(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {useDevice} from '@core/device/context';
+import {Button, Field} from '@shared/components';
+import {MAX_PHOTOS} from '@vereda/domain/records/application';
+import {useField, type FieldInputProps} from '../../hooks/useField';
+import {usePhoto} from '../../hooks/usePhoto';
+import {AttachmentImage} from '../AttachmentImage';
+import {CaptureActions} from './CaptureActions';
+import {CaptureButton} from './CaptureButton';
+
+export function PhotoInput({form, field}: FieldInputProps) {
+  const {t} = useTranslation('forms');
+  const {links} = useDevice();
+  const {text: id, frame} = useField({form, field});
+  const {take, failure} = usePhoto({form, field});
+  const error = failure
+    ? t(`photo.${failure}`, {limit: MAX_PHOTOS})
+    : frame.error;
+
+  return (
+    <Field {...frame} error={error}>
+      {id ? (
+        <>
+          <AttachmentImage
+            id={id}
+            kind="photo"
+            label={field.label}
+            load={form.loadAttachment}
+          />
+          <CaptureActions
+            form={form}
+            field={field}
+            again={{icon: 'camera', label: t('photo.retake'), onPress: take}}
+          />
+        </>
+      ) : (
+        <CaptureButton
+          icon="camera"
+          label={t('photo.take')}
+          fieldLabel={field.label}
+          invalid={Boolean(error)}
+          onPress={take}
+        />
+      )}
+      {failure === 'denied' && (
+        <Button
+          variant="quiet"
+          compact
+          label={t('actions.openSettings')}
+          onPress={() => links.openSettings()}
+        />
+      )}
+    </Field>
+  );
+}
