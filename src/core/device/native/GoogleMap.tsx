@@ -1,0 +1,120 @@
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import MapView, {
+  type LatLng,
+  type MapPressEvent,
+  Marker,
+  type PoiClickEvent,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type Region,
+} from 'react-native-maps';
+import type {Point} from '@vereda/domain/records/values';
+import type {MapMarker, MapProps} from '../views';
+import {clock} from './clock';
+
+const FRAME_MARGIN = 1.4;
+// About 500 m, so that a lone point shows with its streets around it.
+const SMALLEST_SPAN_DEGREES = 0.005;
+const PIN_DRAWING_MS = 500;
+const CENTRE = {x: 0.5, y: 0.5};
+const DASHES = [12, 10];
+
+const toLatLng = ({lat, lng}: Point): LatLng => ({
+  latitude: lat,
+  longitude: lng,
+});
+
+function extentOf(degrees: number[]) {
+  const least = degrees.reduce((a, b) => Math.min(a, b));
+  const most = degrees.reduce((a, b) => Math.max(a, b));
+  const span = Math.max((most - least) * FRAME_MARGIN, SMALLEST_SPAN_DEGREES);
+  return [(least + most) / 2, span] as const;
+}
+
+function regionAround(points: Point[]): Region | undefined {
+  if (points.length === 0) {
+    return undefined;
+  }
+  const [latitude, latitudeDelta] = extentOf(points.map(({lat}) => lat));
+  const [longitude, longitudeDelta] = extentOf(points.map(({lng}) => lng));
+  return {latitude, longitude, latitudeDelta, longitudeDelta};
+}
+
+function Pin({marker}: {marker: MapMarker}) {
+  // A pin that tracks its view is drawn again every frame, draining the battery.
+  const [isDrawn, setIsDrawn] = useState(false);
+  useEffect(() => clock.after(PIN_DRAWING_MS, () => setIsDrawn(true)), []);
+
+  return (
+    <Marker
+      accessibilityLabel={marker.label}
+      anchor={CENTRE}
+      coordinate={toLatLng(marker)}
+      tracksViewChanges={!isDrawn}
+      onPress={() => marker.onPress?.()}>
+      {marker.view}
+    </Marker>
+  );
+}
+
+export function GoogleMap({
+  label,
+  markers,
+  lines = [],
+  frame,
+  insets = {top: 0, bottom: 0},
+  onPress,
+}: MapProps) {
+  const map = useRef<MapView>(null);
+  const framedKey = useRef<string>(undefined);
+  const [initialRegion] = useState(() => regionAround(frame.points));
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const isDue = isReady && framedKey.current !== frame.key;
+    const region = isDue && regionAround(frame.points);
+    if (region) {
+      framedKey.current = frame.key;
+      map.current?.animateToRegion(region);
+    }
+  }, [isReady, frame]);
+
+  const press = ({nativeEvent}: MapPressEvent | PoiClickEvent) => {
+    if (!('action' in nativeEvent && nativeEvent.action === 'marker-press')) {
+      const {latitude, longitude} = nativeEvent.coordinate;
+      onPress?.({lat: latitude, lng: longitude});
+    }
+  };
+
+  return (
+    <MapView
+      ref={map}
+      accessibilityLabel={label}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      mapPadding={isReady ? {...insets, left: 0, right: 0} : undefined}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      toolbarEnabled={false}
+      onMapReady={() => setIsReady(true)}
+      onPoiClick={press}
+      onPress={press}>
+      {lines.map(({id, points, color, dashed}) => (
+        <Polyline
+          key={id}
+          coordinates={points.map(toLatLng)}
+          lineDashPattern={dashed ? DASHES : undefined}
+          strokeColor={color}
+          strokeWidth={4}
+        />
+      ))}
+      {isReady &&
+        markers.map(marker => (
+          <Pin key={`${marker.id} ${marker.label}`} marker={marker} />
+        ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,30 @@
+import type {Network} from '../system';
+
+// The phone's HTTP client may spell a query differently from how it was asked.
+const withoutQuery = (url: string) => url.split('?')[0];
+
+export function createNetwork(serverUrl: string): Network {
+  return {
+    serverUrl,
+    async send({url, ...request}) {
+      const headers = new Headers(request.headers);
+      // React Native ignores fetch's `cache`, and would keep replies on disk.
+      headers.set('Cache-Control', 'no-store');
+      // Android refuses to send a body that has no type.
+      if (request.body !== undefined && !headers.has('Content-Type')) {
+        headers.set('Content-Type', 'application/octet-stream');
+      }
+      const reply = await fetch(url, {
+        ...request,
+        headers,
+        credentials: 'omit',
+      });
+      return {
+        status: reply.status,
+        // React Native always follows redirects, and never sets `redirected`.
+        redirected: withoutQuery(reply.url) !== withoutQuery(url),
+        body: new Uint8Array(await reply.arrayBuffer()),
+      };
+    },
+  };
+}
