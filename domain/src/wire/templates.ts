@@ -1,12 +1,24 @@
 import {z} from 'zod';
 import {formTemplateSchema} from '../records/formTemplate';
-import {id} from '../records/values';
+import {id, optional} from '../records/values';
 import {endpoint} from './endpoint';
+
+const params = z.object({id});
 
 export const publishTemplate = endpoint({
   method: 'POST',
   path: '/templates/:id/publish',
   summary: 'Publish a draft as its product’s next version',
-  params: z.object({id}),
+  params,
+  /** Given a revision, it refuses a draft that has been saved since. */
+  body: z.object({revision: optional(z.int32().min(0))}).nullish(),
+  reply: formTemplateSchema,
+});
+
+export const retireTemplate = endpoint({
+  method: 'POST',
+  path: '/templates/:id/retire',
+  summary: 'Stop new applications from starting on a published version',
+  params,
   reply: formTemplateSchema,
 });

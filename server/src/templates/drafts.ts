@@ -20,6 +20,12 @@ export async function saveDraft(
     if (stored.status !== 'draft' || !sawLastSave) {
       return new Refusal('edit_conflict', undefined, toTemplate(stored));
     }
+    if (stored.productId !== sent.productId) {
+      return new Refusal(
+        'invalid_request',
+        'productId: A draft cannot move to another product',
+      );
+    }
   }
   const [product] = await loadProducts(tx, [sent.productId]);
   if (!product) {

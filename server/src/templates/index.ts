@@ -1,9 +1,10 @@
-import {publishTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate, retireTemplate} from '@vereda/domain/wire/templates';
 import {oneByOne} from '../platform/oneByOne';
 import type {Subject} from '../platform/subject';
 import {deleteDraft, saveDraft} from './drafts';
 import {loadProducts, saveProduct} from './products';
 import {publish} from './publish';
+import {retire} from './retire';
 import {loadTemplates} from './store';
 import {migrations} from './tables';
 
@@ -18,8 +19,11 @@ export const templates: Subject = {
     },
   },
   routes(api, {write}) {
-    api.route(publishTemplate, ['admin'], ({viewer, params}) =>
-      write(tx => publish(tx, viewer, params.id)),
+    api.route(publishTemplate, ['admin'], ({viewer, params, body}) =>
+      write(tx => publish(tx, viewer, params.id, body?.revision)),
+    );
+    api.route(retireTemplate, ['admin'], ({viewer, params}) =>
+      write(tx => retire(tx, viewer, params.id)),
     );
   },
 };

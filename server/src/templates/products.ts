@@ -26,7 +26,7 @@ export async function saveProduct(
       .selectFrom('products')
       .selectAll()
       .where('id', '=', id)
-      .forUpdate()
+      .forNoKeyUpdate()
       .execute(),
   );
   const stored = locked.get(id)?.record;

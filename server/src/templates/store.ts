@@ -39,5 +39,5 @@ export const lockTemplate = (tx: Transaction, id: string) =>
     .selectFrom('formTemplates')
     .selectAll()
     .where('id', '=', id)
-    .forUpdate()
+    .forNoKeyUpdate()
     .executeTakeFirst();
