@@ -131,6 +131,14 @@ describe('the map', () => {
     expect(onPress.mock.calls.flat()).toEqual([HOME, HOME]);
   });
 
+  test("scales dashes to a line's length on iOS, which measures them in metres", () => {
+    const points = [HOME, {...HOME, lat: 3}];
+    showReady({lines: [{id: 'a', points, color: 'blue', dashed: true}]});
+    expect(native('Polyline').props.lineDashPattern.map(Math.round)).toEqual([
+      1390, 1390,
+    ]);
+  });
+
   test('stops drawing a pin, until its label changes', () => {
     showReady({markers: [pin('Stop 1')]});
     act(() => jest.runAllTimers());

@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import MapView, {
   type LatLng,
   type MapPressEvent,
@@ -9,6 +9,7 @@ import MapView, {
   PROVIDER_GOOGLE,
   type Region,
 } from 'react-native-maps';
+import {distanceM} from '@vereda/domain/geo/distance';
 import type {Point} from '@vereda/domain/records/values';
 import type {MapMarker, MapProps} from '../views';
 import {clock} from './clock';
@@ -18,7 +19,8 @@ const FRAME_MARGIN = 1.4;
 const SMALLEST_SPAN_DEGREES = 0.005;
 const PIN_DRAWING_MS = 500;
 const CENTRE = {x: 0.5, y: 0.5};
-const DASHES = [12, 10];
+const DASH_PX = 16;
+const DASHES_PER_LINE = 40;
 
 const toLatLng = ({lat, lng}: Point): LatLng => ({
   latitude: lat,
@@ -39,6 +41,19 @@ function regionAround(points: Point[]): Region | undefined {
   const [latitude, latitudeDelta] = extentOf(points.map(({lat}) => lat));
   const [longitude, longitudeDelta] = extentOf(points.map(({lng}) => lng));
   return {latitude, longitude, latitudeDelta, longitudeDelta};
+}
+
+/** Android measures a dash on the screen, and iOS in metres on the ground. */
+function dashesFor(points: Point[]) {
+  const lengthM = points.reduce(
+    (sum, point, index) => sum + distanceM(points[index - 1] ?? point, point),
+    0,
+  );
+  const dash =
+    Platform.OS === 'ios'
+      ? Math.max(1, lengthM / DASHES_PER_LINE / 2)
+      : DASH_PX;
+  return [dash, dash];
 }
 
 function Pin({marker}: {marker: MapMarker}) {
@@ -106,7 +121,7 @@ export function GoogleMap({
         <Polyline
           key={id}
           coordinates={points.map(toLatLng)}
-          lineDashPattern={dashed ? DASHES : undefined}
+          lineDashPattern={dashed ? dashesFor(points) : undefined}
           strokeColor={color}
           strokeWidth={4}
         />
