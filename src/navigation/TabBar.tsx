@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   pressed: {opacity: 0.6},
-  icon: {alignItems: 'center', justifyContent: 'center', width: 48, height: 24},
+  icon: {alignItems: 'center', justifyContent: 'center', width: 42, height: 24},
   label: {fontSize: 11, lineHeight: 14},
 });

@@ -18,7 +18,7 @@ function hillPath(tabWidth: number, homeBar: number) {
   const ankle = (ground - waist) * 0.7;
   const crest = width / 2;
   const shoulder = tabWidth * 0.3;
-  const left = FOOT + 1;
+  const left = FOOT + 2;
   const right = width - left;
   return [
     `M0 ${ground}`,

@@ -98,7 +98,7 @@ export const typography = {
 
 /** Values for the `boxShadow` style. */
 export const shadows = {
-  card: '0 0 0 1px rgba(17, 24, 39, 0.05), 0 2px 6px rgba(17, 24, 39, 0.04)',
+  card: '0 0 0 1px rgba(17, 24, 39, 0.07), 0 2px 6px rgba(17, 24, 39, 0.04)',
   floating: '0 4px 24px rgba(17, 24, 39, 0.16)',
   primary: '0 6px 16px rgba(37, 99, 235, 0.28)',
 } as const;

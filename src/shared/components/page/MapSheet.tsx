@@ -26,6 +26,8 @@ function Handle() {
   const expanded = useContext(ExpandedContext);
   return (
     <Pressable
+      // A new button at each height, so that the end of a drag is no press.
+      key={String(expanded)}
       role="button"
       aria-label={t(expanded ? 'sheet.collapse' : 'sheet.expand')}
       hitSlop={spacing.sm}
