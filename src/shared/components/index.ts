@@ -10,6 +10,7 @@ export {Chip} from './buttons/Chip';
 export {FilterChips} from './buttons/FilterChips';
 export {IconButton} from './buttons/IconButton';
 export {SegmentedControl} from './buttons/SegmentedControl';
+export {useGuardedPress} from './buttons/useGuardedPress';
 
 export {Card} from './cards/Card';
 export {DetailRow} from './cards/DetailRow';

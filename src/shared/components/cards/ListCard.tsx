@@ -58,7 +58,7 @@ export function ListCard({
       {avatar !== undefined && <Avatar name={avatar} tone={tone} />}
       <View style={styles.words}>
         <Row justify="space-between">
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="title" numberOfLines={3}>
             {title}
           </AppText>
           {!pill && figure}

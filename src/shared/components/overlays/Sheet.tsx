@@ -42,6 +42,7 @@ export function Sheet({
           <ScrollView
             {...body}
             tabIndex={0}
+            alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
