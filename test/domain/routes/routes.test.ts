@@ -1,17 +1,8 @@
 import {routeAsBooked, scheduleRoute} from '@vereda/domain/routes/schedule';
 import {visitWindow} from '@vereda/domain/routes/window';
 import {optimizeRoute} from '@vereda/domain/routes/wire';
+import {at, idOf, kmNorth, visit} from './sampleVisits';
 
-const at = time => `2027-01-08T${time}:00.000Z`;
-const idOf = n => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
-const kmNorth = km => ({lat: km / 111.19508, lng: 0});
-const stop = (km, time, status = 'scheduled') => ({
-  id: idOf(km),
-  ...kmNorth(km),
-  start: at(time),
-  durationMin: 30,
-  status,
-});
 const settings = {speed: 30, flexMin: 120};
 
 describe('a visit’s window', () => {
@@ -22,7 +13,7 @@ describe('a visit’s window', () => {
   ])(
     '%s for 10:00 with %i minutes of flex runs from %s to %s',
     (status, flexMin, opens, closes) => {
-      expect(visitWindow(stop(1, '10:00', status), flexMin)).toEqual({
+      expect(visitWindow(visit(1, '10:00', status), flexMin)).toEqual({
         opens: Date.parse(at(opens)),
         closes: Date.parse(at(closes)),
       });
@@ -33,9 +24,9 @@ describe('a visit’s window', () => {
 describe('a schedule', () => {
   test('carries travel, waiting, visits and lateness through the day', () => {
     const stops = [
-      stop(5, '09:00', 'confirmed'),
-      stop(15, '09:30', 'confirmed'),
-      stop(10, '12:00'),
+      visit(5, '09:00', 'confirmed'),
+      visit(15, '09:30', 'confirmed'),
+      visit(10, '12:00'),
     ];
     expect(
       scheduleRoute(
@@ -73,7 +64,7 @@ describe('a schedule', () => {
   test('begins at the first stop when there is no origin', () => {
     expect(
       scheduleRoute(
-        {departAt: at('08:00'), stops: [stop(5, '09:00')]},
+        {departAt: at('08:00'), stops: [visit(5, '09:00')]},
         settings,
       ),
     ).toMatchObject({
@@ -83,7 +74,7 @@ describe('a schedule', () => {
   });
 
   test('as booked follows start times, then ids, and moves no visit early', () => {
-    const stops = [stop(10, '09:00'), stop(1, '14:00'), stop(5, '09:00')];
+    const stops = [visit(10, '09:00'), visit(1, '14:00'), visit(5, '09:00')];
     expect(routeAsBooked({departAt: at('07:00'), stops}).stops).toMatchObject([
       {id: idOf(5), eta: at('09:00')},
       {id: idOf(10), eta: at('09:50')},
@@ -93,7 +84,7 @@ describe('a schedule', () => {
 });
 
 describe('a route request', () => {
-  const day = count => Array.from({length: count}, (_, n) => stop(n, '09:00'));
+  const day = count => Array.from({length: count}, (_, n) => visit(n, '09:00'));
   const problemWith = stops =>
     optimizeRoute.body.safeParse({origin: null, departAt: at('08:00'), stops})
       .error?.issues[0].message;
@@ -109,7 +100,7 @@ describe('a route request', () => {
   });
 
   test('refuses a visit that is over', () => {
-    expect(problemWith([stop(1, '09:00', 'cancelled')])).toMatch(
+    expect(problemWith([visit(1, '09:00', 'cancelled')])).toMatch(
       /scheduled.*confirmed/,
     );
   });

@@ -5,20 +5,16 @@ import {visitWindow} from '@vereda/domain/routes/window';
 import {optimizeRoute} from '@vereda/domain/routes/wire';
 import {createPlanner} from '@vereda/server/routing/solver/planner';
 import {planRoute} from '@vereda/server/routing/solver/planRoute';
+import {MINUTE_MS, toInstant} from '@vereda/domain/time/units';
+import {at, idOf, kmNorth, visit} from '../../../domain/routes/sampleVisits';
 import {bruteForce} from './bruteForce';
 
 const settings = {speed: 15, flexMin: 120};
-const at = hour => new Date(Date.UTC(2027, 0, 8, 0, hour * 60)).toISOString();
-const idOf = n => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
-const kmNorth = km => ({lat: km / 111.19508, lng: 0});
-const visit = (km, hour, status = 'scheduled') => ({
-  id: idOf(km),
-  ...kmNorth(km),
-  start: at(hour),
-  durationMin: 20,
-  status,
+const fromOffice = stops => ({
+  origin: kmNorth(0),
+  departAt: at('08:00'),
+  stops,
 });
-const fromOffice = stops => ({origin: kmNorth(0), departAt: at(8), stops});
 const idsOf = ({stops}) => stops.map(stop => stop.id);
 
 const nearby = {
@@ -27,14 +23,18 @@ const nearby = {
 };
 const anyVisit = fc.record({
   ...nearby,
-  start: fc.nat(32).map(quarters => at(8 + quarters / 4)),
+  start: fc
+    .nat(32)
+    .map(quarters =>
+      toInstant(Date.parse(at('08:00')) + quarters * 15 * MINUTE_MS),
+    ),
   durationMin: fc.constantFrom(10, 30, 60),
   status: fc.constantFrom('scheduled', 'scheduled', 'confirmed'),
 });
 const days = (minLength, maxLength) =>
   fc.record({
     origin: fc.option(fc.record(nearby), {nil: undefined, freq: 2}),
-    departAt: fc.constantFrom(at(7), at(8), at(11)),
+    departAt: fc.constantFrom(at('07:00'), at('08:00'), at('11:00')),
     stops: fc
       .array(anyVisit, {minLength, maxLength})
       .map(stops => stops.map((stop, n) => ({...stop, id: idOf(n)}))),
@@ -45,7 +45,7 @@ function optimumOf({origin, departAt, stops}) {
     stops.map(to => legBetween(point, to, settings.speed));
   const visits = stops.map((stop, index) => ({
     index,
-    lasts: stop.durationMin * 60_000,
+    lasts: stop.durationMin * MINUTE_MS,
     onward: legsFrom(stop),
     ...visitWindow(stop, settings.flexMin),
   }));
@@ -96,7 +96,12 @@ test('a plan equals brute force on random days of up to 8 stops, late ones inclu
 
 test('scheduled visits move to save a trip back and forth', async () => {
   const route = await planRoute(
-    fromOffice([visit(3, 9), visit(1, 9.5), visit(4, 10), visit(2, 10.5)]),
+    fromOffice([
+      visit(3, '09:00'),
+      visit(1, '09:30'),
+      visit(4, '10:00'),
+      visit(2, '10:30'),
+    ]),
     settings,
   );
   expect(idsOf(route)).toEqual([1, 2, 3, 4].map(idOf));
@@ -105,7 +110,7 @@ test('scheduled visits move to save a trip back and forth', async () => {
 
 test('a confirmed visit is kept on time, even by a longer way', async () => {
   const route = await planRoute(
-    fromOffice([visit(1, 8), visit(5, 8.25, 'confirmed')]),
+    fromOffice([visit(1, '08:00'), visit(5, '08:15', 'confirmed')]),
     settings,
   );
   expect(route.stops).toMatchObject([
@@ -115,10 +120,12 @@ test('a confirmed visit is kept on time, even by a longer way', async () => {
 });
 
 test('visits keep their booked order when no other is better', async () => {
-  const market = [visit(1, 10), visit(2, 9), visit(3, 9.5)].map(stop => ({
-    ...stop,
-    ...kmNorth(2),
-  }));
+  const market = [visit(1, '10:00'), visit(2, '09:00'), visit(3, '09:30')].map(
+    stop => ({
+      ...stop,
+      ...kmNorth(2),
+    }),
+  );
   expect(idsOf(await planRoute(fromOffice(market), settings))).toEqual(
     [2, 3, 1].map(idOf),
   );
@@ -140,7 +147,7 @@ test('a full day gets one plan, however its stops are listed and whatever runs b
 test('a planner takes requests in turn, and one that fails holds up no other', async () => {
   const plan = createPlanner();
   const [fullDay] = fc.sample(days(25, 25), 1);
-  const shortDay = fromOffice([visit(1, 9)]);
+  const shortDay = fromOffice([visit(1, '09:00')]);
   const outcomes = [];
   await Promise.all(
     [fullDay, {...shortDay, departAt: 'never'}, shortDay].map(day =>
