@@ -118,6 +118,9 @@ export async function startFaultyServer(
       }
     },
 
+    /** Ends the calls that hang. */
+    dropConnections: () => server.closeAllConnections(),
+
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');

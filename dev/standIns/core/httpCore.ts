@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
-  DEFAULT_TIMEOUT_SECONDS,
+  CONNECTION_DEFAULTS,
   type ConnectionInput,
   type CoreProduct,
 } from '@vereda/domain/coreBanking/connection';
@@ -65,7 +65,9 @@ interface Account {
   coreRef: string;
   status: (typeof VERDICTS)[Verdict]['status'];
   reasons: readonly string[];
-  received: Received;
+  clientName: string;
+  /** Absent for an account from an earlier run. */
+  received?: Received;
 }
 
 const refusal = (status: number, code: string, message?: string): Reply => ({
@@ -87,6 +89,17 @@ export async function startHttpCore({tls}: {tls: Tls}) {
   const accountOf = new Map<string, Account>();
   const replaced = new Set<string>();
   let mode: HttpCoreMode = 'recommendation';
+  let lastNumber = 100_000;
+
+  /** Files an account. New references continue after the highest one. */
+  function remember(account: Account) {
+    accounts.push(account);
+    accountOf.set(account.applicationId, account);
+    lastNumber = Math.max(
+      lastNumber,
+      Number(account.coreRef.replace(/\D/g, '')),
+    );
+  }
 
   function open(received: Received, verdict?: Verdict): Reply {
     const known = accountOf.get(received.id);
@@ -108,13 +121,13 @@ export async function startHttpCore({tls}: {tls: Tls}) {
     const {outcome, reasons} = received.recommendation;
     const account: Account = {
       applicationId: received.id,
-      coreRef: `CB-${100_001 + accounts.length}`,
+      coreRef: `CB-${lastNumber + 1}`,
+      clientName: received.client.fullName,
       ...VERDICTS[verdict ?? outcome],
       ...(!verdict && reasons.length > 0 && {reasons}),
       received,
     };
-    accounts.push(account);
-    accountOf.set(received.id, account);
+    remember(account);
     return decisionOf(account);
   }
 
@@ -129,7 +142,7 @@ export async function startHttpCore({tls}: {tls: Tls}) {
   }
 
   function keepDocument(applicationId: string, id: string, bytes: Buffer) {
-    const listed = accountOf.get(applicationId)?.received.documents;
+    const listed = accountOf.get(applicationId)?.received?.documents;
     if (!listed?.some(document => document.id === id)) {
       return refusal(404, 'unknown_document');
     }
@@ -174,12 +187,13 @@ export async function startHttpCore({tls}: {tls: Tls}) {
       kind: 'http',
       name: 'Head office core',
       baseUrl: server.origin,
-      timeoutSeconds: DEFAULT_TIMEOUT_SECONDS,
+      ...CONNECTION_DEFAULTS,
       secret,
     } satisfies ConnectionInput,
     clients,
     accounts,
     documents,
+    remember,
 
     setMode(next: HttpCoreMode) {
       mode = next;

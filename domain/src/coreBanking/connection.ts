@@ -5,8 +5,9 @@ import {id, optional, requiredText} from '../records/values';
 export const ADAPTER_KINDS = ['http', 'fineract'] as const;
 export type AdapterKind = (typeof ADAPTER_KINDS)[number];
 
-export const DEFAULT_TIMEOUT_SECONDS = 30;
+export const CONNECTION_DEFAULTS = {timeoutSeconds: 30, concurrency: 4};
 export const MAX_TIMEOUT_SECONDS = 120;
+export const MAX_CONCURRENCY = 64;
 
 // No credentials, query or fragment: paths are appended, and the address is shown.
 const HTTPS_ADDRESS =
@@ -28,7 +29,13 @@ const common = {
     .int()
     .min(1)
     .max(MAX_TIMEOUT_SECONDS)
-    .default(DEFAULT_TIMEOUT_SECONDS),
+    .default(CONNECTION_DEFAULTS.timeoutSeconds),
+  /** How many applications may be with this core at once, over all servers. */
+  concurrency: z
+    .int()
+    .min(1)
+    .max(MAX_CONCURRENCY)
+    .default(CONNECTION_DEFAULTS.concurrency),
 };
 
 const httpSettings = z.object({kind: z.literal('http'), ...common});

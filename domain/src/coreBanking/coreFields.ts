@@ -45,7 +45,7 @@ export const coreFieldsFor = (type: FieldType) =>
 export const takesOwnNames = (kind: AdapterKind) => kind === 'http';
 
 /** Where an answer goes: to the field's mapping, and to what its meaning implies. */
-const targetsOf = ({coreField, meaning}: Mappable) =>
+export const targetsOf = ({coreField, meaning}: Mappable) =>
   [coreField?.trim(), meaning && IMPLIED_BY_MEANING[meaning]].flatMap(
     name => name || [],
   );

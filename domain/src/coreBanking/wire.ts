@@ -56,7 +56,6 @@ const failureSchema = z.object({
   applicationId: id,
   productId: id,
   agentId: id,
-  connectionId: optional(id),
   at: instant,
   ...problem,
 });
@@ -66,7 +65,12 @@ export const listFailures = endpoint({
   method: 'GET',
   path: '/core/failures',
   summary: 'Count the applications in error, and list the latest',
-  reply: z.object({total: z.int(), failures: z.array(failureSchema)}),
+  reply: z.object({
+    total: z.int(),
+    failures: z.array(failureSchema),
+    /** Referred applications whose last check with the core failed. */
+    stalled: optional(z.object({count: z.int(), detail: z.string()})),
+  }),
 });
 
 export const retryFailures = endpoint({

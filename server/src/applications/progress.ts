@@ -3,6 +3,7 @@ import {canMove, isDecided} from '@vereda/domain/applications/status';
 import type {
   ApplicationStatus,
   CoreFailure,
+  TimelineEntry,
   TimelineStep,
 } from '@vereda/domain/records/application';
 import {Refusal} from '@vereda/domain/wire/errors';
@@ -12,7 +13,7 @@ import {sealedReasons} from './tables';
 
 declare module '../platform/transaction' {
   interface Jobs {
-    /** Enqueued once an application is submitted and all its attachments are here. */
+    /** Takes an open application one step further with the core, whatever its status. */
     qualify: {applicationId: string};
   }
 }
@@ -46,8 +47,11 @@ export async function lockApplication(
   );
 }
 
+const timelinePlus = (entries: TimelineEntry[]) =>
+  sql<string>`timeline || ${JSON.stringify(entries)}::jsonb`;
+
 const timelineWith = (tx: Transaction, ...steps: TimelineStep[]) =>
-  sql<string>`timeline || ${JSON.stringify(steps.map(step => ({step, at: tx.now})))}::jsonb`;
+  timelinePlus(steps.map(step => ({step, at: tx.now})));
 
 /** Adds a step to a locked application's timeline. */
 export async function recordStep(
@@ -68,6 +72,8 @@ interface Move {
   coreRef?: string;
   reasons?: string[];
   failure?: CoreFailure;
+  /** What was done on the way to this status. */
+  steps?: TimelineEntry[];
 }
 
 /** Moves a locked application on, or updates the reference and reasons of its status. */
@@ -77,7 +83,7 @@ export async function moveApplication(
   move: Move,
 ) {
   const {id, agentId, key} = application;
-  const {status, coreRef, reasons, failure = null} = move;
+  const {status, coreRef, reasons, failure = null, steps = []} = move;
   const isNewStatus = status !== application.status;
   if (isNewStatus && !canMove(application.status, status)) {
     throw new Refusal('wrong_state');
@@ -90,10 +96,10 @@ export async function moveApplication(
       coreRef: key && coreRef,
       sealedReasons:
         key && reasons ? sealedReasons.seal(key, id, reasons) : null,
-      ...(isNewStatus && {
-        timeline: timelineWith(tx, status),
-        updatedAt: tx.now,
-      }),
+      timeline: timelinePlus(
+        isNewStatus ? [...steps, {step: status, at: tx.now}] : steps,
+      ),
+      updatedAt: isNewStatus ? tx.now : undefined,
     })
     .where('id', '=', id)
     .execute();
@@ -137,4 +143,14 @@ export async function markReplaced(
     .where('id', '=', original.id)
     .execute();
   await recordStep(tx, original, 'replaced');
+}
+
+/** Takes up a replaced application again, since its error hid an account. */
+export async function reinstate(tx: Transaction, original: ApplicationRow) {
+  await tx.db
+    .updateTable('applications')
+    .set({replacedBy: null})
+    .where('id', '=', original.id)
+    .execute();
+  await retryApplication(tx, original, original.attempt);
 }

@@ -1,3 +1,53 @@
+import {
+  listConnections,
+  listFailures,
+  removeConnection,
+  retryFailures,
+  saveConnection,
+  testConnection,
+} from '@vereda/domain/coreBanking/wire';
 import type {Subject} from '../platform/subject';
+import {eraseCases, sweepCoreCases} from './cases';
+import {
+  deleteConnection,
+  loadConnections,
+  storeConnection,
+  tryConnection,
+} from './connections';
+import {readFailures, retryAllFailed} from './failures';
+import {qualify} from './qualify';
+import {migrations} from './tables';
 
-export const coreBanking: Subject = {};
+declare module '../platform/transaction' {
+  interface Jobs {
+    sweepCoreCases: {};
+  }
+}
+
+export const coreBanking: Subject = {
+  migrations,
+  jobs: {qualify, sweepCoreCases},
+  schedules: {sweepCoreCases: '* * * * *'},
+  wrappedColumns: [{table: 'coreConnections', column: 'wrappedSecret'}],
+  eraseApplicants: eraseCases,
+  routes(api, services) {
+    const {write} = services;
+    api.route(listConnections, ['admin'], async () => ({
+      connections: await loadConnections(services),
+    }));
+    api.route(saveConnection, ['admin'], ({viewer, params, body}) =>
+      write(tx => storeConnection(tx, viewer, params.id, body)),
+    );
+    api.route(removeConnection, ['admin'], async ({viewer, params}) => {
+      await write(tx => deleteConnection(tx, viewer, params.id));
+      return {};
+    });
+    api.route(testConnection, ['admin'], ({params, body}) =>
+      tryConnection(services, params.id, body),
+    );
+    api.route(listFailures, ['admin'], () => readFailures(services));
+    api.route(retryFailures, ['admin'], async ({viewer}) => ({
+      retried: await retryAllFailed(services, viewer),
+    }));
+  },
+};

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
-  DEFAULT_TIMEOUT_SECONDS,
+  CONNECTION_DEFAULTS,
   type ConnectionInput,
 } from '@vereda/domain/coreBanking/connection';
 import {
@@ -90,7 +90,7 @@ export async function startFineract({
       kind: 'fineract',
       name: 'Fineract',
       baseUrl: server.origin + BASE_PATH,
-      timeoutSeconds: DEFAULT_TIMEOUT_SECONDS,
+      ...CONNECTION_DEFAULTS,
       tenant: TENANT,
       username: API_USER,
       officeId: 1,
