@@ -21,15 +21,19 @@ function answerPanel({
   core,
   mail,
   controls,
+  server,
 }: Backend): Connect.NextHandleFunction {
   let coreMode: HttpCoreMode = 'recommendation';
 
-  function apply(change: BackOfficeChange) {
+  async function apply(change: BackOfficeChange) {
     if (change.coreMode) {
       core.setMode((coreMode = change.coreMode));
     }
     if (change.decision) {
-      core.decide(change.decision.applicationId, change.decision.verdict);
+      const {applicationId, verdict} = change.decision;
+      core.decide(applicationId, verdict);
+      // The server would ask the core again by itself, but only minutes later.
+      await server.services.write(async tx => tx.enqueue('qualify', {applicationId}));
     }
     controls.clockOffsetMs = change.clockOffsetMs ?? controls.clockOffsetMs;
     controls.isRoutingDown = change.isRoutingDown ?? controls.isRoutingDown;
@@ -41,10 +45,10 @@ function answerPanel({
     clockOffsetMs: controls.clockOffsetMs,
     referrals: core.accounts
       .filter(({status}) => status === 'referred')
-      .map(({applicationId, coreRef, received}) => ({
+      .map(({applicationId, coreRef, clientName}) => ({
         applicationId,
         coreRef,
-        applicant: received.client.fullName,
+        applicant: clientName,
       }))
       .reverse(),
     mail: mail.inbox.toReversed(),
@@ -53,7 +57,7 @@ function answerPanel({
   return async (request, reply) => {
     try {
       if (request.method === 'PATCH') {
-        apply((await json(request)) as BackOfficeChange);
+        await apply((await json(request)) as BackOfficeChange);
       }
       reply
         .setHeader('content-type', 'application/json')
