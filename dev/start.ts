@@ -5,7 +5,7 @@ import accounts from './accounts.json';
 import {startBackend} from './backend';
 import {createDatabaseIfMissing, devDatabaseUrl} from './database';
 import {servePreview} from './preview/host';
-import {foundLender, isEmpty} from './sample/lender';
+import {isEmpty, runSample, seedHistory} from './sample';
 
 async function readPort(name: string, usual: number) {
   const port = Number(process.env[name] || usual);
@@ -39,7 +39,7 @@ async function seedIfEmpty(databaseUrl: string) {
   const backend = await startBackend({databaseUrl});
   if (await isEmpty(backend)) {
     console.log('Creating the sample lender…');
-    await foundLender(backend);
+    await seedHistory(backend);
   }
   await backend.stop();
 }
@@ -51,6 +51,7 @@ async function start() {
   await seedIfEmpty(databaseUrl);
 
   const backend = await startBackend({databaseUrl, settings: {port}});
+  const stopSample = await runSample(backend);
   const preview = await servePreview(backend, previewPort);
 
   console.log(`
@@ -67,7 +68,7 @@ async function start() {
   }
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  await preview.close();
+  await Promise.all([stopSample(), preview.close()]);
   await backend.stop();
 }
 

@@ -33,7 +33,9 @@ function answerPanel({
       const {applicationId, verdict} = change.decision;
       core.decide(applicationId, verdict);
       // The server would ask the core again by itself, but only minutes later.
-      await server.services.write(async tx => tx.enqueue('qualify', {applicationId}));
+      await server.services.write(async tx =>
+        tx.enqueue('qualify', {applicationId}),
+      );
     }
     controls.clockOffsetMs = change.clockOffsetMs ?? controls.clockOffsetMs;
     controls.isRoutingDown = change.isRoutingDown ?? controls.isRoutingDown;
