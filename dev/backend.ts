@@ -3,6 +3,7 @@ import {createLog} from '@vereda/server/platform/log';
 import {createSmtpMailer} from '@vereda/server/platform/mailer';
 import {readSettings, type Settings} from '@vereda/server/platform/settings';
 import type {Ports} from '@vereda/server/platform/subject';
+import {createPlanner} from '@vereda/server/routing/solver/planner';
 import {startServer} from '@vereda/server/server';
 import {createCertificate, fetchTrusting} from './certificate';
 import {createDatabaseIfMissing} from './database';
@@ -34,6 +35,7 @@ export async function startBackend(options: BackendOptions) {
   const mail = await startMailStandIn(certificate);
   const core = await startHttpCore({tls: certificate});
   const controls = {clockOffsetMs: 0, isRoutingDown: false};
+  const planRoute = createPlanner();
   const fetch = fetchTrusting(certificate.cert);
 
   const settings: Settings = {
@@ -46,6 +48,7 @@ export async function startBackend(options: BackendOptions) {
     log: createLog(settings.logLevel),
     mailer: createSmtpMailer(settings, {ca: certificate.cert}),
     fetch,
+    planRoute: (...request) => controls.isRoutingDown ? Promise.reject(new Error('Routing is down')) : planRoute(...request),
     ...options.ports,
   };
   const server = await startServer(settings, ports);

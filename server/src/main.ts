@@ -2,6 +2,7 @@ import {createLog} from './platform/log';
 import {createSmtpMailer} from './platform/mailer';
 import {readSettings, SetupError, type Settings} from './platform/settings';
 import type {Ports} from './platform/subject';
+import {createPlanner} from './routing/solver/planner';
 import {startServer} from './server';
 
 type Command = (
@@ -33,6 +34,7 @@ async function main([name = 'serve', ...args]: string[]) {
     log: createLog(settings.logLevel),
     mailer: createSmtpMailer(settings),
     fetch,
+    planRoute: createPlanner(),
   };
   await command(settings, ports, args);
 }

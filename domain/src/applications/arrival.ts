@@ -1,9 +1,10 @@
 import type {Application} from '../records/application';
+import {isOlderEdit} from '../sync/edits';
 import {canRetry} from './status';
 
 type Stored = Pick<
   Application,
-  'status' | 'attempt' | 'updatedAt' | 'replacedBy'
+  'status' | 'attempt' | 'updatedAt' | 'edit' | 'replacedBy'
 >;
 
 /** What a server does with an application, given the one that it holds under that id. */
@@ -13,7 +14,7 @@ export function judgeArrival(sent: Application, stored: Stored | undefined) {
     return isRetry && canRetry(stored) ? 'retry' : 'already_submitted';
   }
   if (sent.status === 'draft') {
-    return stored && stored.updatedAt > sent.updatedAt ? 'superseded' : 'store';
+    return stored && isOlderEdit(sent, stored) ? 'superseded' : 'store';
   }
   return sent.status === 'queued' ? 'store' : 'wrongStatus';
 }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editStamps} from '../sync/edits';
 import {id, instant, latitude, longitude, optional, text} from './values';
 
 export const applicantSchema = z.object({
@@ -15,6 +16,6 @@ export const applicantSchema = z.object({
   createdBy: id,
   /** Set by the server, which then sends the personal fields empty. */
   erased: optional(z.boolean()),
-  updatedAt: optional(instant),
+  ...editStamps,
 });
 export type Applicant = z.infer<typeof applicantSchema>;

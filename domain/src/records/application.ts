@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editStamps} from '../sync/edits';
 import {fieldKey} from './formTemplate';
 import {
   id,
@@ -97,6 +98,7 @@ export const applicationSchema = z.object({
   createdAt: optional(instant),
   /** When the agent pressed Submit. */
   submittedAt: optional(instant),
+  ...editStamps,
   updatedAt: instant,
   /** Retry raises it, which lets the server take the application from error. */
   attempt: z.int32().min(0).default(0),

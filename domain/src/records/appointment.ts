@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editStamps} from '../sync/edits';
 import {
   fixSchema,
   id,
@@ -66,7 +67,7 @@ export const appointmentSchema = z.object({
   cancelReason: optional(text(500)),
   routeOrder: optional(z.int32().min(0)),
   checkIn: optional(checkInSchema),
-  updatedAt: optional(instant),
+  ...editStamps,
 
   // The server owns the rest.
   history: z.array(historyEntrySchema).default([]),

@@ -1,6 +1,7 @@
 import {z} from 'zod';
+import {editStamps} from '../sync/edits';
 import {conditionSchema} from './condition';
-import {id, instant, optional, requiredText, text} from './values';
+import {id, optional, requiredText, text} from './values';
 
 export const metricDefinitionSchema = z.object({
   id,
@@ -12,6 +13,6 @@ export const metricDefinitionSchema = z.object({
   numerator: optional(conditionSchema),
   field: optional(text(80)),
   target: optional(z.number()),
-  updatedAt: optional(instant),
+  ...editStamps,
 });
 export type MetricDefinition = z.infer<typeof metricDefinitionSchema>;

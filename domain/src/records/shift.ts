@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {editStamps} from '../sync/edits';
 import {fixSchema, id, instant, optional} from './values';
 
 export const shiftSchema = z.object({
@@ -6,7 +7,7 @@ export const shiftSchema = z.object({
   agentId: id,
   startedAt: instant,
   endedAt: optional(instant),
-  updatedAt: optional(instant),
+  ...editStamps,
 });
 export type Shift = z.infer<typeof shiftSchema>;
 

@@ -2,13 +2,17 @@ import {z} from 'zod';
 import {teamSchema, userSchema} from '../records/user';
 import {email} from '../records/values';
 import {endpoint} from './endpoint';
-import {pageSchema} from './sync';
+import {pageLimit, pageSchema} from './sync';
 
 export const signIn = endpoint({
   method: 'POST',
   path: '/auth/login',
   summary: 'Sign in, and read the first page of changes',
-  body: z.object({email, password: z.string().min(1).max(200)}),
+  body: z.object({
+    email,
+    password: z.string().min(1).max(200),
+    limit: pageLimit,
+  }),
   reply: pageSchema.extend({
     token: z.string(),
     user: userSchema,

@@ -6,6 +6,12 @@ import {errorCode} from './errors';
 
 export const MAX_SYNC_ITEMS = 500;
 export const MAX_BODY_BYTES = 8 * 1024 * 1024;
+export const MAX_PAGE_SIZE = 2500;
+
+/** Asks for a smaller page, so that it can cross a slow link in time. */
+export const pageLimit = optional(
+  z.coerce.number().int().min(1).max(MAX_PAGE_SIZE),
+);
 
 const cursor = text(8000);
 const op = z.enum(['upsert', 'delete']);
@@ -56,7 +62,7 @@ export const pullChanges = endpoint({
   method: 'GET',
   path: '/changes',
   summary: 'Read what changed since a cursor',
-  query: z.object({since: optional(cursor)}),
+  query: z.object({since: optional(cursor), limit: pageLimit}),
   reply: pageSchema,
 });
 
@@ -69,6 +75,7 @@ export const pushItems = endpoint({
     items: z.array(z.unknown()).max(MAX_SYNC_ITEMS),
     sentAt: optional(instant),
     since: optional(cursor),
+    limit: pageLimit,
   }),
   maxBodyBytes: MAX_BODY_BYTES,
   reply: pageSchema.partial().extend({results: z.array(syncResultSchema)}),

@@ -1,3 +1,5 @@
+import type {signIn} from '@vereda/domain/wire/auth';
+import type {InputOf} from '@vereda/domain/wire/endpoint';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';
 import {readPage} from '../platform/feed/readPage';
@@ -8,7 +10,7 @@ import {loadTeams, toUser} from './users';
 
 export async function signInWithPassword(
   services: Services,
-  {email, password}: {email: string; password: string},
+  {email, password, limit}: InputOf<typeof signIn>['body'],
 ) {
   const row = await services.db
     .selectFrom('users')
@@ -32,5 +34,5 @@ export async function signInWithPassword(
     ? await loadTeams(services, [user.teamId])
     : [];
   const viewer = await withScope(services, {...user, sessionId});
-  return {token, user, team, ...(await readPage(services, viewer))};
+  return {token, user, team, ...(await readPage(services, viewer, {limit}))};
 }

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Applicant} from '@vereda/domain/records/applicant';
+import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
@@ -63,7 +64,7 @@ function toRow(
   }
 
   // The latest details win, and so does the latest consent, each by its own stamp.
-  const isStale = stored !== undefined && stored.updatedAt > updatedAt;
+  const isStale = stored && before && isOlderEdit(sent, before);
   const isNewConsent = (sent.consentAt ?? '') > (before?.consentAt ?? '');
   if (isStale && !isNewConsent) {
     return new Refusal('superseded', undefined, before);
@@ -71,7 +72,15 @@ function toRow(
   const key = stored?.wrappedKey
     ? tx.keyring.unwrap(stored.wrappedKey, id)
     : newKey();
-  const edited = {fullName, idNumber, phone, address, lat, lng};
+  const edited = {
+    fullName,
+    idNumber,
+    phone,
+    address,
+    lat,
+    lng,
+    edit: sent.edit,
+  };
   const details = {
     ...(isStale ? {...edited, ...before} : {...before, ...edited}),
     ...(isNewConsent && {

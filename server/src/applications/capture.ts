@@ -70,6 +70,7 @@ export function capture(
         timeline: JSON.stringify([{step: 'draft', at: createdAt}]),
         sealedForm: sealedForm.seal(key, id, {answers, typed, step}),
         updatedAt,
+        edit: sent.edit,
       },
     };
   }

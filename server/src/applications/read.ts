@@ -89,6 +89,7 @@ export async function loadApplications(
       submittedAt: row.submittedAt ?? undefined,
       syncedAt: row.syncedAt,
       updatedAt: row.updatedAt,
+      edit: row.edit ?? undefined,
     };
   });
 }

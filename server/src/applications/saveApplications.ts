@@ -102,7 +102,11 @@ function judge(sent: Application, batch: Batch): Verdict {
   }
   const arrival = judgeArrival(
     sent,
-    stored && {...stored, replacedBy: stored.replacedBy ?? undefined},
+    stored && {
+      ...stored,
+      replacedBy: stored.replacedBy ?? undefined,
+      edit: stored.edit ?? undefined,
+    },
   );
   if (arrival === 'already_submitted' || arrival === 'superseded') {
     return {serverWins: arrival};

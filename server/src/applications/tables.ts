@@ -43,6 +43,7 @@ declare module '../platform/database/connect' {
       submittedAt: string | null;
       syncedAt: string;
       updatedAt: string;
+      edit: NonNullable<Application['edit']> | null;
     };
     attachments: {
       id: string;
@@ -81,7 +82,8 @@ export const migrations = {
       created_at timestamptz not null,
       submitted_at timestamptz,
       synced_at timestamptz not null,
-      updated_at timestamptz not null
+      updated_at timestamptz not null,
+      edit jsonb
     );
     create index on applications (applicant_id);
     create index on applications (agent_id, submitted_at);

@@ -14,13 +14,12 @@ declare module '../platform/transaction' {
 export const sync: Subject = {
   routes(api, services) {
     api.route(pullChanges, ROLES, ({viewer, query}) =>
-      readPage(services, viewer, query.since),
+      readPage(services, viewer, query),
     );
 
     api.route(pushItems, ROLES, async ({viewer, body}) => ({
       results: await applyItems(services, viewer, body),
-      ...(body.since !== undefined &&
-        (await readPage(services, viewer, body.since))),
+      ...(body.since !== undefined && (await readPage(services, viewer, body))),
     }));
   },
   jobs: {pruneFeed},

@@ -1,15 +1,13 @@
 import {sql} from 'kysely';
 import type {AnyRecord} from '@vereda/domain/sync/entities';
 import {toInstant} from '@vereda/domain/time/units';
-import type {Change, Page} from '@vereda/domain/wire/sync';
+import {MAX_PAGE_SIZE, type Change, type Page} from '@vereda/domain/wire/sync';
 import type {Database, Tables} from '../database/connect';
 import {anyOf} from '../database/rows';
 import type {Services} from '../subject';
 import type {Viewer} from '../viewer';
 import {readCursor, writeCursor} from './cursor';
 import {streamsOf} from './streams';
-
-const PAGE_SIZE = 2500;
 
 type Row = Tables['feed'] & {place: number};
 
@@ -18,6 +16,7 @@ async function readRows(
   viewer: Viewer,
   streams: string[],
   positions: number[],
+  limit: number,
 ) {
   // A record that left one of a supervisor's agents may have gone to another.
   const {rows} = await sql<Row>`
@@ -33,10 +32,10 @@ async function readRows(
         select * from feed
         where stream = place.stream and seq > place.seq
           and (state <> 'private' or stream = ${viewer.id})
-        order by seq limit ${PAGE_SIZE}
+        order by seq limit ${limit}
       ) entry
     order by place.ordinality, entry.seq
-    limit ${PAGE_SIZE}
+    limit ${limit}
   `.execute(db);
   return rows;
 }
@@ -84,13 +83,13 @@ async function toChanges(
 export async function readPage(
   services: Services,
   viewer: Viewer,
-  since?: string,
+  {since, limit = MAX_PAGE_SIZE}: {since?: string; limit?: number},
 ): Promise<Page> {
   const {db, clock} = services;
   const streams = streamsOf(viewer);
   const {positions, reset} = await readCursor(db, streams, since);
   const resumed = reset ? undefined : since;
-  const rows = await readRows(db, viewer, streams, positions);
+  const rows = await readRows(db, viewer, streams, positions, limit);
   for (const {place, seq} of rows) {
     positions[place] = seq;
   }
@@ -103,7 +102,7 @@ export async function readPage(
   return {
     changes: since ? changes : changes.filter(change => change.op === 'upsert'),
     cursor,
-    more: rows.length === PAGE_SIZE,
+    more: rows.length === limit,
     serverTime: toInstant(clock.now()),
     reset,
   };
