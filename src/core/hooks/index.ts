@@ -1,0 +1,13 @@
+export {useDevice} from '../device/context';
+export {useIsInView} from './focus';
+export {
+  useEntry,
+  useInstitution,
+  useRecord,
+  useRecords,
+  useUser,
+} from './records';
+export {useServerCommand, useServerQuery} from './server';
+export {useSession, useWorkspace} from './session';
+export {useIsOnline, useNotices, useSyncStatus, useUnsentWork} from './sync';
+export {useEvery, useNow} from './time';

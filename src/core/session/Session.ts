@@ -1,0 +1,198 @@
+import {createStore} from 'zustand/vanilla';
+import {signIn, signOut} from '@vereda/domain/wire/auth';
+import type {Refusal} from '@vereda/domain/wire/errors';
+import type {Page} from '@vereda/domain/wire/sync';
+import {Api} from '../api/Api';
+import type {Device} from '../device';
+import {codeOf, type ProblemCode} from '../Fault';
+import {oneAtATime} from '../sync/oneAtATime';
+import {SYNC_EVERY_MS} from '../sync/SyncEngine';
+import type {Vault} from '../vault/Vault';
+import {Vaults} from '../vault/Vaults';
+import {wipeDeactivatedOthers} from './absentUsers';
+import {Credentials, type SecretKind} from './Credentials';
+import {IdleWatch} from './IdleWatch';
+import {makeVerifier} from './verifier';
+import {openWorkspace, type Workspace} from './workspace';
+
+const PAGE_FOR_SLOW_LINK = 10;
+
+export type SessionState =
+  | {phase: 'starting'}
+  | {phase: 'failed'; problem: ProblemCode}
+  | {phase: 'signedOut'; reason?: 'deactivated' | 'keyLost'}
+  | {phase: 'locked' | 'open'; workspace: Workspace};
+
+/** Who is using the phone. It alone signs in, locks and wipes. */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({phase: 'starting'}));
+  readonly idle: IdleWatch;
+
+  private readonly vaults: Vaults;
+  private firstPageLimit?: number;
+
+  constructor(private readonly device: Device) {
+    this.vaults = new Vaults(device);
+    this.idle = new IdleWatch(device, () => this.lock());
+  }
+
+  get workspace() {
+    const state = this.state.getState();
+    return 'workspace' in state ? state.workspace : undefined;
+  }
+
+  async start() {
+    const {camera, clock, connectivity, lifecycle} = this.device;
+    this.inBackground(camera.sweep());
+    await this.resume();
+
+    const checkOthers = oneAtATime(() =>
+      wipeDeactivatedOthers(this.device, this.vaults),
+    );
+    const keepChecking = () => {
+      this.inBackground(checkOthers());
+      clock.after(SYNC_EVERY_MS, keepChecking);
+    };
+    keepChecking();
+    connectivity.watch(
+      isOnline => isOnline && this.inBackground(checkOthers()),
+    );
+    lifecycle.watch(() => this.checkpoint());
+  }
+
+  /** Opens the last user's vault, locked. After a failure it can be tried again. */
+  async resume() {
+    try {
+      await this.vaults.load();
+      const userId = this.vaults.currentUserId;
+      const vault = userId ? await this.vaults.open(userId) : undefined;
+      const credentials = vault && Credentials.load(this.device, vault);
+      if (credentials) {
+        await this.enter('locked', vault, credentials);
+      } else {
+        this.show({phase: 'signedOut', reason: userId ? 'keyLost' : undefined});
+      }
+    } catch (error) {
+      this.report(error);
+      this.show({phase: 'failed', problem: codeOf(error)});
+    }
+  }
+
+  async signIn(email: string, password: string) {
+    const body = {email, password, limit: this.firstPageLimit};
+    const [{token, user, ...page}, verifier] = await Promise.all([
+      new Api(this.device).call(signIn, {body}),
+      makeVerifier(this.device.ciphers, password),
+    ]).catch(error => {
+      if (codeOf(error) === 'timeout') {
+        this.firstPageLimit = PAGE_FOR_SLOW_LINK;
+      }
+      throw error;
+    });
+
+    const vault =
+      (await this.vaults.open(user.id)) ?? (await this.vaults.create(user.id));
+    await this.vaults.makeCurrent(user.id);
+    const credentials = Credentials.afterSignIn(this.device, vault, {
+      user,
+      token,
+      password: verifier,
+    });
+    this.idle.restart();
+    await this.enter('open', vault, credentials, page);
+  }
+
+  async unlock(kind: SecretKind, secret: string) {
+    const {workspace} = this;
+    await workspace?.credentials.check(kind, secret);
+    if (workspace && workspace === this.workspace) {
+      this.idle.restart();
+      this.show({phase: 'open', workspace});
+    }
+  }
+
+  lock() {
+    const state = this.state.getState();
+    if (state.phase === 'open') {
+      this.show({...state, phase: 'locked'});
+    }
+  }
+
+  /** Wipes the user's vault, unsent work included: the caller has asked first. */
+  async signOut() {
+    // With no signal the token cannot be revoked, but its only copy is destroyed.
+    this.workspace?.api.call(signOut, {}).catch(() => undefined);
+    await this.wipe();
+  }
+
+  private async enter(
+    phase: 'locked' | 'open',
+    vault: Vault,
+    credentials: Credentials,
+    firstPage?: Page,
+  ) {
+    this.workspace?.close();
+    try {
+      const workspace = await openWorkspace(
+        this.device,
+        vault,
+        credentials,
+        refusal => {
+          if (workspace === this.workspace) {
+            this.inBackground(this.obey(refusal, workspace));
+          }
+        },
+      );
+      workspace.sync.start(firstPage);
+      this.show({phase, workspace});
+      this.checkpoint();
+    } catch (error) {
+      this.report(error);
+      this.show({phase: 'failed', problem: codeOf(error)});
+    }
+  }
+
+  private async obey({code}: Refusal, {credentials}: Workspace) {
+    if (code === 'user_deactivated') {
+      await this.wipe('deactivated');
+    } else if (code === 'unauthenticated') {
+      this.lock();
+      credentials.expire();
+    }
+  }
+
+  private async wipe(reason?: 'deactivated') {
+    const {workspace} = this;
+    const userId = workspace?.user().id ?? this.vaults.currentUserId;
+    this.show({phase: 'starting'});
+    workspace?.close();
+    try {
+      if (userId) {
+        await this.vaults.wipe(userId);
+      }
+    } finally {
+      this.show({phase: 'signedOut', reason});
+    }
+  }
+
+  private checkpoint() {
+    const {workspace} = this;
+    if (workspace) {
+      this.inBackground(
+        this.vaults.checkpoint(workspace.user().id, workspace.vault),
+      );
+    }
+  }
+
+  private show(state: SessionState) {
+    this.state.setState(state, true);
+  }
+
+  private inBackground(work: Promise<void>) {
+    work.catch(error => this.report(error));
+  }
+
+  private report(error: unknown) {
+    this.device.crashes.report(`session.${codeOf(error)}`);
+  }
+}

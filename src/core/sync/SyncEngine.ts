@@ -1,0 +1,193 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {awaitsDecision} from '@vereda/domain/applications/status';
+import type {Entity} from '@vereda/domain/sync/entities';
+import {MINUTE_MS} from '@vereda/domain/time/units';
+import type {Page} from '@vereda/domain/wire/sync';
+import type {Stop} from '../device/system';
+import {codeOf, type ProblemCode} from '../Fault';
+import type {Attachments} from './Attachments';
+import type {SyncContext} from './context';
+import {costsAnAttempt} from './delivery';
+import {Download} from './Download';
+import {Exchange} from './Exchange';
+import {oneAtATime} from './oneAtATime';
+
+export const SYNC_EVERY_MS = MINUTE_MS;
+const SOONEST_POLL_MS = 400;
+
+export interface SyncStatus {
+  /** Whether the server answered last time, or the phone has since found or lost signal. */
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** Why the last sync failed as a whole. */
+  problem?: ProblemCode;
+  lastSyncedAt?: string;
+  isClockWrong: boolean;
+  hasDownloaded: boolean;
+  downloadedCount: number;
+}
+
+/** Decides when to sync: on an edit, on reconnecting, every minute, and sooner for a decision. */
+export class SyncEngine {
+  readonly status: StoreApi<SyncStatus>;
+  /** Syncs what is due. It never rejects: `status` tells how it went. */
+  readonly run = oneAtATime(() => this.syncRecords());
+
+  private readonly upload = oneAtATime(() => this.sendAttachments());
+  private readonly download: Download;
+  private readonly exchange: Exchange;
+  private watchers?: Stop[];
+  private stopTimer?: Stop;
+  private hasSignal = true;
+  /** When something last happened that the user is waiting to see through. */
+  private eagerSince = -Infinity;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly attachments: Attachments,
+  ) {
+    this.download = new Download(context);
+    this.exchange = new Exchange(context, this.download);
+    this.status = createStore<SyncStatus>(() => ({
+      isOnline: true,
+      isSyncing: false,
+      lastSyncedAt: context.vault.get('lastSyncedAt'),
+      ...this.progress(),
+    }));
+  }
+
+  /** Sign-in brings a first page, which is of use unless the phone has a cursor of its own. */
+  start(firstPage?: Page) {
+    this.stop();
+    const {device, records, vault, notices} = this.context;
+    if (vault.isDamaged) {
+      device.crashes.report('vault.damaged');
+      notices.add('vaultDamaged');
+      this.download.startAfresh('restored');
+      vault.isDamaged = false;
+    }
+    if (firstPage && !this.download.cursor) {
+      records.batch(() => this.exchange.receive(firstPage));
+      this.status.setState(this.progress());
+    }
+    this.watchers = [];
+    this.watchers.push(
+      records.changes.subscribe(
+        (now, before) => now.urgent !== before.urgent && this.runSoon(),
+      ),
+      device.lifecycle.watch(
+        isInForeground => isInForeground && this.runSoon(),
+      ),
+      device.connectivity.watch(hasSignal => {
+        this.hasSignal = hasSignal;
+        this.status.setState({isOnline: hasSignal});
+        if (hasSignal) {
+          this.skipBackoff();
+          this.runSoon();
+        }
+      }),
+    );
+    this.runSoon();
+  }
+
+  stop() {
+    this.watchers?.forEach(stop => stop());
+    this.watchers = undefined;
+    this.stopTimer?.();
+  }
+
+  /** "Sync now": skips the backoff. */
+  syncNow() {
+    this.skipBackoff();
+    return this.run();
+  }
+
+  /** Sends a refused item once more. */
+  sendAgain(entity: Entity, id: string) {
+    const {records} = this.context;
+    if (records.entry(entity, id)?.item) {
+      records.enqueue(entity, id, records.get(entity, id));
+    }
+    return this.syncNow();
+  }
+
+  private skipBackoff() {
+    this.exchange.skipBackoff();
+    this.attachments.skipBackoff();
+  }
+
+  // On a timer, so that the edits of one action travel together.
+  private runSoon() {
+    this.eagerSince = this.context.device.clock.now();
+    this.context.device.clock.after(0, this.run);
+  }
+
+  private progress() {
+    return {
+      isClockWrong: this.context.clock.isPhoneWrong,
+      hasDownloaded: this.download.hasCompleted,
+      downloadedCount: this.download.arrivedCount,
+    };
+  }
+
+  private async syncRecords() {
+    if (!this.watchers) {
+      return;
+    }
+    const {vault, clock, device} = this.context;
+    this.status.setState({isSyncing: true});
+    try {
+      while (this.watchers && (await this.exchange.run(this.hasSignal))) {
+        this.status.setState(this.progress());
+      }
+      await this.attachments.purge();
+      const lastSyncedAt = clock.stamp();
+      vault.set('lastSyncedAt', lastSyncedAt);
+      this.status.setState({isOnline: true, problem: undefined, lastSyncedAt});
+      void this.upload();
+    } catch (error) {
+      const problem = codeOf(error);
+      if (
+        this.watchers &&
+        costsAnAttempt(problem) &&
+        problem !== this.status.getState().problem
+      ) {
+        device.crashes.report(`sync.${problem}`);
+      }
+      this.status.setState({
+        isOnline: this.hasSignal && problem !== 'unreachable',
+        problem,
+      });
+    }
+    this.status.setState({isSyncing: false, ...this.progress()});
+    this.scheduleNext();
+  }
+
+  private async sendAttachments() {
+    let confirming: Promise<void> | undefined;
+    await this.attachments.sendDue(() => {
+      this.eagerSince = this.context.device.clock.now();
+      confirming = this.run();
+    });
+    // Until the server's record confirms a file, the next pass would send it again.
+    await confirming;
+  }
+
+  private scheduleNext() {
+    const {device, records} = this.context;
+    this.stopTimer?.();
+    if (!this.watchers) {
+      return;
+    }
+    const isWaiting =
+      this.status.getState().problem === 'unreachable' ||
+      records.all('application').some(({status}) => awaitsDecision(status));
+    // The longer the wait has been, the less often it is worth asking.
+    const waitedMs =
+      this.hasSignal && isWaiting
+        ? Math.abs(device.clock.now() - this.eagerSince)
+        : Infinity;
+    const delayMs = Math.min(SOONEST_POLL_MS + waitedMs / 4, SYNC_EVERY_MS);
+    this.stopTimer = device.clock.after(delayMs, this.run);
+  }
+}

@@ -1,0 +1,74 @@
+import type {AnyRecord} from '@vereda/domain/sync/entities';
+import type {SyncResult} from '@vereda/domain/wire/sync';
+import type {ProblemCode} from '../Fault';
+import {applicantIdOf, type QueueItem} from '../records/entry';
+import type {SyncContext} from './context';
+import {afterFailure, isDefinite} from './delivery';
+import {forgetApplicant} from './forget';
+
+/** Undefined when the record was edited again while this item was in flight. */
+function entryOf({records}: SyncContext, sent: QueueItem) {
+  const entry = records.entry(sent.entity, sent.entityId);
+  return entry?.item?.id === sent.id ? entry : undefined;
+}
+
+export function backOff(
+  context: SyncContext,
+  sent: QueueItem,
+  code: ProblemCode,
+) {
+  const entry = entryOf(context, sent);
+  if (entry) {
+    context.records.put({
+      ...entry,
+      item: {...sent, ...afterFailure(sent, code, context.clock.now())},
+    });
+  }
+}
+
+/** Acts on the server's answer to one item. */
+export function settle(
+  context: SyncContext,
+  sent: QueueItem,
+  result: SyncResult | undefined,
+) {
+  const {records, notices, device} = context;
+  const entry = entryOf(context, sent);
+  if (!entry) {
+    return;
+  }
+  const {entity, id} = entry;
+  const code = result?.code;
+  const theirs = result?.data as AnyRecord | undefined;
+
+  if (result && result.status < 300) {
+    if (entry.isWithdrawn && entity === 'applicant') {
+      records.put({...entry, item: undefined});
+    } else {
+      records.adopt(entity, id, entry.isWithdrawn ? undefined : entry.record);
+    }
+  } else if (
+    theirs &&
+    (code === 'already_submitted' || code === 'superseded')
+  ) {
+    if (code === 'superseded' && entry.theirs) {
+      notices.add('editSuperseded');
+    }
+    records.adopt(entity, id, theirs);
+  } else if (code === 'erased') {
+    forgetApplicant(context, applicantIdOf(entry) ?? id);
+    records.adopt(entity, id, undefined);
+  } else if (code === 'reassigned') {
+    notices.add('visitReassigned');
+    records.adopt(entity, id, undefined);
+  } else if (code && isDefinite(code)) {
+    device.crashes.report(`sync.${entity}.${code}`);
+    records.put({
+      ...entry,
+      theirs: theirs ?? entry.theirs,
+      item: {...sent, lastError: code, isRefused: true},
+    });
+  } else {
+    backOff(context, sent, code ?? 'bad_reply');
+  }
+}
