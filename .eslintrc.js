@@ -2,7 +2,7 @@ const {readdirSync} = require('node:fs');
 const {join} = require('node:path');
 
 // The only features that another feature may import.
-const LEAF_FEATURES = ['applicants', 'conditions', 'forms', 'notes'];
+const LEAF_FEATURES = ['applicants', 'conditions', 'forms', 'notes', 'sync'];
 
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',

@@ -48,7 +48,10 @@ export async function startBackend(options: BackendOptions) {
     log: createLog(settings.logLevel),
     mailer: createSmtpMailer(settings, {ca: certificate.cert}),
     fetch,
-    planRoute: (...request) => controls.isRoutingDown ? Promise.reject(new Error('Routing is down')) : planRoute(...request),
+    planRoute: (...request) =>
+      controls.isRoutingDown
+        ? Promise.reject(new Error('Routing is down'))
+        : planRoute(...request),
     ...options.ports,
   };
   const server = await startServer(settings, ports);

@@ -1,0 +1,3 @@
+import type {Screens} from '@shared/types/navigation';
+
+export const peopleScreens = {} satisfies Screens;

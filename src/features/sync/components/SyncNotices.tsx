@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {useNotices, useSyncStatus, useWorkspace} from '@core/hooks';
+import {Banner} from '@shared/components';
+import {useTrySaving} from '@shared/hooks/useTrySaving';
+
+/** What the user should know about their phone and its records. Usually nothing. */
+export function SyncNotices() {
+  const {t} = useTranslation('sync');
+  const {notices} = useWorkspace();
+  const trySaving = useTrySaving();
+  const unread = useNotices();
+  const isClockWrong = useSyncStatus(status => status.isClockWrong);
+  const isStorageFull = useSyncStatus(
+    status => status.problem === 'storage_full',
+  );
+  return (
+    <>
+      {isStorageFull && <Banner tone="error" message={t('storageFull')} />}
+      {isClockWrong && (
+        <Banner tone="warning" icon="clock-o" message={t('clockWrong')} />
+      )}
+      {unread.map(notice => (
+        <Banner
+          key={notice}
+          tone={notice === 'vaultDamaged' ? 'warning' : 'info'}
+          message={t(`notices.${notice}`)}
+          action={{
+            label: t('dismiss'),
+            onPress: () => trySaving(() => notices.dismiss(notice)),
+          }}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import type {Entity} from '@vereda/domain/sync/entities';
+import {useUnsentWork} from '@core/hooks';
+import {needsAttention} from '@core/sync/delivery';
+import {Banner} from '@shared/components';
+import {useDeliveryText} from '../hooks/useDeliveryText';
+
+/** For a record's own screen: why it has not reached the server, if something went wrong. */
+export function SyncTrouble({entity, id}: {entity: Entity; id: string}) {
+  const {t} = useTranslation('sync');
+  const navigation = useNavigation();
+  const delivery = useUnsentWork().find(
+    work => work.entity === entity && work.id === id,
+  )?.delivery;
+  const message = useDeliveryText(delivery);
+  if (!delivery || !message) {
+    return null;
+  }
+  return (
+    <Banner
+      tone={needsAttention(delivery) ? 'error' : 'warning'}
+      title={t('onlyHere')}
+      message={message}
+      action={{
+        label: t('badge.attention'),
+        onPress: () => navigation.navigate('Sync'),
+      }}
+    />
+  );
+}
