@@ -2,7 +2,14 @@ const {readdirSync} = require('node:fs');
 const {join} = require('node:path');
 
 // The only features that another feature may import.
-const LEAF_FEATURES = ['applicants', 'conditions', 'forms', 'notes', 'sync'];
+const LEAF_FEATURES = [
+  'applicants',
+  'conditions',
+  'forms',
+  'notes',
+  'sync',
+  'visits',
+];
 
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
