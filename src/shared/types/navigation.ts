@@ -32,6 +32,7 @@ export interface Routes extends Record<TabName, undefined> {
   AppointmentDetail: {id: string};
   TemplateEditor: {id: string};
   AgentDay: {agentId: string};
+  Reassign: {appointmentIds: string[]};
   AgentMetrics: {agentId: string};
   RequestDeletion: {applicantId?: string} | undefined;
   DeletionRequests: undefined;

@@ -1,1 +1,12 @@
-export const notes = {} as const;
+export const notes = {
+  title: 'Notes',
+  empty: 'No notes yet.',
+  add: 'Add a note',
+  label: 'Note',
+  save: 'Save note',
+  required: 'Write the note first.',
+  seenByAgent: 'The agent sees it too. It cannot be changed later.',
+  seenBySupervisor: 'Your supervisor sees it too. It cannot be changed later.',
+  unsent: 'Waiting to be sent',
+  formerColleague: 'Former colleague',
+} as const;
