@@ -66,6 +66,24 @@ describe('publishing', () => {
     expect(await stored(draft)).toEqual(draft);
   });
 
+  it('names a mapping that the product’s core needs', async () => {
+    const {id: connectionId} = await lender.connectCore({
+      ...lender.core.connection,
+      kind: 'fineract',
+      tenant: 'default',
+      username: 'vereda',
+      officeId: 1,
+      idType: 'Id',
+    });
+    product = await lender.admin.save('product', aProduct({connectionId}));
+    const draft = await addDraft({
+      fields: [{...AMOUNT_FIELD, meaning: undefined}],
+    });
+    await expect(publish(draft)).rejects.toThrow(
+      'The form has no field for the core field amount.',
+    );
+  });
+
   it('needs a field, and a draft that exists', async () => {
     await expect(publish(await addDraft({fields: []}))).rejects.toThrow(
       'The form has no fields.',

@@ -12,10 +12,13 @@ export interface Figures {
   choices: Record<string, string>;
 }
 
-export const isAlwaysFigure = ({type, meaning}: Field) =>
+export const isAlwaysFigure = ({
+  type,
+  meaning,
+}: Pick<Field, 'type' | 'meaning'>) =>
   type === 'currency' || meaning === 'amount' || meaning === 'term';
 
-export const canBeFigure = ({type}: Field) =>
+export const canBeFigure = ({type}: Pick<Field, 'type'>) =>
   isNumeric(type) || type === 'select';
 
 export const isFigure = (field: Field) =>

@@ -51,12 +51,12 @@ function compileCall(
       return isDay(day) ? new Big(ageOn(today, day)) : undefined;
     };
   }
-  const places = second ? String(second.raw) : '0';
-  if (name === 'round' && args.length <= 2 && /^[0-8]$/.test(places)) {
+  const places = String(second?.raw);
+  if (name === 'round' && args.length === 2 && /^[0-8]$/.test(places)) {
     const term = compileTerm(first, references);
     return inputs => term(inputs)?.round(Number(places));
   }
-  if (name === 'min' || name === 'max') {
+  if ((name === 'min' || name === 'max') && second) {
     const terms = args.map(arg => compileTerm(arg, references));
     const direction = name === 'min' ? 1 : -1;
     return inputs =>

@@ -1,10 +1,18 @@
 import {conditionProblem, type ConditionProblem} from '../conditions/problems';
+import type {AdapterKind} from '../coreBanking/connection';
+import {
+  missingCoreFields,
+  targetsOf,
+  type CoreField,
+} from '../coreBanking/coreFields';
 import {MAX_PHOTOS, MAX_SIGNATURES} from '../records/application';
 import type {Field} from '../records/formTemplate';
+import type {ProductType} from '../records/product';
 import {isWholeMonths} from './checkField';
 import {compileForm, type CompiledField} from './compile';
 import {ADULT_AGE} from './dates';
 import {
+  fieldsOf,
   isCalculated,
   MEANING_TYPES,
   takesOptions,
@@ -28,6 +36,7 @@ export type TemplateProblemCode =
   | 'meaning_mismatch'
   | 'duplicate_meaning'
   | 'duplicate_core_field'
+  | 'missing_core_field'
   | 'too_many_photos'
   | 'too_many_signatures'
   | 'no_reason';
@@ -39,6 +48,8 @@ export interface TemplateProblem {
   label?: string;
   /** The position of the eligibility rule at fault, from 0. */
   rule?: number;
+  /** What the core needs and no field supplies. */
+  coreField?: CoreField;
 }
 
 type Found = TemplateProblemCode | false | undefined;
@@ -87,7 +98,10 @@ function formulaProblem(
 }
 
 /** Everything that stops a template from being published, in the order shown. */
-export function templateProblems(template: FormContent): TemplateProblem[] {
+export function templateProblems(
+  template: FormContent,
+  core?: {kind: AdapterKind; productType: ProductType},
+): TemplateProblem[] {
   const {fields, byKey, circular} = compileForm(template);
   const subjectOf = (key: string) => byKey.get(key);
   const problems: TemplateProblem[] = [];
@@ -104,8 +118,10 @@ export function templateProblems(template: FormContent): TemplateProblem[] {
   report({}, [fields.length === 0 && 'no_fields']);
   for (const compiled of fields) {
     const {field, pattern} = compiled;
-    const {key, label, type, meaning, coreField, showIf} = field;
+    const {key, label, type, meaning, showIf} = field;
     const {min = -Infinity, max = Infinity} = field;
+    const repeatedMeaning = meaning && pastLimit('duplicate_meaning', meaning);
+    const targets = [...new Set(targetsOf(field))];
     report({key, label}, [
       !label.trim() && 'no_label',
       pastLimit('duplicate_key', key),
@@ -119,8 +135,10 @@ export function templateProblems(template: FormContent): TemplateProblem[] {
       showIf && conditionProblem(showIf, subjectOf),
       circular.has(compiled) && 'cycle',
       !fitsMeaning(field) && 'meaning_mismatch',
-      meaning && pastLimit('duplicate_meaning', meaning),
-      !!coreField && pastLimit('duplicate_core_field', coreField),
+      repeatedMeaning,
+      ...(repeatedMeaning
+        ? []
+        : targets.map(name => pastLimit('duplicate_core_field', name))),
       type === 'photo' &&
         field.required &&
         pastLimit('too_many_photos', type, MAX_PHOTOS),
@@ -134,5 +152,10 @@ export function templateProblems(template: FormContent): TemplateProblem[] {
       !reason.trim() && 'no_reason',
     ]),
   );
+  if (core) {
+    missingCoreFields(core.kind, core.productType, fieldsOf(template)).forEach(
+      coreField => report({coreField}, ['missing_core_field']),
+    );
+  }
   return problems;
 }

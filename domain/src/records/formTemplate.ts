@@ -30,7 +30,7 @@ export type FieldMeaning = (typeof FIELD_MEANINGS)[number];
 
 export const fieldKey = text(64).min(1);
 
-const fieldSchema = z.object({
+export const fieldSchema = z.object({
   key: fieldKey,
   label: text(200),
   type: z.enum(FIELD_TYPES),

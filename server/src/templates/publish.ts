@@ -1,5 +1,7 @@
+import {connectionFor} from '@vereda/domain/coreBanking/connection';
 import {templateProblems} from '@vereda/domain/forms/templateProblems';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {loadConnections} from '../coreBanking/connections';
 import {audit} from '../platform/audit';
 import {EVERYONE} from '../platform/feed/streams';
 import type {Transaction} from '../platform/transaction';
@@ -11,7 +13,7 @@ import {lockTemplate, toTemplate} from './store';
 const lockProductOf = ({db}: Transaction, templateId: string) =>
   db
     .selectFrom('products')
-    .select('id')
+    .select('record')
     .where(
       'id',
       '=',
@@ -21,7 +23,7 @@ const lockProductOf = ({db}: Transaction, templateId: string) =>
         .where('id', '=', templateId),
     )
     .forNoKeyUpdate()
-    .execute();
+    .executeTakeFirst();
 
 export async function publish(
   tx: Transaction,
@@ -29,9 +31,9 @@ export async function publish(
   id: string,
   seenRevision?: number,
 ) {
-  await lockProductOf(tx, id);
+  const product = (await lockProductOf(tx, id))?.record;
   const stored = await lockTemplate(tx, id);
-  if (!stored) {
+  if (!product || !stored) {
     throw new Refusal('not_found');
   }
   if (seenRevision !== undefined && seenRevision !== stored.revision) {
@@ -40,7 +42,11 @@ export async function publish(
   if (stored.status !== 'draft') {
     return toTemplate(stored);
   }
-  const problems = templateProblems(toTemplate(stored));
+  const kind = connectionFor(product, await loadConnections(tx))?.kind;
+  const problems = templateProblems(
+    toTemplate(stored),
+    kind && {kind, productType: product.type},
+  );
   if (problems.length > 0) {
     throw new Refusal(
       'invalid_template',

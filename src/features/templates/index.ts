@@ -1,3 +1,17 @@
 import type {Screens} from '@shared/types/navigation';
+import {ProductScreen} from './screens/ProductScreen';
+import {TemplateScreen} from './screens/TemplateScreen';
+import {TemplatesScreen} from './screens/TemplatesScreen';
 
-export const templatesScreens = {} satisfies Screens;
+declare module '@shared/types/navigation' {
+  interface Routes {
+    Product: {productId: string};
+    ProductTerms: {productId: string};
+  }
+}
+
+export const templatesScreens = {
+  Templates: TemplatesScreen,
+  Product: ProductScreen,
+  TemplateEditor: TemplateScreen,
+} satisfies Screens;

@@ -1,33 +1,14 @@
-import {render} from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
-import {I18nextProvider} from 'react-i18next';
-import {TextInput} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {DeviceContext} from '@core/device/context';
 import {FormPage, useFormStore} from '@features/forms';
-import {UiProvider} from '@shared/components';
-import {FormatProvider} from '@shared/format';
-import {createI18n} from '@shared/i18n';
+import {NEW_INSTITUTION} from '@vereda/domain/records/institution';
+import {renderWithUi} from '../shared/renderWithUi';
 
-export const COLOMBIA = {
+const COLOMBIA = {
+  ...NEW_INSTITUTION,
   currency: 'COP',
-  currencyDecimals: 2,
   numberFormat: '1.234,56',
-  timeZone: 'America/Bogota',
 } as const;
-
-export const renderInApp = (element, device?) =>
-  render(
-    <GestureHandlerRootView>
-      <DeviceContext value={device}>
-        <I18nextProvider i18n={createI18n('en')}>
-          <FormatProvider institution={COLOMBIA}>
-            <UiProvider sheetTextInput={TextInput}>{element}</UiProvider>
-          </FormatProvider>
-        </I18nextProvider>
-      </DeviceContext>
-    </GestureHandlerRootView>,
-  );
 
 export function renderForm(template, initial = {}) {
   const files = new Map();
@@ -63,7 +44,7 @@ export function renderForm(template, initial = {}) {
     return <FormPage form={form} onSubmit={onSubmit} />;
   }
 
-  renderInApp(<Screen />, {
+  const device = {
     camera: {takePhoto},
     location,
     views: {SignaturePad},
@@ -71,7 +52,13 @@ export function renderForm(template, initial = {}) {
       toBytes: Buffer.from,
       toText: (bytes, encoding) => Buffer.from(bytes).toString(encoding),
     },
-  });
+  };
+  renderWithUi(
+    <DeviceContext value={device}>
+      <Screen />
+    </DeviceContext>,
+    {institution: COLOMBIA},
+  );
   const saved = () => onCheckpoint.mock.lastCall[0];
   return {attachments, takePhoto, readPad, location, onSubmit, saved};
 }

@@ -40,6 +40,7 @@ describe('publishing', () => {
       'meaning_mismatch',
       field('it', 'select', {meaning: 'term', options: ['One year']}),
     ],
+    ['duplicate_core_field', field('it', 'currency', {coreField: 'amount'})],
     ['duplicate_meaning', field('it', 'currency', {meaning: 'amount'})],
     ['duplicate_core_field', field('it', 'currency', {coreField: 'principal'})],
   ])('names the field that has the problem %s', (code, faulty) => {

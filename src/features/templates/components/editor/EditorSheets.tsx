@@ -1,0 +1,32 @@
+import type {Editor, EditorSheet} from '../../services/editor';
+import {FieldSheet} from '../fieldSheet/FieldSheet';
+import {FieldTypeSheet} from './FieldTypeSheet';
+import {FieldMenu, SectionMenu} from './menus';
+import {ProblemsSheet} from './ProblemsSheet';
+import {RuleSheet} from './RuleSheet';
+import {SectionSheet} from './SectionSheet';
+
+export function EditorSheets({
+  editor,
+  sheet,
+}: {
+  editor: Editor;
+  sheet: EditorSheet;
+}) {
+  switch (sheet.kind) {
+    case 'section':
+      return <SectionSheet editor={editor} {...sheet} />;
+    case 'sectionMenu':
+      return <SectionMenu editor={editor} {...sheet} />;
+    case 'fieldType':
+      return <FieldTypeSheet editor={editor} {...sheet} />;
+    case 'field':
+      return <FieldSheet editor={editor} {...sheet} />;
+    case 'fieldMenu':
+      return <FieldMenu editor={editor} {...sheet} />;
+    case 'rule':
+      return <RuleSheet editor={editor} {...sheet} />;
+    case 'problems':
+      return <ProblemsSheet editor={editor} />;
+  }
+}

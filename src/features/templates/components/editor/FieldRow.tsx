@@ -1,0 +1,85 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet} from 'react-native';
+import {AppText, IconTile, Row, Stack} from '@shared/components';
+import {colors, spacing} from '@shared/constants/theme';
+import {isCalculated} from '@vereda/domain/forms/fields';
+import type {TemplateProblem} from '@vereda/domain/forms/templateProblems';
+import type {Field} from '@vereda/domain/records/formTemplate';
+import {FIELD_ICONS} from '../../services/fieldIcons';
+
+interface FieldRowProps {
+  field: Field;
+  /** Its formula and its condition, in words. */
+  logic: string[];
+  problem: TemplateProblem | undefined;
+  actions: ReactNode;
+  onPress?: () => void;
+}
+
+export function FieldRow({
+  field,
+  logic,
+  problem,
+  actions,
+  onPress,
+}: FieldRowProps) {
+  const {t} = useTranslation('templates');
+  const traits = [
+    t(`types.${field.type}`),
+    field.required && t('field.required'),
+  ];
+  const tone = logic.length > 0 ? 'accent' : 'info';
+
+  return (
+    <Row gap="none" style={styles.row}>
+      <Pressable
+        role={onPress && 'button'}
+        disabled={!onPress}
+        onPress={onPress}
+        style={({pressed}) => [styles.main, pressed && styles.pressed]}>
+        <IconTile
+          icon={isCalculated(field) ? 'calculator' : FIELD_ICONS[field.type]}
+          tone={problem ? 'error' : tone}
+          size={32}
+        />
+        <Stack gap="xxs" fill>
+          <AppText variant="strong">
+            {field.label || t('field.unlabelled')}
+          </AppText>
+          <AppText variant="meta" tone="secondary">
+            {traits.filter(Boolean).join(' · ')}
+          </AppText>
+          {logic.map(line => (
+            <AppText key={line} variant="meta" tone="accent" numberOfLines={2}>
+              {line}
+            </AppText>
+          ))}
+          {problem && (
+            <AppText variant="meta" tone="error">
+              {t(`problems.${problem.code}`)}
+            </AppText>
+          )}
+        </Stack>
+      </Pressable>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingRight: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  pressed: {backgroundColor: colors.pressed},
+});

@@ -1,0 +1,78 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  SelectField,
+  Sheet,
+  SwitchRow,
+  TextField,
+} from '@shared/components';
+import {PRODUCT_TYPES, type Product} from '@vereda/domain/records/product';
+import {useSaveProduct} from '../../hooks/useSaveProduct';
+import {useSheetDraft} from '../../hooks/useSheetDraft';
+
+const NEW_PRODUCT = {
+  name: '',
+  type: 'loan',
+  coreProductCode: '',
+  active: true,
+} as const;
+
+interface ProductSheetProps {
+  product?: Product;
+  onSaved?: (productId: string) => void;
+  onClose: () => void;
+}
+
+export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
+  const {t} = useTranslation('templates');
+  const saveProduct = useSaveProduct();
+  // Only what was changed here is held, so that a colleague's other changes stand.
+  const {draft, change, dirty, showErrors, revealErrors} = useSheetDraft<
+    Partial<Product>
+  >(() => ({}));
+  const edited = {...(product ?? NEW_PRODUCT), ...draft};
+  const name = edited.name.trim();
+
+  function save() {
+    revealErrors();
+    const id = name && saveProduct({...edited, name});
+    if (id) {
+      onClose();
+      onSaved?.(id);
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t(product ? 'product.edit' : 'product.new')}
+      dirty={dirty}
+      onClose={onClose}
+      footer={<Button label={t('product.save')} onPress={save} />}>
+      <TextField
+        label={t('product.name')}
+        error={showErrors && !name ? t('product.needsName') : undefined}
+        maxLength={120}
+        value={edited.name}
+        onChangeText={text => change({name: text})}
+      />
+      <SelectField
+        label={t('product.type')}
+        options={PRODUCT_TYPES.map(value => ({
+          value,
+          label: t(`productTypes.${value}`),
+        }))}
+        value={edited.type}
+        onChange={type => change({type})}
+      />
+      {product && (
+        <SwitchRow
+          label={t('product.active')}
+          help={t('product.activeHelp')}
+          value={edited.active}
+          onChange={active => change({active})}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRecord, useRecords} from '@core/hooks';
+import {Button, GroupLabel, IconButton, Page} from '@shared/components';
+import type {ScreenProps} from '@shared/types/navigation';
+import type {FormContent} from '@vereda/domain/forms/fields';
+import {currentVersion, versionsOf} from '@vereda/domain/forms/versions';
+import {GonePage} from '../components/GonePage';
+import {ProductDetails} from '../components/products/ProductDetails';
+import {ProductSheet} from '../components/products/ProductSheet';
+import {StartingPoints} from '../components/products/StartingPoints';
+import {TemplateCard} from '../components/products/TemplateCard';
+import {useStartDraft} from '../hooks/useStartDraft';
+import {draftsOf} from '../services/drafts';
+
+export function ProductScreen({route}: ScreenProps<'Product'>) {
+  const {productId} = route.params;
+  const {t} = useTranslation('templates');
+  const navigation = useNavigation();
+  const product = useRecord('product', productId);
+  const templates = useRecords('formTemplate');
+  const startDraft = useStartDraft();
+  const [editing, setEditing] = useState(false);
+  if (!product) {
+    return <GonePage />;
+  }
+
+  const drafts = draftsOf(templates, productId);
+  const versions = versionsOf(templates, productId);
+  const latest = currentVersion(templates, productId) ?? versions[0];
+  const open = (templateId?: string) =>
+    templateId && navigation.navigate('TemplateEditor', {id: templateId});
+  const start = (content: FormContent) => open(startDraft(productId, content));
+
+  return (
+    <Page
+      title={product.name}
+      subtitle={t(`productTypes.${product.type}`)}
+      right={
+        <IconButton
+          icon="pencil"
+          label={t('product.edit')}
+          onPress={() => setEditing(true)}
+        />
+      }
+      footer={
+        latest &&
+        drafts.length === 0 && (
+          <Button
+            icon="plus"
+            label={t('version.new')}
+            onPress={() => start(latest)}
+          />
+        )
+      }>
+      <ProductDetails product={product} />
+      {latest || drafts.length > 0 ? (
+        <GroupLabel title={t('version.list')} />
+      ) : (
+        <StartingPoints product={product} onStart={start} />
+      )}
+      {[...drafts, ...versions].map(template => (
+        <TemplateCard
+          key={template.id}
+          template={template}
+          onPress={() => open(template.id)}
+        />
+      ))}
+      {editing && (
+        <ProductSheet product={product} onClose={() => setEditing(false)} />
+      )}
+    </Page>
+  );
+}
