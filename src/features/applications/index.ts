@@ -1,3 +1,4 @@
+import {applicantsScreens} from '@features/applicants';
 import type {Screens} from '@shared/types/navigation';
 
-export const applicationsScreens = {} satisfies Screens;
+export const applicationsScreens = {...applicantsScreens} satisfies Screens;
