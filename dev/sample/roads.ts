@@ -47,17 +47,25 @@ const roadsOutOf = ({column, row}: Junction) => [
   },
 ];
 
+const keyOf = ({column, row}: Junction) => `${column},${row}`;
+
+const DISTRICT = [-4, ...NEARBY, 4];
+const ROADS = new Map(
+  DISTRICT.flatMap(column => DISTRICT.map(row => ({column, row}))).map(
+    junction => [keyOf(junction), roadsOutOf(junction)],
+  ),
+);
+
 /** The way that passes the fewest junctions. */
 export function wayBetween(from: Junction, to: Junction): Point[] {
-  const keyOf = ({column, row}: Junction) => `${column},${row}`;
-  const reached = new Map([[keyOf(from), {at: from, way: [] as Spot[]}]]);
-  for (const [key, {at, way}] of reached) {
-    if (key === keyOf(to)) {
-      return way.map(pointAt);
+  const ways = new Map<string, Spot[][]>([[keyOf(from), []]]);
+  for (const [reached, way] of ways) {
+    if (reached === keyOf(to)) {
+      return way.flat().map(pointAt);
     }
-    for (const {spots, ...next} of roadsOutOf(at)) {
-      if (spots && !reached.has(keyOf(next))) {
-        reached.set(keyOf(next), {at: next, way: [...way, ...spots]});
+    for (const {spots, ...next} of ROADS.get(reached) ?? []) {
+      if (spots && !ways.has(keyOf(next))) {
+        ways.set(keyOf(next), [...way, spots]);
       }
     }
   }
