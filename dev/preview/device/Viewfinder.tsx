@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import farm from '../../pictures/farm.svg';
-import house from '../../pictures/house.svg';
-import idCard from '../../pictures/idCard.svg';
-import shop from '../../pictures/shop.svg';
+import farm from '../../pictures/farm.svg?inline';
+import house from '../../pictures/house.svg?inline';
+import idCard from '../../pictures/idCard.svg?inline';
+import shop from '../../pictures/shop.svg?inline';
 
 const SCENES = {'ID card': idCard, Shop: shop, Farm: farm, House: house};
 

@@ -8,6 +8,8 @@ import {TOWN} from '../../town';
 export interface Conditions {
   hasSignal: boolean;
   position: Point;
+  /** Where the app last asked the maps app for directions to. */
+  destination?: Point;
   gps: 'good' | 'weak' | 'mocked' | 'silent';
   /** "unasked" is granted as soon as the app asks; "denied" is refused again. */
   locationPermission: Permission | 'unasked';

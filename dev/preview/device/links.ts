@@ -1,4 +1,5 @@
 import type {Links} from '@core/device/system';
+import {formatPoint} from '../../town';
 import type {ConditionsStore} from './conditions';
 import {throughProxy} from './network';
 import {notify} from './systemUi';
@@ -38,12 +39,14 @@ export function createLinks(
       download(ours);
       return handOff(url, 'the browser', 'The file is in your downloads.');
     },
-    navigateTo: ({lat, lng}) =>
-      handOff(
+    navigateTo({lat, lng}) {
+      conditions.setState({destination: {lat, lng}});
+      return handOff(
         `geo:${lat},${lng}`,
         'its maps app',
-        `Directions to ${lat.toFixed(5)}, ${lng.toFixed(5)}`,
-      ),
+        `Directions to ${formatPoint({lat, lng})}`,
+      );
+    },
     openSettings: () =>
       handOff('app-settings:', 'Settings', 'Here, the panel sets permissions.'),
     share: text => handOff(`share:${text}`, 'the share sheet', text),

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {pointSchema, type Point} from '@vereda/domain/records/values';
 import {useStore} from 'zustand';
-import {offsetBy, TOWN} from '../../town';
+import {formatPoint, offsetBy, TOWN} from '../../town';
 import {StreetMap} from '../map/StreetMap';
 import {Card, Choice} from './controls';
 import type {Handset} from './handset';
@@ -16,9 +16,9 @@ const RECEPTION = [
 const COORDINATES = /^\s*(-?[\d.]+)[\s,]+(-?[\d.]+)\s*$/;
 
 export function GpsCard({handset: {conditions}}: {handset: Handset}) {
-  const {position, gps} = useStore(conditions);
+  const {position, destination, gps} = useStore(conditions);
   const [jumps, setJumps] = useState(0);
-  const coordinates = `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
+  const coordinates = formatPoint(position);
 
   function jumpTo(point: Point) {
     conditions.setState({position: point});
@@ -53,6 +53,11 @@ export function GpsCard({handset: {conditions}}: {handset: Handset}) {
           }}
         />
       }>
+      {destination && formatPoint(destination) !== coordinates && (
+        <button className="primary" onClick={() => jumpTo(destination)}>
+          Follow the directions to the visit
+        </button>
+      )}
       <div className="small-map">
         <StreetMap
           label="Click to move the phone"

@@ -1,8 +1,14 @@
+import {useState} from 'react';
 import type {ReceivedMail} from '../../standIns/mail';
 import {Card} from './controls';
 import {inTown} from './useTownTime';
 
+function reveal(message: HTMLElement | null) {
+  message?.scrollIntoView({block: 'nearest', behavior: 'smooth'});
+}
+
 export function InboxCard({mail}: {mail: ReceivedMail[]}) {
+  const [earlierCount] = useState(mail.length);
   return (
     <Card
       icon="envelope"
@@ -14,6 +20,7 @@ export function InboxCard({mail}: {mail: ReceivedMail[]}) {
       {mail.map(({to, subject, text, receivedAt}, index) => (
         <details
           key={`${receivedAt} ${to}`}
+          ref={index === 0 && mail.length > earlierCount ? reveal : undefined}
           className="mail"
           open={index === 0}>
           <summary>

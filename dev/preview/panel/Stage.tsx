@@ -55,12 +55,20 @@ export function Stage({handsets, chosen, model, onChoose}: Props) {
                 src={handset.address}
                 data-top={top}
                 data-bottom={bottom}
+                onLoad={({currentTarget}) =>
+                  currentTarget.contentWindow?.addEventListener(
+                    'pointerdown',
+                    () => onChoose(handset),
+                    {capture: true},
+                  )
+                }
               />
               <StatusBar handset={handset} height={top} />
               <div className="home-bar" style={{height: bottom}} />
             </div>
             {handsets.length > 1 && (
               <button
+                className={handset === chosen ? 'primary' : undefined}
                 aria-pressed={handset === chosen}
                 onClick={() => onChoose(handset)}>
                 Phone {handset.name}

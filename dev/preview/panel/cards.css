@@ -123,7 +123,7 @@
 
 .small-map {
   position: relative;
-  height: 170px;
+  height: clamp(120px, 100vh - 660px, 240px);
   overflow: clip;
   border: 1px solid var(--border);
   border-radius: 10px;

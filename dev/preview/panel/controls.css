@@ -60,6 +60,12 @@
   color: var(--primary-text);
 }
 
+.primary {
+  border-color: var(--primary);
+  background: var(--primary);
+  color: #fff;
+}
+
 .danger {
   border-color: #b91c1c;
   background: #fee8e8;

@@ -37,6 +37,12 @@ export function useBackOffice(handsets: Handset[]) {
     client,
   );
 
+  // Mounted, the client stops asking while the browser is offline.
+  useEffect(() => {
+    client.mount();
+    return () => client.unmount();
+  }, [client]);
+
   // Time passes for the server first, so that no phone finds its clock wrong.
   const clockOffsetMs = data?.clockOffsetMs;
   useEffect(() => {

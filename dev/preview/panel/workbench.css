@@ -46,12 +46,6 @@
     min-height: 28px;
     padding: 0 16px;
     border-radius: 999px;
-
-    &[aria-pressed='true'] {
-      border-color: var(--primary);
-      background: var(--primary);
-      color: #fff;
-    }
   }
 }
 
