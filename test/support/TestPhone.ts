@@ -26,7 +26,7 @@ export class TestPhone {
   link = (_request: HttpRequest, deliver: () => Promise<HttpReply>) =>
     deliver();
   session: Session;
-  server: ServerAddress;
+  server: ServerAddress & {isSilent?: boolean};
 
   private run = {isDead: true};
   private elapsedMs = 0;
@@ -153,6 +153,9 @@ export class TestPhone {
   }
 
   private deliver({url, method, headers, body}: HttpRequest) {
+    if (this.server.isSilent) {
+      return new Promise<HttpReply>(() => {});
+    }
     const delivery = this.server
       .fetch(url, {method, headers, body})
       .then(async reply => ({

@@ -38,6 +38,7 @@ export class SyncEngine {
   private readonly exchange: Exchange;
   private watchers?: Stop[];
   private stopTimer?: Stop;
+  private stopSoon?: Stop;
   private hasSignal = true;
   /** When something last happened that the user is waiting to see through. */
   private eagerSince = -Infinity;
@@ -119,7 +120,8 @@ export class SyncEngine {
   // On a timer, so that the edits of one action travel together.
   private runSoon() {
     this.eagerSince = this.context.device.clock.now();
-    this.context.device.clock.after(0, this.run);
+    this.stopSoon?.();
+    this.stopSoon = this.context.device.clock.after(0, this.run);
   }
 
   private progress() {
