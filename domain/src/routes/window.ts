@@ -1,7 +1,8 @@
 import {MINUTE_MS} from '../time/units';
+import {GRACE_MIN} from '../visits/steps';
 import type {RouteStop} from './wire';
 
-const GRACE_MIN = 15;
+
 
 /** The earliest and the latest time at which a visit may begin. */
 export interface TimeWindow {

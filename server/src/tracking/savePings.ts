@@ -1,0 +1,58 @@
+import {sql} from 'kysely';
+import type {Institution} from '@vereda/domain/records/institution';
+import type {LocationPing} from '@vereda/domain/records/shift';
+import {correctStamps} from '@vereda/domain/sync/stamps';
+import {isWithin} from '@vereda/domain/time/calendar';
+import type {sendPings} from '@vereda/domain/tracking/wire';
+import type {InputOf} from '@vereda/domain/wire/endpoint';
+import {Refusal} from '@vereda/domain/wire/errors';
+import {readInstitution} from '../institution/settings';
+import type {Transaction} from '../platform/transaction';
+import type {Viewer} from '../platform/viewer';
+import {readShiftsDuring} from './read';
+import {keptSince} from './remove';
+import {saveShift} from './saveShift';
+import {lockTrail, retotal} from './totals';
+
+async function withinShifts(
+  tx: Transaction,
+  agentId: string,
+  pings: LocationPing[],
+  institution: Institution,
+) {
+  const oldest = keptSince(tx.now, institution);
+  const recent = pings.filter(({at}) => at >= oldest);
+  const [from = tx.now] = recent.map(({at}) => at).sort();
+  const since = {from, to: tx.now};
+  const shifts = await readShiftsDuring(tx, [agentId], since, institution);
+  return recent.filter(({at}) => shifts.some(({span}) => isWithin(at, span)));
+}
+
+const insertNew = (agentId: string, pings: LocationPing[]) => sql<{at: string}>`
+  insert into pings (id, agent_id, at, lat, lng, accuracy_m, battery, mocked)
+  select id, ${agentId}, at, lat, lng, "accuracyM", battery, coalesce(mocked, false)
+  from json_to_recordset(${JSON.stringify(pings)}) as sent (
+    id uuid, at timestamptz, lat float8, lng float8, "accuracyM" float8, battery float8, mocked boolean
+  )
+  on conflict (id) do nothing
+  returning at`;
+
+export async function savePings(
+  tx: Transaction,
+  viewer: Viewer,
+  {pings, shifts = [], sentAt = tx.now}: InputOf<typeof sendPings>['body'],
+) {
+  if (!(await lockTrail(tx, viewer.id))) {
+    throw new Refusal('user_deactivated');
+  }
+  const clocks = {serverMs: Date.parse(tx.now), phoneMs: Date.parse(sentAt)};
+  for (const shift of shifts) {
+    await saveShift(tx, viewer, correctStamps(shift, clocks));
+  }
+  const institution = await readInstitution(tx);
+  const corrected = pings.map(ping => correctStamps(ping, clocks));
+  const kept = await withinShifts(tx, viewer.id, corrected, institution);
+  const {rows} = await insertNew(viewer.id, kept).execute(tx.db);
+  await retotal(tx, viewer.id, rows, institution);
+  return {stored: rows.length, discarded: pings.length - kept.length};
+}

@@ -1,0 +1,85 @@
+import type {Shift} from '@vereda/domain/records/shift';
+
+interface Position {
+  agentId: string;
+  at: string;
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  battery: number | null;
+}
+
+declare module '../platform/database/connect' {
+  interface Tables {
+    shifts: {
+      id: string;
+      agentId: string;
+      startedAt: string;
+      /** Null too when the phone has been silent since before the cut-off. */
+      endedAt: string | null;
+      updatedAt: string;
+      edit: NonNullable<Shift['edit']> | null;
+    };
+    /** All that was sent within a shift, plausible or not. */
+    pings: Position & {id: string; mocked: boolean};
+    /** Each agent's latest plausible ping. */
+    agentPositions: Position;
+    /** By the institution's day. These outlive the pings. */
+    pingDays: {
+      agentId: string;
+      day: string;
+      pings: number;
+      /** How many of them were mocked, too vague or impossible. */
+      implausible: number;
+      distanceM: number;
+      tripM: number;
+      tripMs: number;
+    };
+  }
+}
+
+export const migrations = {
+  '001-i-tracking': `
+    create table shifts (
+      id uuid primary key,
+      agent_id uuid not null references users,
+      started_at timestamptz not null,
+      ended_at timestamptz,
+      updated_at timestamptz not null,
+      edit jsonb
+    );
+    create index on shifts (agent_id, started_at);
+
+    create table pings (
+      id uuid primary key,
+      agent_id uuid not null,
+      at timestamptz not null,
+      lat double precision not null,
+      lng double precision not null,
+      accuracy_m double precision not null,
+      battery double precision,
+      mocked boolean not null
+    );
+    create index on pings (agent_id, at);
+
+    create table agent_positions (
+      agent_id uuid primary key,
+      at timestamptz not null,
+      lat double precision not null,
+      lng double precision not null,
+      accuracy_m double precision not null,
+      battery double precision
+    );
+
+    create table ping_days (
+      agent_id uuid not null,
+      day date not null,
+      pings integer not null,
+      implausible integer not null,
+      distance_m integer not null,
+      trip_m integer not null,
+      trip_ms integer not null,
+      primary key (agent_id, day)
+    );
+  `,
+};

@@ -1,0 +1,114 @@
+import type {Reassignment} from '@vereda/domain/records/appointment';
+import {isUpcoming} from '@vereda/domain/visits/steps';
+import {Refusal} from '@vereda/domain/wire/errors';
+import {oneByOne} from '../platform/oneByOne';
+import type {Apply} from '../platform/subject';
+import type {Transaction} from '../platform/transaction';
+import type {Viewer} from '../platform/viewer';
+import {outOfScope, readAssignees} from './assignment';
+import type {VisitRow} from './tables';
+
+/** Locks the applicant too, so that no new work names them while they change hands. */
+async function lockVisit({db}: Transaction, id: string) {
+  const visit = db.selectFrom('appointments').where('id', '=', id);
+  await db
+    .selectFrom('applicants')
+    .select('id')
+    .where('id', '=', visit.select('applicantId'))
+    .forNoKeyUpdate()
+    .execute();
+  return visit.selectAll().forUpdate().executeTakeFirst();
+}
+
+const findWorkNaming = ({db}: Transaction, {agentId, applicantId}: VisitRow) =>
+  db
+    .selectFrom('applicants')
+    .select('id')
+    .where(eb => eb.and({id: applicantId, createdBy: agentId}))
+    .unionAll(
+      (['appointments', 'applications'] as const).map(table =>
+        db
+          .selectFrom(table)
+          .select('id')
+          .where(eb => eb.and({applicantId, agentId})),
+      ),
+    )
+    .executeTakeFirst();
+
+async function move(
+  tx: Transaction,
+  visit: VisitRow,
+  toAgentId: string,
+  at: string,
+) {
+  const {id, applicantId, agentId: fromAgentId} = visit;
+  const history: VisitRow['history'] = [
+    ...visit.history,
+    {kind: 'reassigned', at, fromAgentId, toAgentId},
+  ];
+  await tx.db
+    .updateTable('appointments')
+    .set({
+      agentId: toAgentId,
+      routeOrder: null,
+      history: JSON.stringify(history),
+    })
+    .where('id', '=', id)
+    .execute();
+  tx.feed.publish(toAgentId, 'applicant', applicantId);
+  tx.feed.publish(toAgentId, 'appointment', id);
+  tx.feed.withdraw(fromAgentId, 'appointment', id);
+  if (!(await findWorkNaming(tx, visit))) {
+    tx.feed.withdraw(fromAgentId, 'applicant', applicantId);
+  }
+}
+
+async function carryOut(
+  tx: Transaction,
+  viewer: Viewer,
+  {id, appointmentId, agentId, updatedAt: at = tx.now}: Reassignment,
+) {
+  const visit = await lockVisit(tx, appointmentId);
+  if (!visit) {
+    return new Refusal('missing_parent', 'The visit has not arrived yet.');
+  }
+  const orders = await tx.db
+    .selectFrom('reassignments')
+    .select(['id', 'at'])
+    .where(eb => eb.or({id, appointmentId}))
+    .execute();
+  if (orders.some(order => order.id === id)) {
+    return;
+  }
+  if (!viewer.agentIds.includes(visit.agentId)) {
+    return outOfScope(viewer, visit);
+  }
+  if (!visit.sealedDetails) {
+    return new Refusal('erased');
+  }
+  const isOvertaken = orders.some(order => order.at > at);
+  if (!isOvertaken && agentId !== visit.agentId) {
+    const refusal = isUpcoming(visit.status)
+      ? (await readAssignees(tx, viewer))(agentId)
+      : new Refusal('wrong_state', 'The visit has already begun or ended.');
+    if (refusal) {
+      return refusal;
+    }
+    await move(tx, visit, agentId, at);
+  }
+  await tx.db
+    .insertInto('reassignments')
+    .values({id, appointmentId, supervisorId: viewer.id, at})
+    .execute();
+}
+
+/** An order that is taken leaves the supervisor's phone: the visit itself shows the result. */
+export const reassign: Apply<Reassignment> = oneByOne(
+  async (tx, viewer, order) => {
+    const refusal = await carryOut(tx, viewer, order);
+    if (!refusal) {
+      tx.feed.withdraw(viewer.id, 'reassignment', order.id);
+    }
+    return refusal;
+  },
+);

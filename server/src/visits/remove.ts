@@ -1,0 +1,65 @@
+import {APPOINTMENT_STATUSES} from '@vereda/domain/records/appointment';
+import {DAYS_ON_PHONE} from '@vereda/domain/sync/entities';
+import {DAY_MS, toInstant} from '@vereda/domain/time/units';
+import {isClosed} from '@vereda/domain/visits/steps';
+import {anyOf} from '../platform/database/rows';
+import type {Services} from '../platform/subject';
+import type {Transaction} from '../platform/transaction';
+
+const CLOSED = APPOINTMENT_STATUSES.filter(isClosed);
+const WITHDRAWN_AT_ONCE = 1000;
+
+/** Keeps what metrics count. A visit that can no longer happen is cancelled. */
+export async function eraseVisits(tx: Transaction, applicantIds: string[]) {
+  const theirs = tx.db
+    .updateTable('appointments')
+    .where('applicantId', '=', anyOf(applicantIds));
+  await theirs
+    .set({status: 'cancelled', updatedAt: tx.now})
+    .where('status', 'not in', CLOSED)
+    .execute();
+  const erased = await theirs
+    .set({sealedDetails: null, sealedFix: null, checkInDistanceM: null})
+    .returning('id')
+    .execute();
+  await tx.feed.tellHolders(
+    'appointment',
+    erased.map(({id}) => id),
+    'erased',
+  );
+}
+
+export async function eraseCheckInFixes(tx: Transaction, agentId: string) {
+  const erased = await tx.db
+    .updateTable('appointments')
+    .set({sealedFix: null})
+    .where('agentId', '=', agentId)
+    .where('sealedFix', 'is not', null)
+    .returning('id')
+    .execute();
+  await tx.feed.tellHolders(
+    'appointment',
+    erased.map(({id}) => id),
+  );
+}
+
+export async function withdrawFinishedVisits({write, clock}: Services) {
+  const longAgo = toInstant(clock.now() - DAYS_ON_PHONE * DAY_MS);
+  const withdrawSome = async (tx: Transaction) => {
+    const finished = await tx.db
+      .selectFrom('feed')
+      .innerJoin('appointments', 'appointments.id', 'feed.entityId')
+      .select(['appointments.id', 'stream'])
+      .where(eb => eb.and({entity: 'appointment', state: 'shared'}))
+      .where('status', 'in', CLOSED)
+      .where('start', '<', longAgo)
+      .where('updatedAt', '<', longAgo)
+      .limit(WITHDRAWN_AT_ONCE)
+      .execute();
+    for (const {id, stream} of finished) {
+      tx.feed.withdraw(stream, 'appointment', id);
+    }
+    return finished.length === WITHDRAWN_AT_ONCE;
+  };
+  while (await write(withdrawSome)) {}
+}

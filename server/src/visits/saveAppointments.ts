@@ -1,0 +1,154 @@
+import type {Appointment} from '@vereda/domain/records/appointment';
+import {isOlderEdit} from '@vereda/domain/sync/edits';
+import {assessCheckIn} from '@vereda/domain/visits/checkIn';
+import {isClosed, isUpcoming} from '@vereda/domain/visits/steps';
+import {Refusal} from '@vereda/domain/wire/errors';
+import {lockApplicants} from '../applicants/store';
+import {anyOf, byId, saveRows} from '../platform/database/rows';
+import type {Apply, Refusals} from '../platform/subject';
+import type {Transaction} from '../platform/transaction';
+import type {Viewer} from '../platform/viewer';
+import {noteFormerAgent, outOfScope, readAssignees} from './assignment';
+import {toAppointment} from './read';
+import {sealedDetails, sealedFix} from './tables';
+
+type Visit = Appointment & {updatedAt: string};
+
+/** Only the agent checks in, and no later edit changes the evidence or its flags. */
+function checkInOf(viewer: Viewer, sent: Visit, before?: Appointment) {
+  const isSettled = before?.checkIn && !isUpcoming(before.status);
+  if (viewer.role !== 'agent' || isSettled || isUpcoming(sent.status)) {
+    return before?.checkIn;
+  }
+  const hasArrived = sent.status === 'checkedIn' || sent.status === 'completed';
+  const claim = sent.checkIn ?? (hasArrived && {at: sent.updatedAt});
+  return claim ? assessCheckIn(sent, claim) : before?.checkIn;
+}
+
+function judge(viewer: Viewer, sent: Visit, before?: Appointment) {
+  if (before && isOlderEdit(sent, before)) {
+    return new Refusal('superseded', undefined, before);
+  }
+  const isCancelled = sent.status === 'cancelled';
+  const cancelReason = isCancelled ? sent.cancelReason?.trim() : undefined;
+  if (isCancelled && !cancelReason) {
+    return new Refusal('invalid_request', 'cancelReason: Give a reason');
+  }
+  const isAgent = viewer.role === 'agent';
+  return {
+    ...sent,
+    cancelReason,
+    agentId: before?.agentId ?? (isAgent ? viewer.id : sent.agentId),
+    routeOrder: (isAgent ? sent.routeOrder : undefined) ?? before?.routeOrder,
+    checkIn: checkInOf(viewer, sent, before),
+    history: before?.history ?? [],
+  };
+}
+
+function toRow(visit: Visit, key: Buffer) {
+  const {id, address, lat, lng, cancelReason, checkIn} = visit;
+  const details = {address, lat, lng, cancelReason};
+  return {
+    id,
+    applicantId: visit.applicantId,
+    agentId: visit.agentId,
+    productId: visit.productId ?? null,
+    start: visit.start,
+    durationMin: visit.durationMin,
+    status: visit.status,
+    routeOrder: visit.routeOrder ?? null,
+    checkedInAt: checkIn?.at ?? null,
+    checkInDistanceM: checkIn?.distanceM ?? null,
+    checkInFlags: checkIn?.flags ?? [],
+    history: JSON.stringify(visit.history),
+    sealedDetails: sealedDetails.seal(key, id, details),
+    sealedFix: checkIn?.fix ? sealedFix.seal(key, id, checkIn.fix) : null,
+    updatedAt: visit.updatedAt,
+    edit: visit.edit ?? null,
+  };
+}
+
+async function openBatch(tx: Transaction, viewer: Viewer, sent: Appointment[]) {
+  return {
+    checkAssignee: await readAssignees(tx, viewer),
+    applicantOf: await lockApplicants(
+      tx,
+      viewer,
+      sent.map(({applicantId}) => applicantId),
+    ),
+    stored: byId(
+      await tx.db
+        .selectFrom('appointments')
+        .selectAll()
+        .where('id', '=', anyOf(sent.map(({id}) => id)))
+        .orderBy('id')
+        .forUpdate()
+        .execute(),
+    ),
+  };
+}
+
+async function take(
+  tx: Transaction,
+  viewer: Viewer,
+  sent: Appointment,
+  batch: Awaited<ReturnType<typeof openBatch>>,
+) {
+  const stored = batch.stored.get(sent.id);
+  if (stored && !viewer.agentIds.includes(stored.agentId)) {
+    const refusal = outOfScope(viewer, stored);
+    const isFormerAgent =
+      refusal.code === 'reassigned' && viewer.role === 'agent';
+    if (isFormerAgent && stored.sealedDetails) {
+      await noteFormerAgent(tx, viewer.id, stored, sent);
+    }
+    return refusal;
+  }
+  if (stored && stored.applicantId !== sent.applicantId) {
+    return new Refusal('invalid_request', 'applicantId: Cannot change');
+  }
+  const applicant = batch.applicantOf(sent.applicantId);
+  if (applicant instanceof Refusal) {
+    return applicant;
+  }
+  const before = stored && toAppointment(stored, applicant.key);
+  const stamped = {...sent, updatedAt: sent.updatedAt ?? tx.now};
+  const visit = judge(viewer, stamped, before);
+  if (visit instanceof Refusal) {
+    return visit;
+  }
+  const {id, agentId, applicantId, status} = visit;
+  const unassignable = !before && batch.checkAssignee(agentId);
+  if (unassignable) {
+    return unassignable;
+  }
+
+  if (!before && applicant.createdBy !== agentId) {
+    tx.feed.publish(agentId, 'applicant', applicantId);
+  }
+  tx.feed.publish(agentId, 'appointment', id);
+  if (isClosed(status) && status !== before?.status) {
+    tx.announce({type: 'appointment.closed', id, status});
+  }
+  return toRow(visit, applicant.key);
+}
+
+export const saveAppointments: Apply<Appointment> = async (
+  tx,
+  viewer,
+  sent,
+) => {
+  const batch = await openBatch(tx, viewer, sent);
+  const refusals: Refusals = new Map();
+  const rows = [];
+  for (const visit of sent) {
+    const row = await take(tx, viewer, visit, batch);
+    if (row instanceof Refusal) {
+      refusals.set(visit.id, row);
+    } else {
+      rows.push(row);
+    }
+  }
+  await saveRows(tx.db, 'appointments', rows, batch.stored);
+  return refusals;
+};
