@@ -2,8 +2,6 @@ import {MINUTE_MS} from '../time/units';
 import {GRACE_MIN} from '../visits/steps';
 import type {RouteStop} from './wire';
 
-
-
 /** The earliest and the latest time at which a visit may begin. */
 export interface TimeWindow {
   opens: number;

@@ -48,5 +48,8 @@ export const optimizeRoute = endpoint({
   path: '/route/optimize',
   summary: 'Order a day’s visits by least lateness, then least distance',
   body: routeRequestSchema,
-  reply: routeSchema,
+  reply: routeSchema.extend({
+    /** The straight-line speed behind the ETAs, learned from the agent’s trails. */
+    speedKmh: z.number(),
+  }),
 });

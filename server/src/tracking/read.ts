@@ -68,10 +68,14 @@ export async function readTrail(
     .orderBy('at')
     .orderBy('id')
     .execute();
-  const byShift = Map.groupBy(pings, ({at}) =>
-    shifts.find(({span}) => isWithin(at, span)),
+  // Two phones can run overlapping shifts, so a ping belongs to the first that holds it.
+  const places = pings.map(({at}) =>
+    shifts.findIndex(({span}) => isWithin(at, span)),
   );
-  return {...traceTrail([...byShift.values()]), shifts, pings: pings.length};
+  const byShift = [...new Set(places)].map(place =>
+    pings.filter((_, index) => places[index] === place),
+  );
+  return {...traceTrail(byShift), shifts, pings: pings.length};
 }
 
 /** Straight-line km/h, from the agent's latest days on the road. */

@@ -81,5 +81,6 @@ export const migrations = {
       trip_ms integer not null,
       primary key (agent_id, day)
     );
+    create index on ping_days (day);
   `,
 };

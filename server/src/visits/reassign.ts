@@ -1,6 +1,7 @@
 import type {Reassignment} from '@vereda/domain/records/appointment';
 import {isUpcoming} from '@vereda/domain/visits/steps';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {moveNotes} from '../notes/holders';
 import {oneByOne} from '../platform/oneByOne';
 import type {Apply} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
@@ -58,6 +59,7 @@ async function move(
   tx.feed.publish(toAgentId, 'applicant', applicantId);
   tx.feed.publish(toAgentId, 'appointment', id);
   tx.feed.withdraw(fromAgentId, 'appointment', id);
+  await moveNotes(tx, id, fromAgentId, toAgentId);
   if (!(await findWorkNaming(tx, visit))) {
     tx.feed.withdraw(fromAgentId, 'applicant', applicantId);
   }
