@@ -159,6 +159,11 @@ describe('a field’s sheet', () => {
     );
   });
 
+  it('does not split a lone option at its comma', () => {
+    const consent = field('agrees', 'select', {options: ['Yes, I agree']});
+    expect(save(consent).field).toEqual(consent);
+  });
+
   it('reads limits in the institution’s format, and suggests no meaning that is taken', () => {
     expect(
       save(blankField('currency'), {label: 'Amount', min: '$ 1.500'}).field,

@@ -24,8 +24,10 @@ export function FormSteps({form}: {form: FormStore}) {
     ),
   );
   const strip = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<number, number>>({});
-  const offset = offsets[current] ?? 0;
+  const [widths, setWidths] = useState<Record<number, number>>({});
+  const offset = steps
+    .filter(step => step < current)
+    .reduce((sum, step) => sum + (widths[step] ?? 0) + spacing.sm, 0);
 
   useEffect(() => {
     strip.current?.scrollTo({x: Math.max(0, offset - LEAD_IN)});
@@ -58,7 +60,7 @@ export function FormSteps({form}: {form: FormStore}) {
             <View
               key={step}
               onLayout={({nativeEvent: {layout}}) =>
-                setOffsets(known => ({...known, [step]: layout.x}))
+                setWidths(known => ({...known, [step]: layout.width}))
               }>
               <Chip
                 {...(mark === 'done' && {icon: 'check', tone: 'success'})}

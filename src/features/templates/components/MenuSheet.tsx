@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {SettingsRow, Sheet, type Action} from '@shared/components';
-import {spacing, type Tone} from '@shared/constants/theme';
+import type {Tone} from '@shared/constants/theme';
 
 interface MenuSheetProps {
   title: string;
@@ -12,7 +12,7 @@ interface MenuSheetProps {
 export function MenuSheet({title, items, onClose}: MenuSheetProps) {
   return (
     <Sheet visible title={title} onClose={onClose}>
-      <View style={styles.rows}>
+      <View>
         {items.map(({onPress, ...item}, index) => (
           <SettingsRow
             key={index}
@@ -27,5 +27,3 @@ export function MenuSheet({title, items, onClose}: MenuSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({rows: {marginHorizontal: -spacing.lg}});

@@ -47,7 +47,7 @@ export function toDraft(
     type: field.type,
     required: field.required,
     help: field.help ?? '',
-    options: field.options?.join('\n') ?? '',
+    options: field.options?.map(option => `${option}\n`).join('') ?? '',
     min: limitText(field.min),
     max: limitText(field.max),
     regex: field.regex ?? '',
@@ -97,7 +97,7 @@ export function limitKind(type: FieldType, meaning: FieldMeaning | undefined) {
 
 /** Takes a column or a row of a spreadsheet, a bulleted list, or one line with commas. */
 export function readOptions(text: string) {
-  const list = text.trim().normalize('NFC');
+  const list = text.normalize('NFC');
   const separator =
     [/[\r\n\t]/, /;/].find(each => each.test(list)) ?? /,(?!\d{3})/;
   const options = list.split(separator).map(option =>

@@ -7,6 +7,7 @@ import {
   Row,
   SelectField,
 } from '@shared/components';
+import {spacing} from '@shared/constants/theme';
 import {useField, type FieldInputProps} from '../../hooks/useField';
 
 const MOST_CHIPS = 6;
@@ -50,6 +51,7 @@ export function ChoiceInput({form, field}: FieldInputProps) {
       <Field {...frame}>
         <Row
           wrap
+          gap="none"
           role={multiple ? 'group' : 'radiogroup'}
           aria-label={field.label}
           style={styles.chips}>
@@ -96,4 +98,4 @@ export function ChoiceInput({form, field}: FieldInputProps) {
   );
 }
 
-const styles = StyleSheet.create({chips: {rowGap: 0}});
+const styles = StyleSheet.create({chips: {columnGap: spacing.sm}});

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet} from 'react-native';
 import {AppText, IconTile, Row, Stack} from '@shared/components';
 import {colors, spacing} from '@shared/constants/theme';
+import {useFormat} from '@shared/format';
 import {isCalculated} from '@vereda/domain/forms/fields';
 import type {TemplateProblem} from '@vereda/domain/forms/templateProblems';
 import type {Field} from '@vereda/domain/records/formTemplate';
@@ -25,9 +26,13 @@ export function FieldRow({
   onPress,
 }: FieldRowProps) {
   const {t} = useTranslation('templates');
+  const {number} = useFormat();
+  const {type, required, min, max, meaning} = field;
   const traits = [
-    t(`types.${field.type}`),
-    field.required && t('field.required'),
+    t(`types.${type}`),
+    required && t('field.required'),
+    min !== undefined && t('field.from', {limit: number(min)}),
+    max !== undefined && t('field.upTo', {limit: number(max)}),
   ];
   const tone = logic.length > 0 ? 'accent' : 'info';
 
@@ -50,6 +55,11 @@ export function FieldRow({
           <AppText variant="meta" tone="secondary">
             {traits.filter(Boolean).join(' · ')}
           </AppText>
+          {meaning && (
+            <AppText variant="meta" tone="info">
+              {t(`meaning.names.${meaning}`)}
+            </AppText>
+          )}
           {logic.map(line => (
             <AppText key={line} variant="meta" tone="accent" numberOfLines={2}>
               {line}
