@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {text} from './values';
 
-const key = text(64);
+// Room for a field’s key behind the prefix that a metric filter gives it.
+const key = text(80);
 const operand = z.preprocess(
   value => (typeof value === 'number' ? String(value) : value),
   text(200),

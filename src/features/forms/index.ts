@@ -1,6 +1,8 @@
 export {AnswersSummary} from './components/AnswersSummary';
 export {AttachmentImage} from './components/AttachmentImage';
+export {SignatureSheet} from './components/fields/SignatureSheet';
 export {FormPage} from './components/FormPage';
+export {useCamera} from './hooks/useCamera';
 export {useFormStore} from './hooks/useFormStore';
 export type {AttachmentsPort, FormDraft} from './services/formStore';
 export {problemText} from './services/problemText';
