@@ -7,8 +7,13 @@ export {ApplicationRow} from './components/ApplicationRow';
 export {useHistory} from './hooks/useHistory';
 export {useOpenApplication} from './hooks/useOpenApplication';
 export {usePickedApplicant} from './hooks/usePickedApplicant';
-export {keepApplicant, recordConsent} from './services/commands';
-export {applicantMatcher} from './services/directory';
+export {
+  correctDetails,
+  isUnsaved,
+  keepApplicant,
+  recordConsent,
+} from './services/commands';
+export {applicantMatcher, holderOfIdNumber} from './services/directory';
 export {filedAt, newestFirst} from './services/recency';
 
 declare module '@shared/types/navigation' {

@@ -1,3 +1,4 @@
 import type {Screens} from '@shared/types/navigation';
+import {TodayScreen} from './screens/TodayScreen';
 
-export const todayScreens = {} satisfies Screens;
+export const todayScreens = {Today: TodayScreen} satisfies Screens;

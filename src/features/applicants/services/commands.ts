@@ -46,7 +46,7 @@ export const recordConsent = (
 export const correctDetails = (
   workspace: Workspace,
   applicant: Applicant,
-  details: Details,
+  details: Partial<Details>,
 ) =>
   isUnsaved(applicant)
     ? {...applicant, ...details}

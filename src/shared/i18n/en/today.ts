@@ -1,1 +1,17 @@
-export const today = {} as const;
+export const today = {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  visits: 'Visits today',
+  pending: 'Pending sync',
+  approved: 'Approved this week',
+  newApplication: 'New application',
+  troubled: 'Needs your attention',
+  drafts: 'Drafts to continue',
+  decisions: 'Fresh decisions',
+  showMore: 'Show {{count}} more',
+  figures: 'My figures',
+  figuresHint: 'How you are doing against your targets',
+} as const;

@@ -1,4 +1,20 @@
 import type {today as english} from '../en/today';
 import type {Translation} from '../translation';
 
-export const today: Translation<typeof english> = {};
+export const today: Translation<typeof english> = {
+  greeting: {
+    morning: 'Buenos días, {{name}}',
+    afternoon: 'Buenas tardes, {{name}}',
+    evening: 'Buenas noches, {{name}}',
+  },
+  visits: 'Visitas de hoy',
+  pending: 'Pendientes de envío',
+  approved: 'Aprobadas esta semana',
+  newApplication: 'Nueva solicitud',
+  troubled: 'Requieren tu atención',
+  drafts: 'Borradores por terminar',
+  decisions: 'Decisiones recientes',
+  showMore: 'Ver {{count}} más',
+  figures: 'Mis cifras',
+  figuresHint: 'Cómo vas frente a tus metas',
+};

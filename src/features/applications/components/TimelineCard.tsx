@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import type {Application} from '@vereda/domain/records/application';
+import {Card, Timeline} from '@shared/components';
+import {useFormat} from '@shared/format';
+import {timelineOf} from '../services/timeline';
+
+export function TimelineCard({application}: {application: Application}) {
+  const {t} = useTranslation('applications');
+  const format = useFormat();
+  const steps = timelineOf(application);
+  const times = steps.map(({at}) => at && format.dateTime(at));
+  return (
+    <Card title={t('timeline.title')}>
+      <Timeline
+        items={steps.map(({step, state}, position) => ({
+          title: t(`timeline.${step}`),
+          // Steps taken within one minute share its label.
+          meta:
+            times[position] === times[position - 1]
+              ? undefined
+              : times[position],
+          state,
+        }))}
+      />
+    </Card>
+  );
+}

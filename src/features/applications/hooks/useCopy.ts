@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import type {Application} from '@vereda/domain/records/application';
+import {useWorkspace} from '@core/hooks';
+import {useOpenApplication} from '@features/applicants';
+import {useConfirm, useToast} from '@shared/components';
+import {useErrorText} from '@shared/hooks/useErrorText';
+import {prepareCopy, saveCopy} from '../services/copy';
+
+export function useCopy(original: Application) {
+  const {t} = useTranslation('applications');
+  const workspace = useWorkspace();
+  const open = useOpenApplication();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const errorText = useErrorText();
+
+  async function copyToDraft() {
+    const {copy, missingFiles} = await prepareCopy(workspace, original);
+    const isWanted =
+      missingFiles === 0 ||
+      (await confirm({
+        title: t('copy.missingTitle', {count: missingFiles}),
+        message: t('copy.missingMessage'),
+        confirmLabel: t('copy.anyway'),
+      }));
+    if (isWanted) {
+      open(saveCopy(workspace, original.id, copy));
+    }
+  }
+
+  return () => copyToDraft().catch(error => toast(errorText(error), 'error'));
+}

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {useRecord, useWorkspace} from '@core/hooks';
+import {EmptyState, ErrorState, Page} from '@shared/components';
+import type {ScreenProps} from '@shared/types/navigation';
+import {ApplicationDetail} from '../components/ApplicationDetail';
+import {DraftPage} from '../components/DraftPage';
+
+/** A draft is a form and anything later is not, whichever route led here and however it changes. */
+export function ApplicationScreen({
+  route,
+}: ScreenProps<'ApplicationForm'> | ScreenProps<'ApplicationDetail'>) {
+  const {t} = useTranslation('applications');
+  const {sync} = useWorkspace();
+  const {id} = route.params;
+  const application = useRecord('application', id);
+  const template = useRecord('formTemplate', application?.templateId);
+
+  if (application && application.status !== 'draft') {
+    return <ApplicationDetail key={id} application={application} />;
+  }
+  if (application && template) {
+    return <DraftPage key={id} application={application} template={template} />;
+  }
+  return (
+    <Page title={t('detail.title')}>
+      {application ? (
+        <ErrorState
+          offline
+          title={t('form.missing')}
+          message={t('form.missingHint')}
+          onRetry={() => sync.syncNow()}
+        />
+      ) : (
+        <EmptyState
+          icon="file-o"
+          tone="neutral"
+          title={t('detail.gone')}
+          message={t('detail.goneHint')}
+        />
+      )}
+    </Page>
+  );
+}
