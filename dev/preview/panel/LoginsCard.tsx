@@ -9,19 +9,17 @@ const ROLES: Record<string, string> = {
   supervisor: 'Supervisor',
   admin: 'Administrator',
 };
+const HINTS = {
+  login: 'Filled in. Press Enter, or the button on the phone.',
+  password: 'The app is locked, so only the password is filled in.',
+  nothing: 'Sign out in Settings first, or add a second phone.',
+};
 /** Two agents, their supervisor and the administrator. */
 const LEADING_LOGINS = 4;
 
 export function LoginsCard({handset}: {handset: Handset}) {
   const [showsAll, setShowsAll] = useState(false);
   const [hint, setHint] = useState('Pick someone to fill in their login.');
-
-  const fillIn = (account: (typeof accounts)[number]) =>
-    setHint(
-      handset.fillIn(account)
-        ? 'Filled in. Press Enter, or the button on the phone.'
-        : 'Sign out in Settings first, or add a second phone.',
-    );
 
   return (
     <Card
@@ -39,7 +37,7 @@ export function LoginsCard({handset}: {handset: Handset}) {
             <button
               key={account.email}
               title={`${account.email}\n${account.password}`}
-              onClick={() => fillIn(account)}>
+              onClick={() => setHint(HINTS[handset.fillIn(account)])}>
               <span className={`avatar ${account.role}`} aria-hidden>
                 {initialsOf(account.name)}
               </span>

@@ -29,21 +29,21 @@ export function createHandset(name: string) {
       await eraseDisk(name);
       go(address);
     },
-    /** False when the phone is not asking for a password. */
+    /** Fills in what the phone is asking for, and says what that was. */
     fillIn(login: {email: string; password: string}) {
       const email = findInput('[type=email], [autocomplete=username]');
       const password = findInput(
         '[type=password], [autocomplete=current-password]',
       );
       if (!password) {
-        return false;
+        return 'nothing';
       }
       if (email) {
         type(email, login.email);
       }
       type(password, login.password);
       password.focus();
-      return true;
+      return email ? 'login' : 'password';
     },
   };
 }
