@@ -66,6 +66,11 @@ async function start() {
       `  ${email.padEnd(26)} ${password}  ${role.padEnd(11)} ${team ?? ''}`,
     );
   }
+  if (backend.controls.clockOffsetMs > 0) {
+    console.log(
+      '\n  The clock is still ahead, where the panel left it. Drop the database to start afresh.',
+    );
+  }
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await Promise.all([stopSample(), preview.close()]);

@@ -6,6 +6,7 @@ import {
   SECOND_MS,
   toInstant,
 } from '@vereda/domain/time/units';
+import {PING_EVERY_MS} from '@vereda/domain/tracking/fixes';
 import type {Backend} from '../backend';
 import {TOWN} from '../town';
 import type {Request} from './applications';
@@ -13,7 +14,7 @@ import {connectCore} from './core';
 import {createDice, idFor} from './dice';
 import {foundLender, type Colleague} from './lender';
 import {drawPictures} from './pictures';
-import {sendWork, sendTrail, uploadFiles, workDone} from './report';
+import {saveWork, sendTrail, uploadFiles, workDone} from './report';
 import {localTime, planRound} from './round';
 
 const DAYS = 21;
@@ -56,7 +57,7 @@ async function annotateReferrals(supervisor: Colleague, atMs: number) {
       text: 'The committee wants to see last season’s sales receipts. Please ask for them on your next visit.',
       createdAt: toInstant(atMs),
     }));
-  await sendWork(supervisor, {note});
+  await saveWork(supervisor, {note});
 }
 
 /** Founds the lender some weeks ago, then lives through each day since, on the server's clock. */
@@ -88,9 +89,9 @@ export async function seedHistory(backend: Backend) {
     await Promise.all(
       rounds.map(async ({agent, round}) => {
         const done = workDone(agent, round, whole);
-        await sendWork(agent, done.work);
+        await saveWork(agent, done.work);
         await uploadFiles(agent, done.files);
-        await sendTrail(agent, round, whole, 2 * MINUTE_MS);
+        await sendTrail(agent, round, whole, PING_EVERY_MS);
       }),
     );
     await untilTheCoreHasAnswered(backend);

@@ -16,6 +16,18 @@ const TICK_MS = 5 * SECOND_MS;
 /** One agent works where the signal is poor, so the live map has a stale pin. */
 const POOR_SIGNAL = {rank: 2, lagMs: 6 * MINUTE_MS};
 
+/** A clock that an earlier run moved on must not go back, or old edits would beat new ones. */
+async function resumeClock({server, controls}: Backend) {
+  const {latest} = await server.services.db
+    .selectFrom('users')
+    .select(({fn}) => fn.max('lastSyncAt').as('latest'))
+    .executeTakeFirstOrThrow();
+  const aheadMs = latest ? Date.parse(latest) - Date.now() : 0;
+  if (aheadMs > controls.clockOffsetMs) {
+    controls.clockOffsetMs = aheadMs + MINUTE_MS;
+  }
+}
+
 function bookEachDay(agent: Colleague) {
   let bookedDay: string | undefined;
   return async (nowMs: number) => {
@@ -29,6 +41,7 @@ function bookEachDay(agent: Colleague) {
 
 /** Brings the sample lender up to the present, and keeps it working until stopped. */
 export async function runSample(backend: Backend) {
+  await resumeClock(backend);
   const [staff, pictures] = await Promise.all([
     gatherStaff(backend),
     drawPictures(),

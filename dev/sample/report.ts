@@ -1,6 +1,7 @@
 import type {LocationPing, Shift} from '@vereda/domain/records/shift';
 import type {Entity} from '@vereda/domain/sync/entities';
 import {HOUR_MS, toInstant} from '@vereda/domain/time/units';
+import {sendPings} from '@vereda/domain/tracking/wire';
 import {pushItems} from '@vereda/domain/wire/sync';
 import type {Dossier} from './applications';
 import {idFor} from './dice';
@@ -11,7 +12,7 @@ const BATTERY = {atStart: 96, usedPerHour: 7};
 
 type Work = {[E in Entity]?: {id: string}[]};
 
-/** Sends records in one batch, in the order given. Gives those that were refused. */
+/** Sends records in one batch, and gives those that were refused. */
 export async function sendWork(sender: Colleague, work: Work) {
   const items = Object.entries(work).flatMap(([entity, records]) =>
     records.map(data => ({
@@ -24,6 +25,13 @@ export async function sendWork(sender: Colleague, work: Work) {
   );
   const {results} = await sender.call(pushItems, {body: {items}});
   return results.filter(({code}) => code);
+}
+
+export async function saveWork(sender: Colleague, work: Work) {
+  const [refused] = await sendWork(sender, work);
+  if (refused) {
+    throw new Error(`The server refused sample data: ${refused.message}`);
+  }
 }
 
 export async function uploadFiles(agent: Colleague, files: Dossier['files']) {
@@ -121,6 +129,6 @@ export async function sendTrail(
     }
   }
   if (pings.length > 0) {
-    await agent.request('POST', '/pings', {pings});
+    await agent.call(sendPings, {body: {pings}});
   }
 }

@@ -8,6 +8,7 @@ import type {Pictures} from './pictures';
 import {sendTrail, sendWork, uploadFiles, workDone} from './report';
 import {localTime, planRound, type Round} from './round';
 
+/** About 100 m on a motorbike. */
 const PING_EVERY_MS = 20 * SECOND_MS;
 const SECOND_REQUESTS: Request[] = [
   'strainedLoan',

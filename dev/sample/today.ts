@@ -6,7 +6,7 @@ import {createDice} from './dice';
 import type {Colleague} from './lender';
 import {inventApplicant} from './people';
 import {INSURANCE, LOAN, SAVINGS} from './products';
-import {sendWork} from './report';
+import {saveWork} from './report';
 import {bookVisit, localTime, toQuarterHour, villagesOf} from './round';
 
 const GAP_MS = 45 * MINUTE_MS;
@@ -53,7 +53,7 @@ export async function prepareToday(agent: Colleague, nowMs: number) {
       appointment: {...visit, productId: offer.product.id, status},
     };
   });
-  await sendWork(agent, {
+  await saveWork(agent, {
     applicant: visits.map(({applicant}) => applicant),
     appointment: visits.map(({appointment}) => appointment),
   });
@@ -65,6 +65,6 @@ export async function prepareToday(agent: Colleague, nowMs: number) {
       request: 'loan',
       endMs: nowMs - 40 * MINUTE_MS,
     });
-    await sendWork(agent, {applicant: [applicant], application: [application]});
+    await saveWork(agent, {applicant: [applicant], application: [application]});
   }
 }

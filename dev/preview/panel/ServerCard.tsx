@@ -31,13 +31,8 @@ export function ServerCard({office, onChange}: BackOfficeProps) {
             {label}
           </button>
         ))}
-        <button
-          disabled={clockOffsetMs === 0}
-          onClick={() => onChange({clockOffsetMs: 0})}>
-          Reset
-        </button>
       </div>
-      <p>Time passes for the server and for every phone.</p>
+      <p>Time passes for the server and every phone, for good.</p>
       <Switch
         label="Routing service"
         isOn={!isRoutingDown}

@@ -10,14 +10,9 @@
     white-space: nowrap;
     cursor: pointer;
 
-    &:where(:hover:enabled) {
+    &:where(:hover) {
       border-color: #93b4f5;
       background: var(--tint);
-    }
-
-    &:disabled {
-      color: #9ca3af;
-      cursor: default;
     }
   }
 
