@@ -4,5 +4,6 @@ export {SignatureSheet} from './components/fields/SignatureSheet';
 export {FormPage} from './components/FormPage';
 export {useCamera} from './hooks/useCamera';
 export {useFormStore} from './hooks/useFormStore';
-export type {AttachmentsPort, FormDraft} from './services/formStore';
+export type {AttachmentsPort} from './services/attachmentLoader';
+export type {FormDraft} from './services/formStore';
 export {problemText} from './services/problemText';

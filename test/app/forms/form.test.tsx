@@ -182,6 +182,24 @@ describe('a photo', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it('that was hidden while an amount was retyped comes back, though its file was purged', async () => {
+    const {files, saved} = renderForm(
+      formOf(
+        field('Amount', 'currency'),
+        field('Deed', 'photo', {showIf: {key: 'Amount', greater: '500'}}),
+      ),
+    );
+    enter('Amount', '900');
+    await press('Take photo: Deed');
+    enter('Amount', '');
+    expect(saved().attachmentIds).toEqual([]);
+    files.clear();
+    await act(async () => fireEvent.changeText(input('Amount'), '950'));
+    expect(files.get(saved().answers.Deed)).toHaveLength(9);
+    expect(screen.getByRole('button', {name: 'View: Deed'})).toBeVisible();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('is refused after the tenth', async () => {
     const {takePhoto} = renderForm(
       formOf(...Array.from({length: 11}, (_, n) => field(`P${n}`, 'photo'))),
@@ -230,7 +248,7 @@ describe('a location', () => {
     await press('Use my location: Farm');
     expect(screen.getByRole('alert')).toHaveTextContent(/not allowed/);
     await press('Set it by hand');
-    enter('Coordinates', '2.2, -75.6');
+    fireEvent.changeText(input('Coordinates'), '2.2, -75.6');
     await press('Use this place');
     expect(saved().answers).toEqual({Farm: {lat: 2.2, lng: -75.6}});
   });

@@ -14,7 +14,7 @@ export function renderForm(template, initial = {}) {
   const files = new Map();
   const attachments = {
     save: jest.fn(async (kind, bytes) => {
-      const id = `${kind}-${files.size + 1}`;
+      const id = `${kind}-${attachments.save.mock.calls.length}`;
       files.set(id, bytes);
       return id;
     }),
@@ -60,5 +60,5 @@ export function renderForm(template, initial = {}) {
     {institution: COLOMBIA},
   );
   const saved = () => onCheckpoint.mock.lastCall[0];
-  return {attachments, takePhoto, readPad, location, onSubmit, saved};
+  return {files, attachments, takePhoto, readPad, location, onSubmit, saved};
 }

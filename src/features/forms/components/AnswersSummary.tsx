@@ -15,7 +15,7 @@ import {resolveForm} from '@vereda/domain/forms/resolve';
 import type {Answers} from '@vereda/domain/records/application';
 import type {Field} from '@vereda/domain/records/formTemplate';
 import {answerText} from '../services/answerText';
-import type {LoadAttachment} from '../services/formStore';
+import type {LoadAttachment} from '../services/attachmentLoader';
 import {stepTitle} from '../services/stepTitle';
 import {AttachmentImage} from './AttachmentImage';
 

@@ -12,7 +12,7 @@ import {AppText, Button, Icon, Sheet} from '@shared/components';
 import {colors, radius, spacing} from '@shared/constants/theme';
 import type {Attachment} from '@vereda/domain/records/application';
 import {useAttachmentImage} from '../hooks/useAttachmentImage';
-import type {LoadAttachment} from '../services/formStore';
+import type {LoadAttachment} from '../services/attachmentLoader';
 
 const THUMBNAIL_HEIGHT = 144;
 const ENLARGED_SHARE = 0.65;

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useDevice} from '@core/device/context';
 import type {Attachment} from '@vereda/domain/records/application';
-import type {LoadAttachment} from '../services/formStore';
+import type {LoadAttachment} from '../services/attachmentLoader';
 
 type Image =
   {state: 'ready'; uri: string} | {state: 'loading' | 'lost' | 'failed'};

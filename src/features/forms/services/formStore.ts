@@ -7,6 +7,7 @@ import type {
   Attachment,
 } from '@vereda/domain/records/application';
 import type {Field} from '@vereda/domain/records/formTemplate';
+import {attachmentLoader, type AttachmentsPort} from './attachmentLoader';
 import {statusOf, type FormEntries, type FormSetup} from './formStatus';
 import {currentStep, stepsOf, type FormState} from './formState';
 
@@ -17,15 +18,6 @@ export interface FormDraft {
   step: number;
   /** The attachments that the answers name. */
   attachmentIds: string[];
-}
-
-/** Gives undefined when the file is lost, and rejects when it cannot tell. */
-export type LoadAttachment = (id: string) => Promise<Uint8Array | undefined>;
-
-export interface AttachmentsPort {
-  /** Gives the new attachment's id. */
-  save(kind: Attachment['kind'], bytes: Uint8Array): Promise<string>;
-  load: LoadAttachment;
 }
 
 export interface FormHost {
@@ -178,13 +170,10 @@ export function createFormStore(
       choose(field, await host.attachments.save(kind, bytes));
     },
 
-    async loadAttachment(id: string) {
-      const bytes = await host.attachments.load(id);
-      if (!bytes) {
-        update({lost: [...getState().lost, id]});
-      }
-      return bytes;
-    },
+    loadAttachment: attachmentLoader(store, host.attachments, {
+      onRestored: choose,
+      onLost: id => update({lost: [...getState().lost, id]}),
+    }),
 
     next() {
       if (validate(stepFields())) {
