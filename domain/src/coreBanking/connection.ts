@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {PRODUCT_TYPES, type Product} from '../records/product';
 import {id, optional, requiredText} from '../records/values';
 
-export const ADAPTER_KINDS = ['http', 'fineract'] as const;
+export const ADAPTER_KINDS = ['fineract', 'http'] as const;
 export type AdapterKind = (typeof ADAPTER_KINDS)[number];
 
 export const CONNECTION_DEFAULTS = {timeoutSeconds: 30, concurrency: 4};
@@ -64,6 +64,12 @@ export const connectionInputSchema = z.discriminatedUnion('kind', [
   fineractSettings.extend({secret: optional(requiredText(200))}),
 ]);
 export type ConnectionInput = z.infer<typeof connectionInputSchema>;
+
+type Address = Pick<ConnectionSettings, 'kind' | 'baseUrl'>;
+
+/** A stored secret goes only to the address that it was given for. */
+export const keepsSecret = (stored: Address | undefined, wanted: Address) =>
+  stored?.kind === wanted.kind && stored.baseUrl === wanted.baseUrl;
 
 export const connectionSchema = z.discriminatedUnion('kind', [
   httpSettings.extend({id}),

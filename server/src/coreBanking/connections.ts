@@ -1,5 +1,7 @@
 import {
+  connectionFor,
   connectionSettingsSchema,
+  keepsSecret,
   type Connection,
   type ConnectionInput,
 } from '@vereda/domain/coreBanking/connection';
@@ -9,6 +11,7 @@ import {audit} from '../platform/audit';
 import type {Services} from '../platform/subject';
 import type {Reader, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
+import {saveProduct} from '../templates/products';
 import {createAdapter} from './adapters';
 import {CoreError, type AdapterPorts} from './adapters/adapter';
 import {openJournal} from './journal';
@@ -25,7 +28,6 @@ export async function loadConnections({db}: Reader): Promise<Connection[]> {
 const storedConnection = ({db}: Reader, id: string) =>
   db.selectFrom('coreConnections').selectAll().where('id', '=', id);
 
-/** The stored secret goes only to the address that it was given for. */
 async function secretFor(reader: Reader, id: string, input: ConnectionInput) {
   if (!URL.canParse(input.baseUrl)) {
     throw new Refusal('invalid_request', 'baseUrl: Not a valid address');
@@ -34,16 +36,34 @@ async function secretFor(reader: Reader, id: string, input: ConnectionInput) {
     return input.secret;
   }
   const stored = await storedConnection(reader, id).executeTakeFirst();
-  if (
-    stored?.settings.baseUrl !== input.baseUrl ||
-    stored.settings.kind !== input.kind
-  ) {
+  if (!stored || !keepsSecret(stored.settings, input)) {
     throw new Refusal(
       'invalid_request',
       'secret: Needed for a new connection, address or kind',
     );
   }
   return reader.keyring.unwrap(stored.wrappedSecret, id).toString();
+}
+
+/** Products that name no connection would otherwise lose theirs to a second one. */
+async function keepProductsOnOnlyConnection(
+  tx: Transaction,
+  viewer: Viewer,
+  addedId: string,
+) {
+  const only = connectionFor({}, await loadConnections(tx));
+  if (!only || only.id === addedId) {
+    return;
+  }
+  const rows = await tx.db
+    .selectFrom('products')
+    .select('record')
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  for (const {record} of rows.filter(row => !row.record.connectionId)) {
+    await saveProduct(tx, viewer, {...record, connectionId: only.id});
+  }
 }
 
 export async function storeConnection(
@@ -53,6 +73,7 @@ export async function storeConnection(
   input: ConnectionInput,
 ): Promise<Connection> {
   const secret = await secretFor(tx, id, input);
+  await keepProductsOnOnlyConnection(tx, viewer, id);
   const row = {
     settings: connectionSettingsSchema.parse(input),
     wrappedSecret: tx.keyring.wrap(Buffer.from(secret), id),

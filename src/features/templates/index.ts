@@ -6,7 +6,6 @@ import {TemplatesScreen} from './screens/TemplatesScreen';
 declare module '@shared/types/navigation' {
   interface Routes {
     Product: {productId: string};
-    ProductTerms: {productId: string};
   }
 }
 

@@ -31,6 +31,7 @@ export interface Routes extends Record<TabName, undefined> {
     {day?: string; applicantId?: string; agentId?: string} | undefined;
   AppointmentDetail: {id: string};
   TemplateEditor: {id: string};
+  ProductTerms: {productId: string};
   AgentDay: {agentId: string};
   Reassign: {appointmentIds: string[]};
   AgentMetrics: {agentId: string};

@@ -61,7 +61,7 @@ test.each([
       const booked = core.failAt(/^POST \S*\/(applications|loans)$/, 'hang');
       doomed = await startServerProcess();
       await Promise.race([booked, once(doomed, 'exit')]);
- expect(doomed.exitCode).toBeNull();
+      expect(doomed.exitCode).toBeNull();
       doomed.kill('SIGKILL');
       await once(doomed, 'exit');
     });

@@ -127,6 +127,12 @@ describe('a submission', () => {
     expect(ends.filter(({status}) => status === 'approved')).toHaveLength(5);
   });
 
+  test('keeps going to the first core when a second is connected', async () => {
+    await lender.connectCore({...core.connection, secret: 'wrong'});
+
+    expect((await work.settled(await work.submit())).status).toBe('approved');
+  });
+
   test('whose job was lost is picked up by the sweep', async () => {
     const application = await failed();
     await lender.server.services.db
@@ -185,7 +191,9 @@ describe('a failure', () => {
   test('with no connection for the product is an error, never a decision', async () => {
     await lender.connectCore();
 
-    const application = await work.settled(await work.submit());
+    const application = await work.settled(
+      await lender.submit(await lender.publishForm()),
+    );
 
     expect(application).toMatchObject({
       status: 'error',

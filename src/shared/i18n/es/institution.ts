@@ -1,4 +1,241 @@
 import type {institution as english} from '../en/institution';
 import type {Translation} from '../translation';
 
-export const institution: Translation<typeof english> = {};
+export const institution: Translation<typeof english> = {
+  toCorrect_one: 'Corrige el campo marcado.',
+  toCorrect_other: 'Corrige los {{count}} campos marcados.',
+  needsName: 'Escribe un nombre.',
+  needsWhole: 'Escribe un número entero de 1 a {{max}}.',
+  status: {
+    eyebrow: 'Core bancario',
+    checking: 'Revisando…',
+    checkingHint: 'Buscando solicitudes que el core no recibió.',
+    unknown: 'Estado no disponible',
+    unconnected: 'Sin core conectado',
+    unconnectedHint:
+      'Los asesores pueden llenar solicitudes, pero ninguna se decide hasta que conectes tu core.',
+    connect: 'Conectar tu core',
+    failed_one: '1 solicitud falló',
+    failed_other: '{{count}} solicitudes fallaron',
+    failedHint:
+      'Mira qué respondió el core y reintenta. Un reintento nunca abre una segunda cuenta.',
+    stalled_one: 'No se puede consultar 1 solicitud en revisión',
+    stalled_other: 'No se pueden consultar {{count}} solicitudes en revisión',
+    stalledHint:
+      'Vereda sigue consultando al core. Mientras no responda, los asesores no ven la decisión.',
+    review: 'Revisar fallas',
+  },
+  hub: {
+    connections: 'Conexiones',
+    addConnection: 'Agregar una conexión',
+    products: 'Productos',
+    code: 'Código {{code}}',
+    rate: '{{percent}}% anual',
+    noConnection: 'Necesita una conexión',
+    noCode: 'Necesita su producto del core',
+    settings: 'General',
+    privacy: 'Protección de datos',
+    integrations: 'Otros sistemas',
+  },
+  links: {
+    InstitutionRegion: {
+      label: 'Nombre y región',
+      help: '{{zone}} · {{currency}} · {{numberFormat}}',
+    },
+    FieldWork: {
+      label: 'Trabajo de campo',
+      help: 'Jornada hasta las {{time}}',
+    },
+    ConsentWording: {
+      label: 'Texto de consentimiento',
+      help: 'Lo que aceptan los solicitantes',
+    },
+    DeletionRequests: {
+      label: 'Solicitudes de eliminación',
+      help: 'Borra los datos de una persona',
+    },
+    AuditLog: {
+      label: 'Registro de auditoría',
+      help: 'Quién hizo qué y cuándo',
+    },
+    Webhooks: {
+      label: 'Webhooks',
+      help: 'Avisa de los resultados a otros sistemas',
+    },
+    ApiKeys: {
+      label: 'Claves de API',
+      help: 'Permite que otros sistemas lean datos',
+    },
+    Exports: {
+      label: 'Exportaciones',
+      help: 'Cifras en hojas de cálculo',
+    },
+  },
+  region: {
+    name: 'Nombre de la institución',
+    timeZone: 'Zona horaria',
+    timeZoneHelp:
+      'Hora allí ahora: {{time}}. Las visitas y las métricas cuentan los días en esta zona.',
+    amounts: 'Montos',
+    currency: 'Código de moneda',
+    needsCurrency: 'Escribe tres letras, como COP, MXN o USD.',
+    decimals: 'Decimales',
+    numberFormat: 'Formato de números',
+    example: 'Se ve así',
+    confirmTitle: '¿Cambiar la moneda a {{currency}}?',
+    confirmMessage:
+      'Nada se convierte: 500 registrados en {{from}} se leerán como 500 {{to}}.',
+    confirm: 'Cambiar moneda',
+  },
+  consent: {
+    label: 'Texto',
+    help: 'Los asesores lo leen en voz alta antes de una solicitud. Escríbelo en el idioma de tus solicitantes.',
+    needed: 'Escribe el texto, de 4000 caracteres como máximo.',
+    kept: 'Los consentimientos ya dados conservan el texto que escuchó el solicitante.',
+  },
+  fieldWork: {
+    cutoff: 'Fin de la jornada',
+    cutoffHelp:
+      'A esa hora se deja de compartir la ubicación, aunque el asesor olvide terminar el día.',
+    flex: 'Flexibilidad de la ruta',
+    flexHelp: 'Cuánto puede mover el planificador una visita sin confirmar.',
+    eitherWay: '{{duration}} antes o después',
+    noFlex: 'Mantener las horas agendadas',
+    retention: 'Conservar los recorridos por',
+    retentionHelp: 'Las posiciones más antiguas se borran para siempre.',
+    days: 'días',
+    confirmTitle: '¿Borrar los recorridos antiguos?',
+    confirmMessage_one:
+      'Las posiciones de hace más de un día se borrarán para siempre.',
+    confirmMessage_other:
+      'Las posiciones de hace más de {{count}} días se borrarán para siempre.',
+    confirm: 'Guardar y borrar',
+  },
+  kinds: {
+    fineract: {
+      name: 'Apache Fineract',
+      about:
+        'Registra clientes, abre créditos y cuentas de ahorro, y archiva sus documentos. Nunca desembolsa.',
+      addressHelp: 'Suele terminar en /fineract-provider/api/v1',
+      secret: 'Contraseña',
+      needsSecret: 'Escribe la contraseña para esta dirección.',
+    },
+    http: {
+      name: 'Otro core',
+      about:
+        'Para cualquier core o middleware que responda las cuatro llamadas de la guía de core bancario de Vereda.',
+      addressHelp: 'Te la da quien administra el core.',
+      secret: 'Token de acceso',
+      needsSecret:
+        'Escribe el token para esta dirección, sin espacios ni tildes.',
+    },
+  },
+  connection: {
+    new: 'Nueva conexión',
+    kind: 'Tipo de core',
+    name: 'Nombre',
+    address: 'Dirección',
+    needsAddress:
+      'Escribe una dirección segura: empieza con https:// y no lleva espacios, “?” ni usuario.',
+    username: 'Usuario',
+    usernameHelp: 'Un usuario de la oficina principal creado para Vereda.',
+    needsUsername: 'Escribe el usuario, sin dos puntos.',
+    secretHelp: 'Se guarda con cifrado y no se vuelve a mostrar.',
+    secretKept: 'Deja el campo vacío para no cambiarlo.',
+    clients: 'Dónde se registran los clientes',
+    tenant: 'Tenant',
+    needsTenant: 'Escribe el tenant, sin espacios.',
+    office: 'Número de oficina',
+    officeHelp: 'La oficina principal es la 1.',
+    needsOffice: 'Escribe el número de la oficina.',
+    idType: 'Tipo de documento',
+    idTypeHelp: 'Como aparece en la lista “Customer Identifier” de Fineract.',
+    needsIdType: 'Escribe el tipo de documento.',
+    limits: 'Límites',
+    timeout: 'Esperar respuesta hasta',
+    seconds: 'segundos',
+    concurrency: 'Solicitudes a la vez',
+    concurrencyHelp: 'Las demás esperan su turno.',
+    remove: 'Quitar conexión',
+    removeTitle: '¿Quitar {{name}}?',
+    removeMessage:
+      'No se enviarán más solicitudes a este core. Lo que ya tiene se queda allí.',
+    removed: 'Conexión quitada',
+    inUse:
+      'Aún no se puede quitar. Pasa sus productos a otra conexión y espera a que se decidan sus solicitudes fallidas y en revisión.',
+  },
+  test: {
+    action: 'Probar conexión',
+    title: 'Prueba de conexión',
+    works: 'El core respondió',
+    products_one: 'Ofrece 1 producto.',
+    products_other: 'Ofrece {{count}} productos.',
+    advice:
+      'Revisa lo que escribiste o pásale esto a quien administra el core.',
+  },
+  failures: {
+    title: 'Fallas recientes',
+    none: 'Sin solicitudes fallidas',
+    noneHint: 'Si el core no recibe alguna, aquí verás por qué.',
+    detail: 'Detalle técnico',
+    older_one: 'Y 1 más antigua, que también se reintenta.',
+    older_other: 'Y {{count}} más antiguas, que también se reintentan.',
+    retryAll: 'Reintentar todas',
+    retried_one: 'Reenviando 1 solicitud',
+    retried_other: 'Reenviando {{count}} solicitudes',
+  },
+  causes: {
+    core_unavailable: {
+      title: 'El core no está disponible',
+      advice: 'Reintenta cuando vuelva a funcionar.',
+    },
+    core_rejected: {
+      title: 'El core rechazó los datos',
+      advice: 'El asesor puede copiarla a un borrador nuevo y corregirla.',
+    },
+    core_misconfigured: {
+      title: 'La configuración no coincide con el core',
+      advice: 'Prueba la conexión, revisa el producto del core y reintenta.',
+    },
+    core_not_connected: {
+      title: 'El producto no tiene conexión',
+      advice: 'Asígnale una conexión al producto y reintenta.',
+    },
+    original_has_account: {
+      title: 'La original ya tiene cuenta',
+      advice: 'Se completa la original en lugar de esta copia.',
+    },
+  },
+  terms: {
+    title: 'Producto y condiciones',
+    gone: 'Este producto ya no está',
+    connection: 'Conexión',
+    coreProduct: 'Producto del core',
+    code: 'Código del producto en el core',
+    typeCode: 'Escribir el código',
+    loadingList: 'Consultando los productos del core…',
+    noList:
+      'Ahora no se puede leer la lista del core. Escribe el código o vuelve más tarde.',
+    noneOfType: 'El core no tiene productos de este tipo.',
+    unlisted: 'El código {{code}} no está en la lista del core.',
+    noConnection: 'Con una conexión, podrás elegirlo de la lista del core.',
+    interest: 'Interés',
+    rate: 'Tasa nominal anual',
+    rateHelp:
+      'Solo para el cálculo que muestran los asesores. El core fija las condiciones reales.',
+    needsRate: 'Escribe una tasa de 0 a {{max}}, como {{example}}.',
+    method: 'Cómo se cobra el interés',
+    methods: {
+      declining: 'Sobre saldo',
+      flat: 'Plana',
+    },
+    example:
+      '{{amount}} a {{months}} meses da cuotas de {{instalment}}, con {{interest}} de intereses.',
+    autoApprove: 'Aprobar automáticamente',
+    autoApproveHelp:
+      'Cuando ninguna regla de elegibilidad lo impide. Si no, decide un analista en el core.',
+    ceiling: 'Hasta',
+    ceilingHelp: 'Los créditos mayores pasan a un analista.',
+    needsCeiling: 'Escribe un monto, como {{example}}.',
+  },
+};

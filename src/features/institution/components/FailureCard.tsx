@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {useRecord} from '@core/hooks';
+import {AppText, Card, IconTile, Row, Stack} from '@shared/components';
+import {useFormat} from '@shared/format';
+import type {FailedApplication} from '@vereda/domain/coreBanking/wire';
+import {CoreSaid} from './CoreSaid';
+
+export function FailureCard({failure}: {failure: FailedApplication}) {
+  const {t} = useTranslation('institution');
+  const format = useFormat();
+  const {code, at, detail, productId, agentId} = failure;
+  const product = useRecord('product', productId);
+  const agent = useRecord('user', agentId);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon="exclamation-triangle" tone="error" />
+        <Stack gap="xxs" fill>
+          <AppText variant="title">{t(`causes.${code}.title`)}</AppText>
+          <AppText variant="meta" tone="secondary">
+            {[product?.name, agent?.name, format.time(at)]
+              .filter(Boolean)
+              .join(' · ')}
+          </AppText>
+        </Stack>
+      </Row>
+      <AppText>{t(`causes.${code}.advice`)}</AppText>
+      {code !== 'core_not_connected' && <CoreSaid detail={detail} />}
+    </Card>
+  );
+}

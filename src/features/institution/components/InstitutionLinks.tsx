@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useInstitution} from '@core/hooks';
+import {SettingsGroup, SettingsRow} from '@shared/components';
+import {useFormat} from '@shared/format';
+import {zoneOption} from '../services/zones';
+
+const GROUPS = [
+  {
+    name: 'settings',
+    tone: 'info',
+    links: [
+      {route: 'InstitutionRegion', icon: 'globe'},
+      {route: 'FieldWork', icon: 'map-o'},
+    ],
+  },
+  {
+    name: 'privacy',
+    tone: 'success',
+    links: [
+      {route: 'ConsentWording', icon: 'check-square-o'},
+      {route: 'DeletionRequests', icon: 'eraser'},
+      {route: 'AuditLog', icon: 'history'},
+    ],
+  },
+  {
+    name: 'integrations',
+    tone: 'accent',
+    links: [
+      {route: 'Webhooks', icon: 'bolt'},
+      {route: 'ApiKeys', icon: 'key'},
+      {route: 'Exports', icon: 'download'},
+    ],
+  },
+] as const;
+
+export function InstitutionLinks() {
+  const {t} = useTranslation('institution');
+  const navigation = useNavigation();
+  const format = useFormat();
+  const {timeZone, currency, numberFormat, shiftCutoff} = useInstitution();
+  const current = {
+    zone: zoneOption(timeZone).label,
+    currency,
+    numberFormat,
+    time: format.clock(shiftCutoff),
+  };
+
+  return GROUPS.map(({name, tone, links}) => (
+    <SettingsGroup key={name} title={t(`hub.${name}`)}>
+      {links.map(({route, icon}) => (
+        <SettingsRow
+          key={route}
+          icon={icon}
+          tone={tone}
+          label={t(`links.${route}.label`)}
+          help={t(`links.${route}.help`, current)}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+    </SettingsGroup>
+  ));
+}

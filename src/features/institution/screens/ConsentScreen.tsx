@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {useInstitution} from '@core/hooks';
+import {Banner, Card, TextField} from '@shared/components';
+import {institutionSchema} from '@vereda/domain/records/institution';
+import {SettingsPage} from '../components/SettingsPage';
+import {useForm} from '../hooks/useForm';
+import {readWith} from '../services/reading';
+
+const consentSchema = institutionSchema.pick({consentText: true});
+
+export function ConsentScreen() {
+  const {t} = useTranslation('institution');
+  const form = useForm(useInstitution(), typed =>
+    readWith(consentSchema, typed),
+  );
+
+  return (
+    <SettingsPage title={t('links.ConsentWording.label')} form={form}>
+      <Card>
+        <TextField
+          label={t('consent.label')}
+          help={t('consent.help')}
+          multiline
+          numberOfLines={9}
+          {...form.text('consentText', t('consent.needed'))}
+        />
+      </Card>
+      <Banner message={t('consent.kept')} />
+    </SettingsPage>
+  );
+}

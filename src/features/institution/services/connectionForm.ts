@@ -1,0 +1,56 @@
+import {
+  CONNECTION_DEFAULTS,
+  connectionInputSchema,
+  connectionSettingsSchema,
+  keepsSecret,
+  type AdapterKind,
+  type Connection,
+  type ConnectionInput,
+} from '@vereda/domain/coreBanking/connection';
+import type {NumberFormat} from '@vereda/domain/records/institution';
+import {readWith, wholeNumber, type Reading} from './reading';
+
+const NEW_CONNECTION = {
+  kind: 'fineract' as AdapterKind,
+  name: '',
+  baseUrl: '',
+  username: '',
+  // As in a fresh Fineract.
+  tenant: 'default',
+  officeId: 1,
+  idType: 'Id',
+  ...CONNECTION_DEFAULTS,
+};
+
+export function typeConnection(stored: Connection | undefined) {
+  const connection = {...NEW_CONNECTION, ...stored};
+  return {
+    ...connection,
+    secret: '',
+    officeId: String(connection.officeId),
+    timeoutSeconds: String(connection.timeoutSeconds),
+    concurrency: String(connection.concurrency),
+  };
+}
+export type TypedConnection = ReturnType<typeof typeConnection>;
+
+export function readConnection(
+  typed: TypedConnection,
+  stored: Connection | undefined,
+  format: NumberFormat,
+): Reading<ConnectionInput> {
+  const address = typed.baseUrl.trim();
+  const candidate = {
+    ...typed,
+    baseUrl: address.includes('//') ? address : `https://${address}`,
+    secret: typed.secret.trim() || undefined,
+    officeId: wholeNumber(typed.officeId, format),
+    timeoutSeconds: wholeNumber(typed.timeoutSeconds, format),
+    concurrency: wholeNumber(typed.concurrency, format),
+  };
+  const reading = readWith(connectionInputSchema, candidate);
+  const settings = connectionSettingsSchema.safeParse(candidate).data;
+  return candidate.secret || keepsSecret(stored, settings ?? candidate)
+    ? reading
+    : {invalid: [...reading.invalid, 'secret']};
+}
