@@ -13,29 +13,49 @@ export interface RouteSettings {
 const minutesPast = (at: number, mark: number) =>
   Math.ceil(Math.max(0, at - mark) / MINUTE_MS);
 
-/** Times the stops in the order given, each as early as its window allows. */
-export function scheduleRoute(
+function earliestTimes(
   {origin, departAt, stops}: RouteRequest,
   {speed, flexMin}: RouteSettings,
-): Route {
-  const route: Route = {stops: [], totalDistanceM: 0};
+) {
   let here = origin;
   let leaves = Date.parse(departAt);
-  for (const stop of stops) {
-    const {distanceM, travelMs} = legBetween(here, stop, speed);
+  return stops.map(stop => {
+    const leg = legBetween(here, stop, speed);
     const {opens, closes} = visitWindow(stop, flexMin);
-    const arrives = leaves + travelMs;
-    const begins = Math.max(arrives, opens);
+    const begins = Math.max(leaves + leg.travelMs, opens);
+    const stayMs = stop.durationMin * MINUTE_MS;
+    here = stop;
+    leaves = begins + stayMs;
+    return {...leg, stop, begins, closes, stayMs};
+  });
+}
+
+/** Times the stops in the order given. One begins early only to make room for those after it. */
+export function scheduleRoute(
+  request: RouteRequest,
+  settings: RouteSettings,
+): Route {
+  const visits = earliestTimes(request, settings);
+  let mustLeave = Infinity;
+  for (const visit of [...visits].reverse()) {
+    const booked = Date.parse(visit.stop.start);
+    const latest = Math.min(booked, mustLeave - visit.stayMs);
+    visit.begins = Math.max(visit.begins, latest);
+    mustLeave = visit.begins - visit.travelMs;
+  }
+
+  const route: Route = {stops: [], totalDistanceM: 0};
+  let leaves = Date.parse(request.departAt);
+  for (const {stop, begins, closes, stayMs, travelMs, distanceM} of visits) {
     route.stops.push({
       id: stop.id,
       eta: toInstant(begins),
-      waitMin: minutesPast(begins, arrives),
+      waitMin: minutesPast(begins, leaves + travelMs),
       lateMin: minutesPast(begins, closes),
       distanceM,
     });
     route.totalDistanceM += distanceM;
-    here = stop;
-    leaves = begins + stop.durationMin * MINUTE_MS;
+    leaves = begins + stayMs;
   }
   return route;
 }

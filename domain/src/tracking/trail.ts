@@ -71,6 +71,8 @@ export interface Trail<F extends Fix> {
   segments: F[][];
   /** A gap within a shift counts as a straight line. Travel between shifts does not count. */
   distanceM: number;
+  /** How often the position leapt impossibly far, and stayed there. */
+  jumps: number;
 }
 
 /** Takes each shift's fixes, all in order of time. */
@@ -78,6 +80,7 @@ export function traceTrail<F extends Fix>(shifts: F[][]): Trail<F> {
   const runs = shifts.flatMap(plausibleRuns);
   return {
     segments: runs.flatMap(splitAtGaps),
+    jumps: runs.length - shifts.length,
     distanceM: Math.round(runs.reduce((sum, run) => sum + travelledM(run), 0)),
   };
 }

@@ -12,7 +12,7 @@ export const sendPings = endpoint({
   body: z.object({
     pings: z.array(locationPingSchema).max(MAX_PINGS_AT_ONCE),
     /** The pings' shifts that may not have synced yet. */
-    shifts: optional(z.array(shiftSchema).max(100)),
+    shifts: optional(z.array(shiftSchema).max(500)),
     sentAt: optional(instant),
   }),
   reply: z.object({

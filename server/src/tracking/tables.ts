@@ -31,6 +31,8 @@ declare module '../platform/database/connect' {
       pings: number;
       /** How many of them were mocked, too vague or impossible. */
       implausible: number;
+      mocked: number;
+      jumps: number;
       distanceM: number;
       tripM: number;
       tripMs: number;
@@ -76,6 +78,8 @@ export const migrations = {
       day date not null,
       pings integer not null,
       implausible integer not null,
+      mocked integer not null,
+      jumps integer not null,
       distance_m integer not null,
       trip_m integer not null,
       trip_ms integer not null,

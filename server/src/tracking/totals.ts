@@ -26,6 +26,8 @@ async function totalDay(
   const totals = {
     pings: trail.pings,
     implausible: trail.pings - plausible.length,
+    mocked: trail.mocked,
+    jumps: trail.jumps,
     distanceM: trail.distanceM,
     ...sumTrips(trail.segments),
   };

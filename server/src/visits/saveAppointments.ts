@@ -25,6 +25,12 @@ function checkInOf(viewer: Viewer, sent: Visit, before?: Appointment) {
   return claim ? assessCheckIn(sent, claim) : before?.checkIn;
 }
 
+/** An edit made before the route was planned leaves the order alone, unless it moves the visit. */
+function routeOrderOf(viewer: Viewer, sent: Visit, before?: Appointment) {
+  const isChosen = viewer.role === 'agent' && sent.routeOrder !== undefined;
+  return (isChosen || sent.start !== before?.start ? sent : before).routeOrder;
+}
+
 function judge(viewer: Viewer, sent: Visit, before?: Appointment) {
   if (before && isOlderEdit(sent, before)) {
     return new Refusal('superseded', undefined, before);
@@ -39,7 +45,7 @@ function judge(viewer: Viewer, sent: Visit, before?: Appointment) {
     ...sent,
     cancelReason,
     agentId: before?.agentId ?? (isAgent ? viewer.id : sent.agentId),
-    routeOrder: (isAgent ? sent.routeOrder : undefined) ?? before?.routeOrder,
+    routeOrder: routeOrderOf(viewer, sent, before),
     checkIn: checkInOf(viewer, sent, before),
     history: before?.history ?? [],
   };

@@ -1,3 +1,4 @@
+import type {RoutePlan} from '@vereda/domain/routes/day';
 import type {Refusal} from '@vereda/domain/wire/errors';
 import {Api} from '../api/Api';
 import type {Device} from '../device';
@@ -7,6 +8,8 @@ import {Attachments} from '../sync/Attachments';
 import type {SyncContext} from '../sync/context';
 import {CorrectedClock} from '../sync/CorrectedClock';
 import {SyncEngine} from '../sync/SyncEngine';
+import {keptStore, type KeptStore} from '../tracking/keptStore';
+import {Tracker} from '../tracking/Tracker';
 import {SealedFiles} from '../vault/SealedFiles';
 import type {Vault} from '../vault/Vault';
 import type {Credentials} from './Credentials';
@@ -16,6 +19,8 @@ export interface Workspace extends SyncContext {
   credentials: Credentials;
   attachments: Attachments;
   sync: SyncEngine;
+  tracker: Tracker;
+  routePlan: KeptStore<RoutePlan>;
   newId(): string;
   close(): void;
 }
@@ -43,13 +48,18 @@ export async function openWorkspace(
   };
   const attachments = new Attachments(context);
   const sync = new SyncEngine(context, attachments);
+  const tracker = new Tracker(context, sync);
+  tracker.start();
   return {
     ...context,
     credentials,
     attachments,
     sync,
+    tracker,
+    routePlan: keptStore(vault.slot('routePlan')),
     newId,
     close() {
+      tracker.stop();
       sync.stop();
       vault.close();
     },

@@ -83,7 +83,7 @@ test('a plan equals brute force on random days of up to 8 stops, late ones inclu
 
       expect(idsOf(route).sort()).toEqual(idsOf(day));
       expect({lateness, cost: route.totalDistanceM}).toEqual(optimumOf(day));
-      expect(optimizeRoute.reply.parse(route)).toEqual(
+      expect(optimizeRoute.reply.omit({speedKmh: true}).parse(route)).toEqual(
         scheduleRoute({...day, stops}, settings),
       );
       kinds.add(`${stops.length} ${lateness ? 'late' : 'on time'}`);

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText, Button, Card, IconTile, Stack} from '@shared/components';
+import {spacing} from '@shared/constants/theme';
+import {useFormat} from '@shared/format';
+import {useShift} from '../hooks/useShift';
+import {useTracking} from '../hooks/useTracking';
+
+/** Says, for as long as a shift runs, whether the location is shared, and ends the day. */
+export function TrackingSign() {
+  const {t} = useTranslation('route');
+  const format = useFormat();
+  const {endsAt, end} = useShift();
+  const permission = useTracking('permission');
+  const isSilent = useTracking('isSilent');
+  if (!endsAt) {
+    return null;
+  }
+  const signal = isSilent ? 'silent' : 'sharing';
+  const state = permission === 'granted' ? signal : 'notSharing';
+  return (
+    <Card style={styles.sign}>
+      <IconTile
+        icon="location-arrow"
+        tone={state === 'sharing' ? 'success' : 'warning'}
+        size={32}
+      />
+      <Stack role="status" aria-live="polite" gap="none" fill>
+        <AppText variant="label">{t(`shift.${state}`)}</AppText>
+        <AppText variant="meta" tone="secondary">
+          {t('shift.until', {time: format.time(endsAt)})}
+        </AppText>
+      </Stack>
+      <Button
+        compact
+        variant="secondary"
+        label={t('shift.end')}
+        onPress={end}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+});

@@ -1,0 +1,54 @@
+import type {ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import type {Appointment} from '@vereda/domain/records/appointment';
+import {useEntry, useRecord} from '@core/hooks';
+import {needsAttention} from '@core/sync/delivery';
+import {
+  AppointmentStatusPill,
+  Avatar,
+  ListCard,
+  Pill,
+} from '@shared/components';
+import {useFormat} from '@shared/format';
+import {useApplicantName} from '../hooks/useApplicantName';
+import {CheckInFlags} from './CheckInFlags';
+
+interface VisitRowProps {
+  visit: Appointment;
+  showAgent?: boolean;
+  /** In place of the applicant's initials. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function VisitRow({visit, showAgent, leading, actions}: VisitRowProps) {
+  const {t} = useTranslation('appointments');
+  const navigation = useNavigation();
+  const format = useFormat();
+  const name = useApplicantName()(visit);
+  const product = useRecord('product', visit.productId);
+  const agent = useRecord('user', visit.agentId);
+  const item = useEntry('appointment', visit.id)?.item;
+  return (
+    <ListCard
+      leading={leading ?? <Avatar name={name} />}
+      title={name}
+      meta={[(showAgent ? agent : product)?.name, visit.address]
+        .filter(Boolean)
+        .join(' · ')}
+      value={format.time(visit.start)}
+      pill={
+        <>
+          <AppointmentStatusPill status={visit.status} />
+          <CheckInFlags checkIn={visit.checkIn} />
+          {item && needsAttention(item) && (
+            <Pill tone="error" label={t('notSent')} />
+          )}
+        </>
+      }
+      actions={actions}
+      onPress={() => navigation.navigate('AppointmentDetail', {id: visit.id})}
+    />
+  );
+}

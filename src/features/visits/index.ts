@@ -1,0 +1,22 @@
+export {CheckInFlags} from './components/CheckInFlags';
+export {GapNotice} from './components/GapNotice';
+export {LocationWarning} from './components/LocationWarning';
+export {NextVisitHero} from './components/NextVisitHero';
+export {PositionDot} from './components/PositionDot';
+export {StopPin} from './components/StopPin';
+export {TrackingSign} from './components/TrackingSign';
+export {VisitRow} from './components/VisitRow';
+export {useApplicantName} from './hooks/useApplicantName';
+export {useDayRoute, type DayRoute} from './hooks/useDayRoute';
+export {useDirections} from './hooks/useDirections';
+export {useShift} from './hooks/useShift';
+export {useToday, useTodayVisits} from './hooks/useToday';
+export {useTracking} from './hooks/useTracking';
+export {
+  bookVisit,
+  changeVisit,
+  stepVisit,
+  type VisitDetails,
+  type VisitStep,
+} from './services/commands';
+export {visitsOn} from './services/visitsOn';
