@@ -75,7 +75,12 @@ export async function readTrail(
   const byShift = [...new Set(places)].map(place =>
     pings.filter((_, index) => places[index] === place),
   );
-  return {...traceTrail(byShift), shifts, pings: pings.length, mocked: pings.filter(ping => ping.mocked).length};
+  return {
+    ...traceTrail(byShift),
+    shifts,
+    pings: pings.length,
+    mocked: pings.filter(ping => ping.mocked).length,
+  };
 }
 
 /** Straight-line km/h, from the agent's latest days on the road. */

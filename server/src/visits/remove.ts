@@ -9,17 +9,12 @@ import type {Transaction} from '../platform/transaction';
 const CLOSED = APPOINTMENT_STATUSES.filter(isClosed);
 const WITHDRAWN_AT_ONCE = 1000;
 
-/** Keeps what metrics count. A visit that can no longer happen is cancelled. */
+/** Keeps all that metrics count, the status of a visit that was still open included. */
 export async function eraseVisits(tx: Transaction, applicantIds: string[]) {
-  const theirs = tx.db
+  const erased = await tx.db
     .updateTable('appointments')
-    .where('applicantId', '=', anyOf(applicantIds));
-  await theirs
-    .set({status: 'cancelled', updatedAt: tx.now})
-    .where('status', 'not in', CLOSED)
-    .execute();
-  const erased = await theirs
     .set({sealedDetails: null, sealedFix: null, checkInDistanceM: null})
+    .where('applicantId', '=', anyOf(applicantIds))
     .returning('id')
     .execute();
   await tx.feed.tellHolders(

@@ -107,7 +107,9 @@ export class Tracker {
 
   async askPermission() {
     const asking = this.context.device.location.requestPermission();
-    await this.guarded(asking.then(permission => this.status.setState({permission})));
+    await this.guarded(
+      asking.then(permission => this.status.setState({permission})),
+    );
     await this.review();
   }
 
@@ -151,7 +153,10 @@ export class Tracker {
 
     const permission = await location.permission();
     // Android admits that it is blocked only when asked for it.
-    if (permission !== 'denied' || this.status.getState().permission !== 'blocked') {
+    if (
+      permission !== 'denied' ||
+      this.status.getState().permission !== 'blocked'
+    ) {
       this.status.setState({permission});
     }
     if (permission !== 'granted') {

@@ -51,8 +51,8 @@ describe('a schedule', () => {
         },
         {
           id: idOf(10),
-          eta: at('10:30'),
-          waitMin: 0,
+          eta: at('12:00'),
+          waitMin: 90,
           lateMin: 0,
           distanceM: 5000,
         },
@@ -68,9 +68,18 @@ describe('a schedule', () => {
         settings,
       ),
     ).toMatchObject({
-      stops: [{eta: at('08:00'), distanceM: 0}],
+      stops: [{eta: at('09:00'), distanceM: 0}],
       totalDistanceM: 0,
     });
+  });
+
+  test('moves a visit early only as far as the ones after it need', () => {
+    const stops = [visit(5, '11:00'), visit(10, '10:00'), visit(15, '15:00')];
+    expect(
+      scheduleRoute({departAt: at('07:00'), stops}, settings).stops.map(
+        stop => stop.eta,
+      ),
+    ).toEqual(['09:20', '10:00', '15:00'].map(at));
   });
 
   test('as booked follows start times, then ids, and moves no visit early', () => {
