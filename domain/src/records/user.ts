@@ -12,12 +12,18 @@ export const userSchema = z.object({
   teamId: optional(id),
   active: z.boolean(),
   createdAt: instant,
+  /** Has not yet accepted the invitation. */
+  invited: optional(z.boolean()),
+  /** Inactive for good, with no email and a stock name. */
+  erased: optional(z.boolean()),
 });
 export type User = z.infer<typeof userSchema>;
+
+export const MAX_SUPERVISORS = 50;
 
 export const teamSchema = z.object({
   id,
   name: requiredText(120),
-  supervisorIds: z.array(id).max(50),
+  supervisorIds: z.array(id).max(MAX_SUPERVISORS),
 });
 export type Team = z.infer<typeof teamSchema>;

@@ -1,10 +1,17 @@
-import {ROLES} from '@vereda/domain/records/user';
-import {checkToken, signIn, signOut} from '@vereda/domain/wire/auth';
-import {audit} from '../platform/audit';
 import type {Subject} from '../platform/subject';
-import {signInWithPassword} from './signIn';
+import {authRoutes} from './authRoutes';
+import {mailResetCode} from './newPassword';
+import {rosterRoutes} from './rosterRoutes';
+import {loadTeams, loadUsers} from './store';
 import {migrations} from './tables';
-import {loadTeams, loadUsers} from './users';
+import {pruneTries} from './throttle';
+import {eraseUser} from './users';
+
+declare module '../platform/transaction' {
+  interface Jobs {
+    pruneTries: {};
+  }
+}
 
 export const accounts: Subject = {
   migrations,
@@ -13,20 +20,10 @@ export const accounts: Subject = {
     team: {load: loadTeams},
   },
   routes(api, services) {
-    api.publicRoute(signIn, ({body}) => signInWithPassword(services, body));
-
-    api.route(checkToken, ROLES, async ({viewer}) => ({userId: viewer.id}));
-
-    api.route(signOut, ROLES, ({viewer}) =>
-      services.write(async tx => {
-        await tx.db
-          .updateTable('sessions')
-          .set({revoked: true})
-          .where('id', '=', viewer.sessionId)
-          .execute();
-        await audit(tx, viewer.id, 'signedOut');
-        return {};
-      }),
-    );
+    authRoutes(api, services);
+    rosterRoutes(api, services);
   },
+  jobs: {mailResetCode, pruneTries},
+  schedules: {pruneTries: '40 * * * *'},
+  eraseUser,
 };

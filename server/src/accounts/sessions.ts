@@ -31,6 +31,20 @@ export async function startSession(tx: Transaction, userId: string) {
   return {sessionId, token};
 }
 
+export async function endSessions(
+  tx: Transaction,
+  userId: string,
+  keptSessionId: string | null = null,
+) {
+  await tx.db
+    .updateTable('sessions')
+    .set({revoked: true})
+    .where('userId', '=', userId)
+    .where('revoked', '=', false)
+    .where('id', 'is distinct from', keptSessionId)
+    .execute();
+}
+
 export async function withScope(
   {db}: Reader,
   user: Omit<Viewer, 'teamIds' | 'agentIds'>,

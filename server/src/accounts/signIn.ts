@@ -6,30 +6,37 @@ import {readPage} from '../platform/feed/readPage';
 import type {Services} from '../platform/subject';
 import {isPassword} from './passwords';
 import {startSession, withScope} from './sessions';
-import {loadTeams, toUser} from './users';
+import {findByEmail, loadTeams, lockByEmail, toUser} from './store';
+import {countingFailures, refuseEarly} from './throttle';
 
 export async function signInWithPassword(
   services: Services,
   {email, password, limit}: InputOf<typeof signIn>['body'],
+  source: string,
 ) {
-  const row = await services.db
-    .selectFrom('users')
-    .selectAll()
-    .where('email', '=', email)
-    .executeTakeFirst();
-  const isRight = await isPassword(password, row?.passwordHash);
-  if (!row || !isRight) {
-    await services.write(tx => audit(tx, null, 'signInFailed', row?.id));
-    throw new Refusal('wrong_credentials');
-  }
-  if (!row.active) {
-    throw new Refusal('user_deactivated');
-  }
-  const user = toUser(row);
-  const {token, sessionId} = await services.write(async tx => {
-    await audit(tx, user.id, 'signedIn');
-    return startSession(tx, user.id);
-  });
+  const attempt = {kind: 'password', email, source} as const;
+  await refuseEarly(services, attempt);
+  const checkedHash = (await findByEmail(services, email))?.passwordHash;
+  const isRight = await isPassword(password, checkedHash);
+
+  const {user, token, sessionId} = await countingFailures(
+    services,
+    attempt,
+    async tx => {
+      // Read again under lock, or a reset or deactivation made meanwhile would miss this session.
+      const row = await lockByEmail(tx, email);
+      if (!row || !isRight || row.passwordHash !== checkedHash) {
+        await audit(tx, null, 'signInFailed', row?.id);
+        return new Refusal('wrong_credentials');
+      }
+      if (!row.active) {
+        throw new Refusal('user_deactivated');
+      }
+      await audit(tx, row.id, 'signedIn');
+      return {user: toUser(row), ...(await startSession(tx, row.id))};
+    },
+  );
+
   const [team = null] = user.teamId
     ? await loadTeams(services, [user.teamId])
     : [];

@@ -1,4 +1,5 @@
 import type {Generated} from 'kysely';
+import type {MailLanguage} from '@vereda/domain/accounts/codes';
 import type {Role} from '@vereda/domain/records/user';
 
 declare module '../platform/database/connect' {
@@ -11,6 +12,8 @@ declare module '../platform/database/connect' {
       role: Role;
       teamId: string | null;
       active: Generated<boolean>;
+      erased: Generated<boolean>;
+      language: Generated<MailLanguage>;
       /** Null until the invitation is accepted. */
       passwordHash: string | null;
       createdAt: string;
@@ -24,6 +27,14 @@ declare module '../platform/database/connect' {
       /** A revoked session is kept, so that its phone still learns of a deactivation. */
       revoked: Generated<boolean>;
     };
+    mailedCodes: {
+      userId: string;
+      codeHash: Buffer;
+      expiresAt: string;
+      triesLeft: number;
+    };
+    /** Keyed hashes, since people mistype passwords into the email field. */
+    countedTries: {emailHash: Buffer; sourceHash: Buffer; expiresAt: string};
   }
 }
 
@@ -41,6 +52,8 @@ export const migrations = {
       role text not null,
       team_id uuid references teams,
       active boolean not null default true,
+      erased boolean not null default false,
+      language text not null default 'en',
       password_hash text,
       created_at timestamptz not null,
       last_sync_at timestamptz
@@ -54,5 +67,17 @@ export const migrations = {
       revoked boolean not null default false
     );
     create index on sessions (user_id);
+    create table mailed_codes (
+      user_id uuid primary key references users,
+      code_hash bytea not null,
+      expires_at timestamptz not null,
+      tries_left integer not null
+    );
+    create table counted_tries (
+      email_hash bytea not null,
+      source_hash bytea not null,
+      expires_at timestamptz not null
+    );
+    create index on counted_tries (email_hash);
   `,
 };

@@ -1,63 +1,149 @@
 import {randomUUID} from 'node:crypto';
-import {sql, type Selectable} from 'kysely';
-import type {User} from '@vereda/domain/records/user';
-import type {Tables} from '../platform/database/connect';
-import {anyOf} from '../platform/database/rows';
-import {ADMINISTRATORS} from '../platform/feed/streams';
+import type {MailLanguage} from '@vereda/domain/accounts/codes';
+import {isLastAdministrator} from '@vereda/domain/accounts/roster';
+import type {UserDetails} from '@vereda/domain/accounts/wire';
+import {MAX_SUPERVISORS} from '@vereda/domain/records/user';
+import {Refusal} from '@vereda/domain/wire/errors';
+import {audit} from '../platform/audit';
 import type {Reader, Transaction} from '../platform/transaction';
+import {dropCode} from './codes';
+import {followUser, publishUser} from './membership';
+import {endSessions} from './sessions';
+import {
+  findByEmail,
+  loadAdministrators,
+  loadTeams,
+  lockRoster,
+  lockUser,
+  toUser,
+  type UserRow,
+} from './store';
+import {writeTeam} from './teams';
 
-export const toUser = (row: Selectable<Tables['users']>): User => ({
-  id: row.id,
-  email: row.email,
-  name: row.name,
-  role: row.role,
-  teamId: row.teamId ?? undefined,
-  active: row.active,
-  createdAt: row.createdAt,
-});
+const ERASED_NAMES: Record<MailLanguage, string> = {
+  en: 'Erased user',
+  es: 'Usuario eliminado',
+};
 
-export async function loadUsers({db}: Reader, ids: string[]) {
-  const rows = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', anyOf(ids))
-    .execute();
-  return rows.map(toUser);
+/** Refuses details that do not fit the other users and the teams. */
+export async function checkFit(
+  reader: Reader,
+  {id = '', email, role, teamId}: UserDetails & {id?: string},
+) {
+  const holder = await findByEmail(reader, email);
+  if (holder && holder.id !== id) {
+    throw new Refusal('email_taken');
+  }
+  if (!teamId) {
+    return;
+  }
+  const [team] = await loadTeams(reader, [teamId]);
+  if (!team) {
+    throw new Refusal('not_found', 'There is no such team.');
+  }
+  if (
+    role === 'supervisor' &&
+    new Set([...team.supervisorIds, id]).size > MAX_SUPERVISORS
+  ) {
+    throw new Refusal(
+      'invalid_request',
+      `teamId: A team has at most ${MAX_SUPERVISORS} supervisors`,
+    );
+  }
 }
 
-export const loadTeams = ({db}: Reader, ids: string[]) =>
-  db.selectFrom('teams').selectAll().where('id', '=', anyOf(ids)).execute();
+const teamFor = ({role, teamId = null}: UserDetails) =>
+  role === 'admin' ? null : teamId;
 
-export async function createTeam(tx: Transaction, name: string) {
-  const team = {id: randomUUID(), name, supervisorIds: []};
-  await tx.db.insertInto('teams').values(team).execute();
-  tx.feed.publish(ADMINISTRATORS, 'team', team.id);
-  return team;
-}
+export const createTeam = (tx: Transaction, name: string) =>
+  writeTeam(tx, {id: randomUUID(), name, supervisorIds: []});
 
 export async function createUser(
   tx: Transaction,
-  details: Pick<User, 'email' | 'name' | 'role' | 'teamId'> & {
-    passwordHash?: string;
-  },
-): Promise<User> {
+  details: UserDetails & {passwordHash?: string; language?: MailLanguage},
+) {
+  await checkFit(tx, details);
   const row = await tx.db
     .insertInto('users')
-    .values({...details, id: randomUUID(), createdAt: tx.now})
+    .values({
+      ...details,
+      teamId: teamFor(details),
+      id: randomUUID(),
+      createdAt: tx.now,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (row.teamId && row.role === 'supervisor') {
-    await tx.db
-      .updateTable('teams')
-      .set({supervisorIds: sql`supervisor_ids || ${row.id}::uuid`})
-      .where('id', '=', row.teamId)
-      .execute();
-  }
-  for (const stream of [row.id, ADMINISTRATORS]) {
-    tx.feed.publish(stream, 'user', row.id);
-    if (row.teamId) {
-      tx.feed.publish(stream, 'team', row.teamId);
-    }
-  }
+  await followUser(tx, row);
+  publishUser(tx, row.id);
   return toUser(row);
+}
+
+async function rewrite(
+  tx: Transaction,
+  before: UserRow,
+  changes: Partial<UserRow>,
+) {
+  const wanted = {...before, ...changes};
+  const row = {...wanted, teamId: teamFor(wanted)};
+  if (
+    !(row.role === 'admin' && row.active) &&
+    isLastAdministrator(toUser(before), await loadAdministrators(tx))
+  ) {
+    throw new Refusal('last_admin');
+  }
+  await checkFit(tx, row);
+  await tx.db
+    .updateTable('users')
+    .set({...changes, teamId: row.teamId})
+    .where('id', '=', row.id)
+    .execute();
+  if (!row.active) {
+    await endSessions(tx, row.id);
+  }
+  if (!row.active || row.email !== before.email) {
+    await dropCode(tx, row.id);
+  }
+  await followUser(tx, row, before.teamId);
+  publishUser(tx, row.id);
+  return toUser(row);
+}
+
+export async function reviseUser(
+  tx: Transaction,
+  actorId: string,
+  id: string,
+  changes: Partial<UserDetails & {active: boolean}>,
+) {
+  const before = await lockUser(tx, id);
+  if (before.erased) {
+    throw new Refusal('erased');
+  }
+  const {active = before.active, ...details} = changes;
+  if (Object.keys(details).length > 0) {
+    await audit(tx, actorId, 'userChanged', id);
+  }
+  if (active !== before.active) {
+    await audit(
+      tx,
+      actorId,
+      active ? 'userReactivated' : 'userDeactivated',
+      id,
+    );
+  }
+  return rewrite(tx, before, changes);
+}
+
+/** An agent stays in their team, so that its figures do not change. */
+export async function eraseUser(tx: Transaction, id: string) {
+  await lockRoster(tx);
+  const before = await lockUser(tx, id);
+  await rewrite(tx, before, {
+    erased: true,
+    active: false,
+    name: ERASED_NAMES[before.language],
+    email: id,
+    teamId: before.role === 'agent' ? before.teamId : null,
+    passwordHash: null,
+    lastSyncAt: null,
+  });
 }

@@ -1,0 +1,50 @@
+import type {UserActivity} from '@vereda/domain/accounts/wire';
+import {isFinal} from '@vereda/domain/applications/status';
+import {APPLICATION_STATUSES} from '@vereda/domain/records/application';
+import {APPOINTMENT_STATUSES} from '@vereda/domain/records/appointment';
+import {toInstant} from '@vereda/domain/time/units';
+import {isClosed} from '@vereda/domain/visits/steps';
+import type {Services} from '../platform/subject';
+import {readUser} from './store';
+
+/** Counts alone: an administrator sees no applicant. */
+export async function activityOf(
+  services: Services,
+  userId: string,
+): Promise<UserActivity> {
+  const {db, clock} = services;
+  const {lastSyncAt} = await readUser(services, userId);
+  const count = db.fn.countAll<number>();
+  const [code, applications, appointments] = await Promise.all([
+    db
+      .selectFrom('mailedCodes')
+      .select('expiresAt')
+      .where('userId', '=', userId)
+      .where('expiresAt', '>', toInstant(clock.now()))
+      .where('triesLeft', '>', 0)
+      .executeTakeFirst(),
+    db
+      .selectFrom('applications')
+      .select([
+        count.filterWhere('status', '=', 'draft').as('drafts'),
+        count.filterWhere('status', '<>', 'draft').as('undecided'),
+      ])
+      .where('agentId', '=', userId)
+      .where('status', 'not in', APPLICATION_STATUSES.filter(isFinal))
+      .where('replacedBy', 'is', null)
+      .where('sealedForm', 'is not', null)
+      .executeTakeFirstOrThrow(),
+    db
+      .selectFrom('appointments')
+      .select(count.as('visits'))
+      .where('agentId', '=', userId)
+      .where('status', 'not in', APPOINTMENT_STATUSES.filter(isClosed))
+      .where('sealedDetails', 'is not', null)
+      .executeTakeFirstOrThrow(),
+  ]);
+  return {
+    lastSyncAt: lastSyncAt ?? undefined,
+    codeExpiresAt: code?.expiresAt,
+    openWork: {...applications, ...appointments},
+  };
+}

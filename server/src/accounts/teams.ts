@@ -1,0 +1,49 @@
+import type {Team} from '@vereda/domain/records/user';
+import {Refusal} from '@vereda/domain/wire/errors';
+import type {Transaction} from '../platform/transaction';
+import {followTeams, publishTeam, publishUser} from './membership';
+import {loadUsers} from './store';
+
+export async function writeTeam(tx: Transaction, wanted: Team) {
+  const team = {...wanted, supervisorIds: [...new Set(wanted.supervisorIds)]};
+  const supervisors = (await loadUsers(tx, team.supervisorIds)).filter(
+    ({role, erased}) => role === 'supervisor' && !erased,
+  );
+  if (supervisors.length < team.supervisorIds.length) {
+    throw new Refusal(
+      'invalid_request',
+      'supervisorIds: Each must be a supervisor',
+    );
+  }
+  await tx.db
+    .insertInto('teams')
+    .values(team)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(team))
+    .execute();
+  await followTeams(tx);
+  await publishTeam(tx, team.id);
+  return team;
+}
+
+export async function dissolveTeam(tx: Transaction, id: string) {
+  const members = await tx.db
+    .updateTable('users')
+    .set({teamId: null})
+    .where('teamId', '=', id)
+    .returning(['id', 'role', 'active'])
+    .execute();
+  if (members.some(({role, active}) => role === 'agent' && active)) {
+    throw new Refusal(
+      'in_use',
+      'Move the team’s agents to another team first.',
+    );
+  }
+  await tx.db
+    .deleteFrom('teams')
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  members.forEach(member => publishUser(tx, member.id));
+  await followTeams(tx);
+  await tx.feed.tellHolders('team', [id], 'withdrawn');
+}
