@@ -1,32 +1,34 @@
+import {Refusal} from '@vereda/domain/wire/errors';
+import type {Command} from './commands/command';
+import {createAdmin} from './commands/createAdmin';
+import {endSignIns} from './commands/endSignIns';
+import {rotateKey} from './commands/rotateKey';
+import {serve} from './commands/serve';
 import {createLog} from './platform/log';
 import {createSmtpMailer} from './platform/mailer';
-import {readSettings, SetupError, type Settings} from './platform/settings';
+import {readSettings, SetupError} from './platform/settings';
 import type {Ports} from './platform/subject';
 import {createPlanner} from './routing/solver/planner';
-import {startServer} from './server';
 
-type Command = (
-  settings: Settings,
-  ports: Ports,
-  args: string[],
-) => Promise<void>;
+const COMMANDS = new Map<string, Command>([
+  ['serve', serve],
+  ['create-admin', createAdmin],
+  ['rotate-key', rotateKey],
+  ['end-sign-ins', endSignIns],
+]);
 
-const serve: Command = async (settings, ports) => {
-  const server = await startServer(settings, ports);
-  await new Promise(resolve => {
-    process.once('SIGINT', resolve).once('SIGTERM', resolve);
-  });
-  await server.stop();
-};
-
-const COMMANDS = new Map<string, Command>([['serve', serve]]);
+const HELP = [
+  'The commands are:',
+  ...[...COMMANDS].map(
+    ([name, {usage = '', summary}]) => `  ${name} ${usage}\n      ${summary}`,
+  ),
+].join('\n');
 
 async function main([name = 'serve', ...args]: string[]) {
   const command = COMMANDS.get(name);
-  if (!command) {
-    throw new SetupError(
-      `The commands are: ${[...COMMANDS.keys()].join(', ')}.`,
-    );
+  // A stray argument, such as --dry-run, must not let a command go ahead.
+  if (!command || (!command.usage && args.length > 0)) {
+    throw new SetupError(HELP);
   }
   const settings = readSettings(process.env);
   const ports: Ports = {
@@ -36,10 +38,18 @@ async function main([name = 'serve', ...args]: string[]) {
     fetch,
     planRoute: createPlanner(),
   };
-  await command(settings, ports, args);
+  await command.run(settings, ports, args);
+}
+
+/** One line for what the operator can mend, and the whole stack for anything else. */
+function explain(error: NodeJS.ErrnoException) {
+  if (error instanceof SetupError || error instanceof Refusal) {
+    return error.message;
+  }
+  return error.code ? `${error.code}: ${error.message}` : error;
 }
 
 main(process.argv.slice(2)).catch(error => {
-  console.error(error instanceof SetupError ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 });
