@@ -28,6 +28,9 @@ export const CHECK_IN_FLAGS = [
 ] as const;
 export type CheckInFlag = (typeof CHECK_IN_FLAGS)[number];
 
+export const MAX_ADDRESS_LENGTH = 300;
+export const MAX_REASON_LENGTH = 500;
+
 const checkInSchema = z.object({
   at: instant,
   fix: optional(fixSchema),
@@ -60,11 +63,11 @@ export const appointmentSchema = z.object({
   productId: optional(id),
   start: instant,
   durationMin: z.int().min(1).max(720),
-  address: optional(text(300)),
+  address: optional(text(MAX_ADDRESS_LENGTH)),
   lat: latitude,
   lng: longitude,
   status: z.enum(APPOINTMENT_STATUSES),
-  cancelReason: optional(text(500)),
+  cancelReason: optional(text(MAX_REASON_LENGTH)),
   routeOrder: optional(z.int32().min(0)),
   checkIn: optional(checkInSchema),
   ...editStamps,

@@ -13,12 +13,13 @@ import {MAX_ROUTE_STOPS, type RouteRequest, type RouteStop} from './wire';
 
 /** The order that the planner last gave, with each visit as it was booked then. */
 export interface RoutePlan {
-  stops: Pick<RouteStop, 'id' | 'start' | 'status'>[];
+  stops: Pick<Appointment, 'id' | 'start' | 'status'>[];
   speedKmh: number;
 }
 
-const isRoutable = (visit: Appointment): visit is Appointment & RouteStop =>
-  isUpcoming(visit.status);
+export const isRoutable = (
+  visit: Appointment,
+): visit is Appointment & RouteStop => isUpcoming(visit.status);
 
 /** What is left of a day: it sets out once the visit under way, if any, is over. */
 export function restOfDay(
@@ -51,7 +52,7 @@ export function restOfDay(
 }
 
 /** Puts a stop where it adds the least lateness, and then the least distance. */
-function fitIn(
+export function fitIn(
   request: RouteRequest,
   stop: RouteStop,
   settings: RouteSettings,

@@ -1,3 +1,4 @@
 import type {Screens} from '@shared/types/navigation';
+import {RouteScreen} from './screens/RouteScreen';
 
-export const routeScreens = {} satisfies Screens;
+export const routeScreens = {Route: RouteScreen} satisfies Screens;

@@ -6,12 +6,13 @@ export {PositionDot} from './components/PositionDot';
 export {StopPin} from './components/StopPin';
 export {TrackingSign} from './components/TrackingSign';
 export {VisitRow} from './components/VisitRow';
+export {WeekStrip} from './components/WeekStrip';
 export {useApplicantName} from './hooks/useApplicantName';
 export {useDayRoute, type DayRoute} from './hooks/useDayRoute';
 export {useDirections} from './hooks/useDirections';
+export {usePosition} from './hooks/usePosition';
 export {useShift} from './hooks/useShift';
 export {useToday, useTodayVisits} from './hooks/useToday';
-export {useTracking} from './hooks/useTracking';
 export {
   bookVisit,
   changeVisit,

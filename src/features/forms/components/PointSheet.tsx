@@ -10,17 +10,25 @@ import {formatPoint, parsePoint} from '@vereda/domain/text/coordinates';
 interface PointSheetProps {
   title: string;
   initial?: Point;
+  /** Where the map opens when there is no point yet. */
+  near?: Point;
   onSave: (point: Point) => void;
   onClose: () => void;
 }
 
 /** Places a point with no GPS: by a tap on the map, or by its coordinates. */
-export function PointSheet({title, initial, onSave, onClose}: PointSheetProps) {
+export function PointSheet({
+  title,
+  initial,
+  near,
+  onSave,
+  onClose,
+}: PointSheetProps) {
   const {t} = useTranslation('forms');
   const {views} = useDevice();
   const initialText = initial ? formatPoint(initial) : '';
   const [text, setText] = useState(initialText);
-  const [framed, setFramed] = useState(initial);
+  const [framed, setFramed] = useState(initial ?? near);
   const [tried, setTried] = useState(false);
   const point = parsePoint(text);
 

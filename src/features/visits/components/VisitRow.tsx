@@ -19,10 +19,18 @@ interface VisitRowProps {
   showAgent?: boolean;
   /** In place of the applicant's initials. */
   leading?: ReactNode;
+  /** After the visit's own. */
+  pills?: ReactNode;
   actions?: ReactNode;
 }
 
-export function VisitRow({visit, showAgent, leading, actions}: VisitRowProps) {
+export function VisitRow({
+  visit,
+  showAgent,
+  leading,
+  pills,
+  actions,
+}: VisitRowProps) {
   const {t} = useTranslation('appointments');
   const navigation = useNavigation();
   const format = useFormat();
@@ -45,6 +53,7 @@ export function VisitRow({visit, showAgent, leading, actions}: VisitRowProps) {
           {item && needsAttention(item) && (
             <Pill tone="error" label={t('notSent')} />
           )}
+          {pills}
         </>
       }
       actions={actions}

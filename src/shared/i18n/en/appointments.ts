@@ -16,9 +16,10 @@ export const appointments = {
   },
   list: {
     status: 'Status',
+    all: 'All',
     emptyToday: 'No visits today, create one',
     emptyDay: 'No visits on this day',
-    emptyHint: 'You can book visits with or without signal.',
+    emptyHint: 'Tap + to book one, with or without signal.',
     leftOpen_one: '{{count}} visit from an earlier day is still open.',
     leftOpen_other: '{{count}} visits from earlier days are still open.',
     review: 'Review',
@@ -46,14 +47,14 @@ export const appointments = {
   },
   place: {
     label: 'Pin',
+    title: 'Place of the visit',
     map: 'Map of the visit',
     pick: 'Pin on the map',
     type: 'Type coordinates',
     saved: 'Applicant’s saved place',
   },
   detail: {
-    agent: 'Agent',
-    navigate: 'Navigate',
+    bookAgain: 'Book another visit',
     startApplication: 'Start application',
     reschedule: 'Reschedule',
     rescheduleHelp: 'Change the time, place or product',
@@ -81,12 +82,13 @@ export const appointments = {
     otherDay: 'It is booked for {{when}}.',
     doubts: {
       noGps: 'This check-in will record “no GPS”',
-      distant: 'You are {{distance}} from the visit’s pin',
+      distant: 'You are {{distance}} from the visit',
       mocked: 'Your phone’s location is simulated',
       imprecise: 'Your GPS signal is weak',
     },
   },
-  complete: {
+  completed: {
+    short: 'Complete',
     action: 'Complete visit',
     title: 'Complete this visit?',
     done: 'Visit completed',

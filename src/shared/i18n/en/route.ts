@@ -77,6 +77,7 @@ export const route = {
   booked: 'Booked for {{time}}',
   late: 'Late for {{time}}',
   move: {
+    short: 'Move',
     action: 'Move {{name}} to {{time}}',
     title: 'Move this visit to {{time}}?',
     message: '{{name}} expects you at {{booked}}. Let them know the new time.',

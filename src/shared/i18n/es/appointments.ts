@@ -19,9 +19,10 @@ export const appointments: Translation<typeof english> = {
   },
   list: {
     status: 'Estado',
+    all: 'Todas',
     emptyToday: 'No hay visitas hoy, crea una',
     emptyDay: 'No hay visitas este día',
-    emptyHint: 'Puedes agendar visitas con o sin señal.',
+    emptyHint: 'Toca + para agendarla, con o sin señal.',
     leftOpen_one: 'Sigue abierta {{count}} visita de un día anterior.',
     leftOpen_other: 'Siguen abiertas {{count}} visitas de días anteriores.',
     review: 'Revisar',
@@ -49,14 +50,14 @@ export const appointments: Translation<typeof english> = {
   },
   place: {
     label: 'Punto',
+    title: 'Lugar de la visita',
     map: 'Mapa de la visita',
     pick: 'Marcar en el mapa',
     type: 'Escribir coordenadas',
     saved: 'Lugar guardado del solicitante',
   },
   detail: {
-    agent: 'Asesor',
-    navigate: 'Navegar',
+    bookAgain: 'Agendar otra visita',
     startApplication: 'Iniciar solicitud',
     reschedule: 'Reprogramar',
     rescheduleHelp: 'Cambia la hora, el lugar o el producto',
@@ -84,12 +85,13 @@ export const appointments: Translation<typeof english> = {
     otherDay: 'Está agendada para el {{when}}.',
     doubts: {
       noGps: 'Esta llegada quedará “sin GPS”',
-      distant: 'Estás a {{distance}} del punto de la visita',
+      distant: 'Estás a {{distance}} de la visita',
       mocked: 'La ubicación de tu teléfono es simulada',
       imprecise: 'Tu señal de GPS es débil',
     },
   },
-  complete: {
+  completed: {
+    short: 'Completar',
     action: 'Completar visita',
     title: '¿Completar esta visita?',
     done: 'Visita completada',

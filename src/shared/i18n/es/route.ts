@@ -81,6 +81,7 @@ export const route: Translation<typeof english> = {
   booked: 'Cita a las {{time}}',
   late: 'Tarde para las {{time}}',
   move: {
+    short: 'Mover',
     action: 'Mover a {{name}} a las {{time}}',
     title: '¿Mover esta visita a las {{time}}?',
     message: '{{name}} te espera a las {{booked}}. Avísale de la nueva hora.',

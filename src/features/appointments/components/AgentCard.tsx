@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import type {Appointment} from '@vereda/domain/records/appointment';
+import {useEntry, useRecord, useRecords} from '@core/hooks';
+import {SyncTrouble} from '@features/sync';
+import {Banner, ListCard} from '@shared/components';
+
+/** For a supervisor: whose visit it is, and any reassignment that is still on this phone. */
+export function AgentCard({visit: {id, agentId}}: {visit: Appointment}) {
+  const {t} = useTranslation('appointments');
+  const navigation = useNavigation();
+  const agent = useRecord('user', agentId);
+  const order = useRecords('reassignment')
+    .filter(({appointmentId}) => appointmentId === id)
+    .pop();
+  const item = useEntry('reassignment', order?.id ?? '')?.item;
+  const next = useRecord('user', order?.agentId);
+  return (
+    <>
+      {agent && (
+        <ListCard
+          icon="motorcycle"
+          tone="accent"
+          title={agent.name}
+          meta={t('roles.agent')}
+          onPress={() => navigation.navigate('AgentDay', {agentId})}
+        />
+      )}
+      {next && item && !item.isRefused && (
+        <Banner
+          icon="exchange"
+          message={t('detail.movingTo', {name: next.name})}
+        />
+      )}
+      {order && <SyncTrouble entity="reassignment" id={order.id} />}
+    </>
+  );
+}

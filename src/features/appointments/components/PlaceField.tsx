@@ -1,0 +1,94 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Point} from '@vereda/domain/records/values';
+import {formatPoint} from '@vereda/domain/text/coordinates';
+import {useDevice, useRecords} from '@core/hooks';
+import {PointSheet, useLocate} from '@features/forms';
+import {usePosition} from '@features/visits';
+import {Button, Field, Stack} from '@shared/components';
+import {useFormat} from '@shared/format';
+import {PlaceMap} from './PlaceMap';
+
+interface PlaceFieldProps {
+  value: Point | undefined;
+  onChange: (point: Point) => void;
+  /** The applicant's own, if they have one. */
+  saved?: Point;
+  error?: string;
+}
+
+export function PlaceField({value, onChange, saved, error}: PlaceFieldProps) {
+  const {t} = useTranslation(['appointments', 'forms']);
+  const {views, links} = useDevice();
+  const format = useFormat();
+  const position = usePosition();
+  const anyVisit = useRecords('appointment').slice(-1)[0];
+  const [isPlacing, setIsPlacing] = useState(false);
+  const [accuracyM, setAccuracyM] = useState<number>();
+  const {locate, failure, dismiss} = useLocate(fix =>
+    place(fix, fix.accuracyM),
+  );
+  const coordinates = value && formatPoint(value);
+  const accuracy =
+    accuracyM &&
+    t('forms:geo.accuracy', {distance: format.distance(accuracyM)});
+
+  function place({lat, lng}: Point, withinM?: number) {
+    onChange({lat, lng});
+    setAccuracyM(withinM);
+    dismiss();
+  }
+
+  return (
+    <>
+      <Field
+        label={t('place.label')}
+        help={[coordinates, accuracy].filter(Boolean).join(' · ')}
+        error={failure ? t(`forms:geo.${failure}`) : error}>
+        {value && <PlaceMap point={value} />}
+      </Field>
+      <Stack gap="sm">
+        <Button
+          compact
+          variant="secondary"
+          icon={views.Map ? 'map-marker' : 'keyboard-o'}
+          label={t(views.Map ? 'place.pick' : 'place.type')}
+          onPress={() => setIsPlacing(true)}
+        />
+        <Button
+          compact
+          variant="secondary"
+          icon="crosshairs"
+          label={t('forms:geo.locate')}
+          onPress={locate}
+        />
+        {saved && formatPoint(saved) !== coordinates && (
+          <Button
+            compact
+            variant="secondary"
+            icon="home"
+            label={t('place.saved')}
+            onPress={() => place(saved)}
+          />
+        )}
+        {failure === 'blocked' && (
+          <Button
+            compact
+            variant="quiet"
+            label={t('actions.openSettings')}
+            onPress={links.openSettings}
+          />
+        )}
+      </Stack>
+      {isPlacing && (
+        <PointSheet
+          title={t('place.title')}
+          initial={value}
+          near={position ?? anyVisit}
+          onSave={place}
+          onClose={() => setIsPlacing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type {ComponentType} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import type {Appointment} from '@vereda/domain/records/appointment';
+import {isUpcoming} from '@vereda/domain/visits/steps';
+import type {MapMarker, MapProps} from '@core/device/views';
+import {
+  PositionDot,
+  StopPin,
+  useApplicantName,
+  type DayRoute,
+} from '@features/visits';
+import {colors} from '@shared/constants/theme';
+
+interface RouteMapProps extends Pick<MapProps, 'insets'> {
+  MapView: ComponentType<MapProps>;
+  day: DayRoute;
+}
+
+export function RouteMap({MapView, day, insets}: RouteMapProps) {
+  const {t} = useTranslation('route');
+  const navigation = useNavigation();
+  const nameOf = useApplicantName();
+
+  const pinAt = ({id, lat, lng}: Appointment) => ({
+    id,
+    lat,
+    lng,
+    onPress: () => navigation.navigate('AppointmentDetail', {id}),
+  });
+  const here: MapMarker[] = day.position
+    ? [{...day.position, id: 'here', label: t('you'), view: <PositionDot />}]
+    : [];
+  const behind = day.visits
+    .filter(({status}) => !isUpcoming(status))
+    .map(visit => ({
+      ...pinAt(visit),
+      label: `${nameOf(visit)}: ${t(`appointmentStatus.${visit.status}`)}`,
+      view: <StopPin status={visit.status} />,
+    }));
+  const ahead = day.stops.map(({visit}, place) => ({
+    ...pinAt(visit),
+    label: t('stopLabel', {number: place + 1, name: nameOf(visit)}),
+    view: <StopPin number={place + 1} />,
+  }));
+  const way = [...here, ...ahead];
+  const framed = [...way, ...day.underWay];
+
+  return (
+    <MapView
+      label={t('map')}
+      markers={[...behind, ...way]}
+      lines={[{id: 'way', points: way, color: colors.primary}]}
+      frame={{
+        key: framed
+          .map(({id}) => id)
+          .sort()
+          .join(),
+        points: framed,
+      }}
+      insets={insets}
+    />
+  );
+}

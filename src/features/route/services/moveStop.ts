@@ -1,0 +1,35 @@
+import {MINUTE_MS, toInstant} from '@vereda/domain/time/units';
+import {GRACE_MIN} from '@vereda/domain/visits/steps';
+import type {Workspace} from '@core/session/workspace';
+import {changeVisit, type DayRoute} from '@features/visits';
+
+const ROUNDING_MS = 5 * MINUTE_MS;
+
+export type DayStop = DayRoute['stops'][number];
+
+/** A round time to move a visit to, when its ETA strays from its start. */
+export function betterStart({eta, visit}: DayStop) {
+  const etaMs = Date.parse(eta);
+  return Math.abs(etaMs - Date.parse(visit.start)) > GRACE_MIN * MINUTE_MS
+    ? toInstant(Math.ceil(etaMs / ROUNDING_MS) * ROUNDING_MS)
+    : undefined;
+}
+
+/** The visit keeps its place in the route, since its new time came from there. */
+export function moveStop(
+  workspace: Workspace,
+  {visit}: DayStop,
+  start: string,
+) {
+  const {id, routeOrder} = visit;
+  const {status} = changeVisit(workspace, id, {start, routeOrder});
+  const plan = workspace.routePlan.get();
+  workspace.routePlan.set(
+    plan && {
+      ...plan,
+      stops: plan.stops.map(stop =>
+        stop.id === id ? {id, start, status} : stop,
+      ),
+    },
+  );
+}
