@@ -32,7 +32,7 @@ export interface Routes extends Record<TabName, undefined> {
   AppointmentDetail: {id: string};
   TemplateEditor: {id: string};
   ProductTerms: {productId: string};
-  AgentDay: {agentId: string};
+  AgentDay: {agentId: string; day?: string};
   Reassign: {appointmentIds: string[]};
   AgentMetrics: {agentId: string};
   RequestDeletion: {applicantId?: string} | undefined;

@@ -1,35 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MAX_NOTE_LENGTH} from '@vereda/domain/records/note';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {useNow, useUser} from '@core/hooks';
-import {AppText, Button, Card, Sheet, TextField} from '@shared/components';
+import {useNow} from '@core/hooks';
+import {AppText, Button, Card} from '@shared/components';
 import {useNotes} from '../hooks/useNotes';
 import type {NoteSubject} from '../services/addNote';
 import {NoteRow} from './NoteRow';
+import {NoteSheet} from './NoteSheet';
 
 export function Notes(subject: NoteSubject) {
   const {t} = useTranslation('notes');
-  const {notes, canAdd, add} = useNotes(subject);
+  const {notes, canAdd} = useNotes(subject);
   const now = useNow(MINUTE_MS);
-  const audience = t(
-    useUser().role === 'agent' ? 'seenBySupervisor' : 'seenByAgent',
-  );
-  const [typed, setTyped] = useState<string>();
-  const [wasTried, setWasTried] = useState(false);
-  const text = typed?.trim();
-
-  function close() {
-    setTyped(undefined);
-    setWasTried(false);
-  }
-
-  function save() {
-    setWasTried(true);
-    if (text && add(text)) {
-      close();
-    }
-  }
+  const [isWriting, setIsWriting] = useState(false);
 
   if (!canAdd && notes.length === 0) {
     return null;
@@ -45,26 +28,16 @@ export function Notes(subject: NoteSubject) {
           variant="secondary"
           icon="comment"
           label={t('add')}
-          onPress={() => setTyped('')}
+          onPress={() => setIsWriting(true)}
         />
       )}
-      <Sheet
-        visible={typed !== undefined}
-        title={t('add')}
-        dirty={Boolean(text)}
-        onClose={close}
-        footer={<Button label={t('save')} onPress={save} />}>
-        <TextField
-          autoFocus
-          multiline
-          label={t('label')}
-          help={audience}
-          error={wasTried && !text ? t('required') : undefined}
-          maxLength={MAX_NOTE_LENGTH}
-          value={typed ?? ''}
-          onChangeText={setTyped}
+      {isWriting && (
+        <NoteSheet
+          subject={subject}
+          title={t('add')}
+          onClose={() => setIsWriting(false)}
         />
-      </Sheet>
+      )}
     </Card>
   );
 }

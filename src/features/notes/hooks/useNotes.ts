@@ -1,13 +1,9 @@
 import {useMemo} from 'react';
-import {useEntry, useRecords, useWorkspace} from '@core/hooks';
-import {useTrySaving} from '@shared/hooks/useTrySaving';
-import {addNote, type NoteSubject} from '../services/addNote';
+import {useEntry, useRecords} from '@core/hooks';
+import type {NoteSubject} from '../services/addNote';
 
 /** Oldest first, as a conversation reads. */
-export function useNotes(subject: NoteSubject) {
-  const {subjectType, subjectId} = subject;
-  const workspace = useWorkspace();
-  const trySaving = useTrySaving();
+export function useNotes({subjectType, subjectId}: NoteSubject) {
   const all = useRecords('note');
   const entry = useEntry(subjectType, subjectId);
   const notes = useMemo(
@@ -25,6 +21,5 @@ export function useNotes(subject: NoteSubject) {
   return {
     notes,
     canAdd: Boolean(entry?.record) && !isStranded,
-    add: (text: string) => trySaving(() => addNote(workspace, subject, text)),
   };
 }

@@ -18,7 +18,7 @@ export function addNote(
     subjectType,
     subjectId,
     applicantId: subject.applicantId,
-    text: text.trim(),
+    text,
     authorId: user().id,
     authorName: user().name,
     createdAt: clock.stamp(),

@@ -4,6 +4,7 @@ export const notes = {
   add: 'Add a note',
   label: 'Note',
   save: 'Save note',
+  saved: 'Note saved',
   required: 'Write the note first.',
   seenByAgent: 'The agent sees it too. It cannot be changed later.',
   seenBySupervisor: 'Your supervisor sees it too. It cannot be changed later.',

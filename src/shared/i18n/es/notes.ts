@@ -7,6 +7,7 @@ export const notes: Translation<typeof english> = {
   add: 'Agregar una nota',
   label: 'Nota',
   save: 'Guardar nota',
+  saved: 'Nota guardada',
   required: 'Primero escribe la nota.',
   seenByAgent: 'El asesor también la verá. No se puede cambiar después.',
   seenBySupervisor:

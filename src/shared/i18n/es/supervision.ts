@@ -1,4 +1,183 @@
 import type {supervision as english} from '../en/supervision';
 import type {Translation} from '../translation';
 
-export const supervision: Translation<typeof english> = {};
+export const supervision: Translation<typeof english> = {
+  freshness: {live: 'En vivo', stale: 'Reciente', offline: 'Sin señal'},
+  outOfDate: {
+    asOf: 'Última actualización: {{ago}}.',
+    positions: 'Las ubicaciones aparecerán cuando tengas señal.',
+    insights: 'Esta lista aparecerá cuando tengas señal.',
+    trail: 'El recorrido aparecerá cuando tengas señal.',
+  },
+  map: {
+    label: 'Mapa de tus asesores',
+    reframe: 'Ver todo en el mapa',
+    filter: 'Mostrar asesores según qué tan reciente es su ubicación',
+    attention_one: '{{count}} asunto por atender',
+    attention_other: '{{count}} asuntos por atender',
+    noPosition: 'Sin ubicación',
+    noPositionHint: 'Cada asesor aparece en el mapa cuando inicia su ruta.',
+    nobody: {
+      live: 'Nadie ha enviado su ubicación en los últimos 2 minutos.',
+      stale: 'Ninguna ubicación es de hace entre 2 y 15 minutos.',
+      offline: 'Ninguna ubicación es de hace más de 15 minutos.',
+    },
+  },
+  member: {
+    noShift: 'Ruta sin iniciar',
+    onShift: 'En jornada desde las {{from}}',
+    shiftEnded: 'Trabajó de {{from}} a {{to}}',
+    synced: 'Sincronizó {{ago}}',
+    battery: 'Batería {{percent}}%',
+    noVisits: 'Sin visitas hoy',
+    visits_one: '{{done}} de {{count}} visita',
+    visits_other: '{{done}} de {{count}} visitas',
+    applications_one: '{{count}} solicitud',
+    applications_other: '{{count}} solicitudes',
+  },
+  day: {
+    map: 'Mapa del día de {{name}}',
+    before: 'Día anterior',
+    after: 'Día siguiente',
+    visitsDone: 'Visitas',
+    travelled: 'Kilómetros',
+    visits: 'Visitas',
+    noVisits: 'No hay visitas este día.',
+    reassignDay: 'Reasignar el día',
+    trail: 'Recorrido',
+    gap: 'Sin datos',
+    planned: 'Por recorrer',
+    gaps: 'Tramos sin datos',
+    gapsHint:
+      'En estos tramos el teléfono estuvo apagado, sin GPS o dio ubicaciones poco confiables.',
+    mocked: 'Ubicaciones simuladas',
+    jumps: 'Saltos imposibles',
+    gone: 'Este asesor ya no está en tu equipo',
+  },
+  queue: {
+    kind: 'Qué mostrar',
+    search: 'Nombre, documento o referencia',
+    status: 'Estado',
+    all: 'Todas',
+    flagged: 'Con alerta',
+    agent: 'Asesor',
+    allAgents: 'Todo el equipo',
+    day: 'Día',
+    anyDay: 'Cualquier día',
+    clear: 'Quitar los filtros',
+    scheduleFor: '¿Quién hará la visita?',
+    moving: 'Reasignación sin enviar',
+    empty: {
+      application: 'Aún no hay solicitudes',
+      appointment: 'Aún no hay visitas',
+    },
+    emptyHint: {
+      application:
+        'Lo que envíen tus asesores aparecerá aquí cuando sus teléfonos sincronicen.',
+      appointment:
+        'Aquí aparecen las visitas de tus asesores. Toca + para agendarles una.',
+    },
+  },
+  waiting: {
+    error: 'Solicitudes con error',
+    referred: 'Solicitudes en revisión',
+    order: 'Primero las más antiguas',
+    none: 'Ya no queda ninguna pendiente',
+  },
+  reassign: {
+    from: 'De {{name}}',
+    visitOf: 'Reasignar la visita de {{name}}',
+    ranking: 'Primero la mejor opción',
+    method:
+      'La cifra es la distancia en línea recta que se suma al día del asesor. Quienes llegarían tarde aparecen más abajo.',
+    ownVisits_one: 'Tiene {{count}} visita pendiente',
+    ownVisits_other: 'Tiene {{count}} visitas pendientes',
+    free: 'No tiene visitas pendientes',
+    noPlace: 'Sin visitas ni ubicación desde donde medir',
+    late: 'Suma {{duration}} de retraso',
+    outOfTouch: 'No sincroniza hace rato',
+    chooseAgent: 'Elige un asesor',
+    chooseVisits: 'Marca las visitas que quieres pasar.',
+    to: 'Reasignar a {{name}}',
+    done_one: 'Visita reasignada a {{name}}',
+    done_other: '{{count}} visitas reasignadas a {{name}}',
+    queued_one: '{{name}} recibirá la visita cuando tengas señal',
+    queued_other: '{{name}} recibirá {{count}} visitas cuando tengas señal',
+    offline:
+      'Sin conexión. Los asesores no se enterarán hasta que vuelvas a tener señal.',
+    nothing: 'No queda nada por reasignar',
+    nothingHint: 'Una visita no se puede pasar si ya empezó o terminó.',
+    nobody: 'No hay otro asesor en tu equipo',
+    nobodyHint: 'Pídele a tu administrador que agregue uno.',
+  },
+  team: {
+    attention: 'Requiere atención',
+    more: 'Ver {{count}} más',
+    allWell: 'Nada requiere atención',
+    allWellHint:
+      'Aquí verías visitas en riesgo, teléfonos sin señal y llegadas dudosas.',
+    agents: 'Asesores',
+    noAgents: 'Aún no hay asesores en tu equipo',
+    noAgentsHint: 'Pídele a tu administrador que los agregue.',
+  },
+  insights: {
+    someone: 'un solicitante',
+    likelyLate_one: 'Podría incumplir una visita confirmada',
+    likelyLate_other: 'Podría incumplir {{count}} visitas confirmadas',
+    offShift_one: 'Fuera de jornada, con una visita pendiente',
+    offShift_other: 'Fuera de jornada, con {{count}} visitas pendientes',
+    silent: 'Lleva {{duration}} sin reportar',
+    mockedCheckIn: 'Marcó llegada con ubicación simulada',
+    mockedTrail: 'Envió ubicaciones simuladas',
+    impossibleTrail: 'Se movió a una velocidad imposible',
+    distantCheckIn: 'Marcó llegada a {{distance}}',
+    sharedIdNumber: 'Un documento con dos asesores',
+    ageingErrors_one: 'Una solicitud sigue con error',
+    ageingErrors_other: '{{count}} solicitudes siguen con error',
+    ageingReferrals_one: 'Una solicitud sigue en revisión',
+    ageingReferrals_other: '{{count}} solicitudes siguen en revisión',
+    rateBelow: '{{metric}}: muy por debajo del equipo',
+    rateAbove: '{{metric}}: muy por encima del equipo',
+  },
+  evidence: {
+    likelyLate:
+      'La visita de las {{time}} a {{applicant}} le queda a {{distance}}. Llegaría hacia las {{eta}}.',
+    overdue: 'La visita a {{applicant}} era a las {{time}}.',
+    lastSync: 'El teléfono sincronizó {{ago}}.',
+    noSignal:
+      'Sin ubicación desde las {{time}}. El teléfono puede estar apagado o sin señal.',
+    noLocation:
+      'Sin ubicación desde las {{time}}, aunque el teléfono sincroniza. Puede tener el GPS apagado.',
+    battery: 'Tenía {{percent}}% de batería.',
+    mockedTrail_one:
+      '{{day}}: el teléfono marcó {{count}} ubicación como puesta por otra aplicación.',
+    mockedTrail_other:
+      '{{day}}: el teléfono marcó {{count}} ubicaciones como puestas por otra aplicación.',
+    impossibleTrail_one:
+      '{{day}}: el recorrido da un salto que nadie alcanzaría a hacer.',
+    impossibleTrail_other:
+      '{{day}}: el recorrido da {{count}} saltos que nadie alcanzaría a hacer.',
+    checkIn: '{{day}}, {{time}}, en la visita a {{applicant}}.',
+    sharedIdNumber: '{{other}} también registró el documento de {{applicant}}.',
+    otherTeam: 'Alguien fuera de tu equipo',
+    ageingErrors_one: 'La solicitud de {{applicant}} falló {{ago}}.',
+    ageingErrors_other: 'La más antigua, de {{applicant}}, falló {{ago}}.',
+    ageingReferrals_one:
+      'La solicitud de {{applicant}} pasó a revisión {{ago}}.',
+    ageingReferrals_other:
+      'La más antigua, de {{applicant}}, pasó a revisión {{ago}}.',
+    rateApart:
+      '{{rate}} ({{part}} de {{whole}}) en {{days}} días, frente a {{teamRate}} del resto del equipo.',
+  },
+  steps: {
+    reassign: 'Reasignar',
+    schedule: 'Agendar una visita',
+    seeDay: 'Ver su día',
+    seeFigures: 'Ver sus cifras',
+    seeThem: 'Revisarlas',
+    openVisit: 'Abrir la visita',
+    openApplication: 'Abrir la solicitud',
+    resolve: 'Resolver',
+    whatDidYouFind: '¿Qué encontraste?',
+  },
+};

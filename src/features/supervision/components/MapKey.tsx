@@ -1,0 +1,29 @@
+import Svg, {Line} from 'react-native-svg';
+import {useTranslation} from 'react-i18next';
+import {AppText, Row} from '@shared/components';
+import {LINE_LOOKS} from '../services/looks';
+
+export function MapKey({lines}: {lines: {kind: keyof typeof LINE_LOOKS}[]}) {
+  const {t} = useTranslation('supervision');
+  return (
+    <Row aria-hidden wrap gap="md" justify="center">
+      {[...new Set(lines.map(({kind}) => kind))].map(kind => (
+        <Row key={kind} gap="xs">
+          <Svg width={18} height={4}>
+            <Line
+              x2={18}
+              y1={2}
+              y2={2}
+              stroke={LINE_LOOKS[kind].color}
+              strokeWidth={3}
+              strokeDasharray={LINE_LOOKS[kind].dashed ? '4 3' : undefined}
+            />
+          </Svg>
+          <AppText variant="caption" tone="secondary">
+            {t(`day.${kind}`)}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}

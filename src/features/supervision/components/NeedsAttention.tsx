@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {useIsOnline} from '@core/hooks';
+import {Card, GroupLabel, ListCard, LoadingState} from '@shared/components';
+import type {Insights} from '../hooks/useInsights';
+import {InsightList} from './InsightList';
+import {OutOfDate} from './OutOfDate';
+
+export function NeedsAttention({
+  insights,
+  query,
+  now,
+}: Insights & {now: number}) {
+  const {t} = useTranslation('supervision');
+  const isCurrent = useIsOnline() && query.data && !query.error;
+  const title = t('team.attention');
+
+  return (
+    <>
+      <GroupLabel
+        title={insights.length > 0 ? `${title} · ${insights.length}` : title}
+      />
+      <OutOfDate query={query} missing={t('outOfDate.insights')} now={now} />
+      {query.isLoading && (
+        <Card>
+          <LoadingState />
+        </Card>
+      )}
+      {isCurrent && insights.length === 0 && (
+        <ListCard
+          icon="check"
+          tone="success"
+          title={t('team.allWell')}
+          meta={t('team.allWellHint')}
+        />
+      )}
+      <InsightList insights={insights} now={now} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {useIsOnline} from '@core/hooks';
+import {Banner} from '@shared/components';
+import {useFormat} from '@shared/format';
+import {useErrorText} from '@shared/hooks/useErrorText';
+
+interface OutOfDateProps {
+  query: {error: unknown; asOf?: string; refetch: () => unknown};
+  /** Says what cannot be shown with no connection. */
+  missing: string;
+  now: number;
+}
+
+/** Says so when the server could not be asked, and how old its last answer is. */
+export function OutOfDate({query, missing, now}: OutOfDateProps) {
+  const {t} = useTranslation('supervision');
+  const format = useFormat();
+  const errorText = useErrorText();
+  const isOnline = useIsOnline();
+  const {error, asOf, refetch} = query;
+  const age = asOf && t('outOfDate.asOf', {ago: format.relative(asOf, now)});
+
+  if (!isOnline) {
+    return (
+      <Banner
+        tone="warning"
+        icon="signal"
+        message={`${t('states.offline')}. ${age ?? missing}`}
+      />
+    );
+  }
+  return error ? (
+    <Banner
+      tone="warning"
+      message={[errorText(error), age].filter(Boolean).join(' ')}
+      action={{label: t('actions.tryAgain'), onPress: refetch}}
+    />
+  ) : null;
+}

@@ -1,0 +1,90 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  FRESHNESSES,
+  type Freshness,
+} from '@vereda/domain/supervision/freshness';
+import {SyncBadge, SyncNotices} from '@features/sync';
+import {AppText, Chip, GroupLabel, LoadingState, Row} from '@shared/components';
+import type {ScreenProps} from '@shared/types/navigation';
+import {AttentionLink} from '../components/AttentionLink';
+import {MapPage} from '../components/MapPage';
+import {MemberCard} from '../components/MemberCard';
+import {NoAgents} from '../components/NoAgents';
+import {OutOfDate} from '../components/OutOfDate';
+import {useAgentMarker} from '../hooks/useAgentMarker';
+import {useRoster, type Member} from '../hooks/useRoster';
+import {FRESHNESS_LOOKS} from '../services/looks';
+
+export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
+  const {t} = useTranslation('supervision');
+  const {members, live, attention, now} = useRoster();
+  const markerOf = useAgentMarker();
+  const [only, setOnly] = useState<Freshness>();
+
+  const thatAre = (freshness?: Freshness) =>
+    members.filter(({position}) => position?.freshness === freshness);
+  const placed = only ? thatAre(only) : FRESHNESSES.flatMap(thatAre);
+  const unplaced = only ? [] : thatAre(undefined);
+  const [mostUrgent] = attention.insights;
+  const markers = placed
+    .flatMap(markerOf)
+    .map(marker => ({
+      ...marker,
+      onPress: () => navigation.navigate('AgentDay', {agentId: marker.id}),
+    }))
+    // The freshest are drawn last, on top.
+    .reverse();
+  const frame = {key: only ?? String(markers.length), points: markers};
+  const renderCard = (member: Member) => (
+    <MemberCard key={member.agent.id} member={member} now={now} />
+  );
+
+  return (
+    <MapPage
+      title={t('tabs.liveMap')}
+      right={<SyncBadge />}
+      map={{label: t('map.label'), markers, frame}}>
+      {unplaced.length < members.length && (
+        <Row role="group" aria-label={t('map.filter')} wrap gap="xs">
+          {FRESHNESSES.map(freshness => (
+            <Chip
+              key={freshness}
+              {...FRESHNESS_LOOKS[freshness]}
+              multiple
+              label={t(`freshness.${freshness}`)}
+              count={thatAre(freshness).length}
+              selected={freshness === only}
+              onPress={() =>
+                setOnly(freshness === only ? undefined : freshness)
+              }
+            />
+          ))}
+        </Row>
+      )}
+      <OutOfDate query={live} missing={t('outOfDate.positions')} now={now} />
+      <SyncNotices />
+      {mostUrgent && !only && (
+        <AttentionLink
+          mostUrgent={mostUrgent}
+          count={attention.insights.length}
+          now={now}
+        />
+      )}
+      {placed.map(renderCard)}
+      {live.data && unplaced.length > 0 && (
+        <>
+          <GroupLabel title={t('map.noPosition')} />
+          <AppText variant="meta" tone="secondary">
+            {t('map.noPositionHint')}
+          </AppText>
+        </>
+      )}
+      {live.isLoading ? <LoadingState /> : unplaced.map(renderCard)}
+      {only && placed.length === 0 && (
+        <AppText tone="secondary">{t(`map.nobody.${only}`)}</AppText>
+      )}
+      {members.length === 0 && <NoAgents />}
+    </MapPage>
+  );
+}
