@@ -67,6 +67,7 @@ export function ConnectionFields({
           help={t(
             hasSecret ? 'connection.secretKept' : 'connection.secretHelp',
           )}
+          placeholder={hasSecret ? '••••••••' : undefined}
           password
           {...VERBATIM}
           {...text('secret', t(`kinds.${kind}.needsSecret`))}

@@ -7,6 +7,8 @@ import {connectionFor} from '@vereda/domain/coreBanking/connection';
 import type {Product} from '@vereda/domain/records/product';
 import {useConnections} from '../hooks/useCore';
 
+const hostOf = (address: string) => address.split('/')[2];
+
 export function CoreSetup() {
   const {t} = useTranslation('institution');
   const navigation = useNavigation();
@@ -42,12 +44,12 @@ export function CoreSetup() {
     <>
       {connections && connections.length > 0 && (
         <SettingsGroup title={t('hub.connections')}>
-          {connections.map(({id, name, kind}) => (
+          {connections.map(({id, name, baseUrl}) => (
             <SettingsRow
               key={id}
               icon="plug"
               label={name}
-              help={t(`kinds.${kind}.name`)}
+              help={hostOf(baseUrl)}
               onPress={() => navigation.navigate('CoreConnection', {id})}
             />
           ))}

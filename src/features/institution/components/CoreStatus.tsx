@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useIsOnline} from '@core/hooks';
 import {Button, HeroCard, type Action} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
 import {useConnections, useFailures} from '../hooks/useCore';
@@ -8,6 +9,7 @@ export function CoreStatus() {
   const {t} = useTranslation('institution');
   const navigation = useNavigation();
   const errorText = useErrorText();
+  const isOnline = useIsOnline();
   const {connections, ...listing} = useConnections();
   const {data, ...failures} = useFailures();
   const error = listing.error ?? failures.error;
@@ -20,7 +22,7 @@ export function CoreStatus() {
     if (error) {
       return {
         title: t('status.unknown'),
-        meta: errorText(error),
+        meta: isOnline ? errorText(error) : t('status.offline'),
         action: {
           label: t('actions.tryAgain'),
           onPress: () => Promise.all([listing.refetch(), failures.refetch()]),

@@ -1,6 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useRecord} from '@core/hooks';
-import {AppText, Card, IconTile, Row, Stack} from '@shared/components';
+import {AppText, Button, Card, IconTile, Row, Stack} from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {FailedApplication} from '@vereda/domain/coreBanking/wire';
 import {CoreSaid} from './CoreSaid';
@@ -8,6 +9,7 @@ import {CoreSaid} from './CoreSaid';
 export function FailureCard({failure}: {failure: FailedApplication}) {
   const {t} = useTranslation('institution');
   const format = useFormat();
+  const navigation = useNavigation();
   const {code, at, detail, productId, agentId} = failure;
   const product = useRecord('product', productId);
   const agent = useRecord('user', agentId);
@@ -26,7 +28,16 @@ export function FailureCard({failure}: {failure: FailedApplication}) {
         </Stack>
       </Row>
       <AppText>{t(`causes.${code}.advice`)}</AppText>
-      {code !== 'core_not_connected' && <CoreSaid detail={detail} />}
+      {code === 'core_not_connected' ? (
+        <Button
+          compact
+          variant="secondary"
+          label={t('failures.openProduct')}
+          onPress={() => navigation.navigate('ProductTerms', {productId})}
+        />
+      ) : (
+        <CoreSaid detail={detail} />
+      )}
     </Card>
   );
 }

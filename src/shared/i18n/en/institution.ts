@@ -8,6 +8,8 @@ export const institution = {
     checking: 'Checking…',
     checkingHint: 'Looking for applications that the core did not take.',
     unknown: 'Status not available',
+    offline:
+      'This phone has no signal. The server keeps sending applications to the core.',
     unconnected: 'No core connected',
     unconnectedHint:
       'Agents can fill in applications, but none is decided until you connect your core.',
@@ -176,6 +178,7 @@ export const institution = {
     detail: 'Technical detail',
     older_one: 'And 1 older one, which is retried too.',
     older_other: 'And {{count}} older ones, which are retried too.',
+    openProduct: 'Open the product',
     retryAll: 'Retry all failed',
     retried_one: 'Sending 1 application again',
     retried_other: 'Sending {{count}} applications again',

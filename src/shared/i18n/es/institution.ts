@@ -11,6 +11,8 @@ export const institution: Translation<typeof english> = {
     checking: 'Revisando…',
     checkingHint: 'Buscando solicitudes que el core no recibió.',
     unknown: 'Estado no disponible',
+    offline:
+      'Este teléfono no tiene señal. El servidor sigue enviando las solicitudes al core.',
     unconnected: 'Sin core conectado',
     unconnectedHint:
       'Los asesores pueden llenar solicitudes, pero ninguna se decide hasta que conectes tu core.',
@@ -141,7 +143,7 @@ export const institution: Translation<typeof english> = {
     usernameHelp: 'Un usuario de la oficina principal creado para Vereda.',
     needsUsername: 'Escribe el usuario, sin dos puntos.',
     secretHelp: 'Se guarda con cifrado y no se vuelve a mostrar.',
-    secretKept: 'Deja el campo vacío para no cambiarlo.',
+    secretKept: 'Déjalo vacío para conservar el valor actual.',
     clients: 'Dónde se registran los clientes',
     tenant: 'Tenant',
     needsTenant: 'Escribe el tenant, sin espacios.',
@@ -180,6 +182,7 @@ export const institution: Translation<typeof english> = {
     detail: 'Detalle técnico',
     older_one: 'Y 1 más antigua, que también se reintenta.',
     older_other: 'Y {{count}} más antiguas, que también se reintentan.',
+    openProduct: 'Abrir el producto',
     retryAll: 'Reintentar todas',
     retried_one: 'Reenviando 1 solicitud',
     retried_other: 'Reenviando {{count}} solicitudes',
