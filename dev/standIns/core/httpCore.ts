@@ -32,7 +32,7 @@ const PRODUCTS: CoreProduct[] = [
 
 const applicationSchema = z.strictObject({
   id: z.guid(),
-  replaces: z.array(z.guid()),
+  originalId: z.guid(),
   submittedAt: z.iso.datetime(),
   agentId: z.guid(),
   currency: z.string().length(3),
@@ -87,7 +87,7 @@ export async function startHttpCore({tls}: {tls: Tls}) {
   const accounts: Account[] = [];
   const documents: {id: string; applicationId: string; bytes: Buffer}[] = [];
   const accountOf = new Map<string, Account>();
-  const replaced = new Set<string>();
+  const latestByOriginal = new Map<string, Account>();
   let mode: HttpCoreMode = 'recommendation';
   let lastNumber = 100_000;
 
@@ -106,14 +106,10 @@ export async function startHttpCore({tls}: {tls: Tls}) {
     if (known) {
       return decisionOf(known);
     }
-    if (replaced.has(received.id)) {
-      return refusal(409, 'replaced');
-    }
-    const originals = received.replaces.flatMap(id => accountOf.get(id) ?? []);
-    if (originals.some(({status}) => status !== 'declined')) {
+    const sibling = latestByOriginal.get(received.originalId);
+    if (sibling && sibling.status !== 'declined') {
       return refusal(409, 'original_has_account');
     }
-    received.replaces.forEach(id => replaced.add(id));
 
     if (!clients.some(({ref}) => ref === received.client.ref)) {
       clients.push(received.client);
@@ -128,6 +124,7 @@ export async function startHttpCore({tls}: {tls: Tls}) {
       received,
     };
     remember(account);
+    latestByOriginal.set(received.originalId, account);
     return decisionOf(account);
   }
 

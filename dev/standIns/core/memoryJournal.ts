@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {
   Journal,
   JournalEntry,
@@ -6,23 +5,23 @@ import type {
 
 export function memoryJournal(): Journal {
   const entries = new Map<string, JournalEntry>();
-  const holds = (name: string, {idempotencyKey}: JournalEntry) =>
-    entries.get(name)?.idempotencyKey === idempotencyKey;
+  const holds = (name: string, {spentKeys}: JournalEntry) =>
+    entries.get(name)?.spentKeys === spentKeys;
 
   return {
     find: async name => entries.get(name),
     async open(name) {
-      const entry = entries.get(name) ?? {idempotencyKey: randomUUID()};
+      const entry = entries.get(name) ?? {spentKeys: 0};
       entries.set(name, entry);
       return entry;
     },
-    async save(name, entry) {
-      if (holds(name, entry)) {
+    async save(name, seen, entry) {
+      if (holds(name, seen)) {
         entries.set(name, entry);
       }
     },
-    async close(name, entry) {
-      if (holds(name, entry)) {
+    async close(name, seen) {
+      if (holds(name, seen)) {
         entries.delete(name);
       }
     },

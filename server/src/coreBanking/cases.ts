@@ -100,8 +100,18 @@ const adoptStrays = (tx: Transaction) =>
       set due_at = coalesce(core_cases.due_at, excluded.due_at)
   `.execute(tx.db);
 
+/** Interrupted work goes to the front of its connection's line. */
+const endLapsedLeases = (tx: Transaction) =>
+  tx.db
+    .updateTable('coreCases')
+    .set({lease: null, dueAt: toInstant(0)})
+    .where('lease', 'is not', null)
+    .where('dueAt', '<=', tx.now)
+    .execute();
+
 export async function sweepCoreCases(services: Services) {
   await services.write(async tx => {
+    await endLapsedLeases(tx);
     await adoptStrays(tx);
     await wake(tx, null, UNASSIGNED_AT_ONCE);
   });

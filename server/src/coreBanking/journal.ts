@@ -1,9 +1,8 @@
-import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import type {Database} from '../platform/database/connect';
 import type {Journal, JournalEntry} from './adapters/adapter';
 
-/** Each statement commits by itself: a key must be stored before it is sent. */
+/** Each statement commits by itself, so that it outlives a killed worker. */
 export function openJournal(
   db: Database,
   connectionId: string,
@@ -11,8 +10,8 @@ export function openJournal(
 ): Journal {
   const named = (name: string) =>
     sql<boolean>`connection_id = ${connectionId} and name = ${name}`;
-  const holding = ({idempotencyKey}: JournalEntry) =>
-    sql<boolean>`entry ->> 'idempotencyKey' = ${idempotencyKey}`;
+  const holding = ({spentKeys}: JournalEntry) =>
+    sql<boolean>`entry @> ${{spentKeys}}`;
 
   return {
     async find(name) {
@@ -24,7 +23,7 @@ export function openJournal(
       return row?.entry;
     },
     async open(name) {
-      const entry = {idempotencyKey: randomUUID()};
+      const entry = {spentKeys: 0};
       const row = await db
         .insertInto('coreJournal')
         .values({connectionId, name, applicationId, entry})
@@ -37,19 +36,19 @@ export function openJournal(
         .executeTakeFirstOrThrow();
       return row.entry;
     },
-    async save(name, entry) {
+    async save(name, seen, entry) {
       await db
         .updateTable('coreJournal')
         .set({entry})
         .where(named(name))
-        .where(holding(entry))
+        .where(holding(seen))
         .execute();
     },
-    async close(name, entry) {
+    async close(name, seen) {
       await db
         .deleteFrom('coreJournal')
         .where(named(name))
-        .where(holding(entry))
+        .where(holding(seen))
         .execute();
     },
   };

@@ -310,6 +310,26 @@ describe('idempotency keys', () => {
     expect(core.accounts).toMatchObject([{externalId: original.id}]);
   });
 
+  test('an original retried from a restored backup is stopped by the copy that the backup lacks', async () => {
+    const original = coreApplication();
+    core.mishaps.set('CREATE_LOAN', 'exception');
+    await expectFailure(adapter.submit(original), 'core_unavailable');
+    await adapter.submit(copyOf(original));
+
+    await expectFailure(connect().submit(original), 'original_has_account');
+    expect(core.accounts).toHaveLength(1);
+  });
+
+  test('a copy of a rejected loan gets an account of its own', async () => {
+    const original = coreApplication();
+    await adapter.submit(original);
+    core.decide(original.id, 'decline');
+
+    await adapter.submit(copyOf(original));
+
+    expect(core.accounts.map(({status}) => status)).toEqual([500, 100]);
+  });
+
   test('the extra copy that a slow upload leaves is deleted', async () => {
     const application = coreApplication();
     const [first, second] = application.documents;

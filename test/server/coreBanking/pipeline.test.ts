@@ -305,6 +305,26 @@ describe('a referral', () => {
     expect((await failures()).stalled).toBeUndefined();
   });
 
+  test('of an erased applicant keeps its outcome for metrics, and nothing else', async () => {
+    core.setMode('refer');
+    const referred = await work.settled(await work.submit());
+    const {write, subjects} = lender.server.services;
+    await write(async tx => {
+      for (const subject of subjects) {
+        await subject.eraseApplicants?.(tx, [referred.applicantId]);
+      }
+    });
+
+    core.decide(referred.id, 'approve');
+    await follow(referred);
+
+    expect(await work.stored(referred)).toMatchObject({
+      status: 'approved',
+      coreRef: undefined,
+      decisionReasons: [],
+    });
+  });
+
   test('held by Fineract’s maker-checker gets its account and documents once the checker agrees', async () => {
     await moveProductTo(startFineract);
     otherCore.ledger.checked.add('CREATE_LOAN');

@@ -147,6 +147,7 @@ export function accountRoutes(
       accountNo,
       clientId,
       principal,
+      externalId: account.externalId,
       status: {id: account.status},
       timeline: {
         expectedDisbursementDate: dateParts(account.expectedDisbursementDate),
@@ -180,6 +181,7 @@ export function accountRoutes(
 
   return [
     [new RegExp(`^GET /${path}/template$`), template],
+    [new RegExp(`^GET /${path}/(\\d+)$`), (_, id) => show(numbered(id))],
     [new RegExp(`^POST /${path}$`), submit],
     [new RegExp(`^POST /${path}/(\\d+)$`), transition],
     [

@@ -69,7 +69,8 @@ export interface CoreAdapter {
 
 /** A write whose outcome may be unknown. */
 export interface JournalEntry {
-  idempotencyKey: string;
+  /** How many idempotency keys the write has used up. */
+  spentKeys: number;
   /** When the core first said that it was still working on this key. */
   busySince?: number;
   /** The core's id for the write, while it waits there for a second officer. */
@@ -79,11 +80,11 @@ export interface JournalEntry {
 /** Durable, and shared by every server process. It holds nothing personal. */
 export interface Journal {
   find(name: string): Promise<JournalEntry | undefined>;
-  /** The entry of this name, made with a new key if there is none. */
+  /** The entry of this name, made if there is none. */
   open(name: string): Promise<JournalEntry>;
-  /** These two do nothing if the entry has since been given another key. */
-  save(name: string, entry: JournalEntry): Promise<void>;
-  close(name: string, entry: JournalEntry): Promise<void>;
+  /** These two do nothing if the entry has moved on to another key since it was seen. */
+  save(name: string, seen: JournalEntry, entry: JournalEntry): Promise<void>;
+  close(name: string, seen: JournalEntry): Promise<void>;
 }
 
 export interface AdapterPorts {

@@ -136,6 +136,8 @@ export function createHttpAdapter(
 
   return {
     async submit(application, reached) {
+      const {replaces, ...sent} = application;
+      const originalId = replaces.at(-1) ?? application.id;
       const documents = application.documents.map(({id, kind, label}) => ({
         id,
         kind,
@@ -146,7 +148,7 @@ export function createHttpAdapter(
           method: 'POST',
           path: '/applications',
           headers: {'idempotency-key': application.id},
-          json: {...application, documents},
+          json: {...sent, originalId, documents},
         },
         application,
       );

@@ -31,8 +31,11 @@ const REJECTED = 500;
 /** Approved, and all that only an approved account can become. */
 const APPROVED = [200, 300, 303, 304, 600, 601, 602, 700, 800];
 
+const createdSchema = z.object({resourceId: z.int()});
+
 const accountSchema = withId.extend({
   accountNo: z.string(),
+  externalId: z.string().nullish(),
   clientId: z.int(),
   status: z.object({
     id: z.literal([PENDING, WITHDRAWN, REJECTED, ...APPROVED]),
@@ -94,18 +97,21 @@ export async function isAccountHeld(
   return ours && waiting;
 }
 
+function refuseIfOpen(account: Account | undefined) {
+  if (account && outcomeOf(account) !== 'declined') {
+    throw new CoreError(
+      'original_has_account',
+      `Another version of it is in the core as ${account.accountNo}`,
+    );
+  }
+}
+
 async function refuseIfOriginalIsOpen(
   fineract: Fineract,
   application: ApplicationRef,
 ) {
   for (const id of application.replaces) {
-    const account = await findAccount(fineract, {...application, id});
-    if (account && outcomeOf(account) !== 'declined') {
-      throw new CoreError(
-        'original_has_account',
-        `The original is in the core as ${account.accountNo}`,
-      );
-    }
+    refuseIfOpen(await findAccount(fineract, {...application, id}));
   }
   return undefined;
 }
@@ -125,5 +131,12 @@ export function ensureAccount(
       path,
       json: await terms(fineract, application, clientId),
     }),
+    async checkReplay({json}) {
+      const id = createdSchema.safeParse(json).data?.resourceId;
+      const made = id && (await fineract.find(accountSchema, `${path}/${id}`));
+      if (made && made.externalId !== application.id) {
+        refuseIfOpen(made);
+      }
+    },
   });
 }

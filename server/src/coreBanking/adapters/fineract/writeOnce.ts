@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import {setTimeout as pause} from 'node:timers/promises';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {z} from 'zod';
@@ -27,12 +28,18 @@ interface Write<Result> extends CommandMark {
   request(): Promise<Pick<CoreRequest, 'path' | 'query' | 'json'>>;
   /** True when the next `request()` will have mended what Fineract refused. */
   amend?(refusal: CoreReply): boolean;
+  /** Throws if what the key did earlier forbids going on to the next. */
+  checkReplay?(replay: CoreReply): Promise<void>;
 }
+
+/** Derived, so that a server restored from a backup meets its own later writes. */
+const keyOf = (name: string, {spentKeys}: JournalEntry) =>
+  `${hash('sha256', name).slice(0, 32)}-${spentKeys}`;
 
 const isBusy = ({status}: CoreReply) => status === 425 || status === 409;
 
-const isReplay = ({headers}: CoreReply) =>
-  headers.get('x-served-from-cache') === 'true';
+const isReplay = ({headers, status}: CoreReply) =>
+  headers.get('x-served-from-cache') === 'true' && status !== 425;
 
 /** Whether the command itself ran and failed, which uses its key up. */
 const isDefiniteRefusal = (reply: CoreReply) =>
@@ -51,9 +58,13 @@ export async function writeOnce<Result>(
   const {journal, clock} = fineract;
   const pauses = [...BUSY_PAUSES_MS];
   let refusal: CoreReply | undefined;
+  let acceptedKey: string | undefined;
+
+  const spendKey = (entry: JournalEntry) =>
+    journal.save(write.name, entry, {spentKeys: entry.spentKeys + 1});
 
   async function awaitChecker(entry: JournalEntry, heldAs: number) {
-    await journal.save(write.name, {...entry, heldAs});
+    await journal.save(write.name, entry, {...entry, heldAs});
     throw new EarlyDecision('referred', 'awaitingChecker');
   }
 
@@ -67,7 +78,7 @@ export async function writeOnce<Result>(
             `The original awaits a checker as command ${entry.heldAs}`,
           );
     }
-    await journal.close(write.name, entry);
+    await spendKey(entry);
     if (command.ours && command.turnedDown) {
       throw new EarlyDecision('declined', 'rejected');
     }
@@ -80,9 +91,9 @@ export async function writeOnce<Result>(
     }
     const busySince = entry.busySince ?? clock.now();
     if (clock.now() - busySince >= STUCK_AFTER_MS) {
-      return journal.close(write.name, entry);
+      return spendKey(entry);
     }
-    await journal.save(write.name, {...entry, busySince});
+    await journal.save(write.name, entry, {...entry, busySince});
     if (pauses.length === 0) {
       throw refusalError(reply);
     }
@@ -90,23 +101,27 @@ export async function writeOnce<Result>(
   }
 
   async function send(entry: JournalEntry) {
+    const key = keyOf(write.name, entry);
     const reply = await fineract.send({
       method: 'POST',
-      headers: {'idempotency-key': entry.idempotencyKey},
+      headers: {'idempotency-key': key},
       ...(await write.request()),
     });
     const held = heldSchema.safeParse(reply.json).data;
     if (reply.ok && held) {
       await awaitChecker(entry, held.commandId);
-    } else if (isReplay(reply) && reply.status !== 425) {
-      await journal.close(write.name, entry);
+    } else if (isReplay(reply) || (reply.ok && key === acceptedKey)) {
+      await write.checkReplay?.(reply);
+      await spendKey(entry);
     } else if (isBusy(reply)) {
       await waitWhileBusy(entry, reply);
     } else if (isDefiniteRefusal(reply)) {
-      await journal.close(write.name, entry);
+      await spendKey(entry);
       // It may be a duplicate of what we want, so look once more first.
       refusal = reply;
-    } else if (!reply.ok) {
+    } else if (reply.ok) {
+      acceptedKey = key;
+    } else {
       throw refusalError(reply);
     }
   }
