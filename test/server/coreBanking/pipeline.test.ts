@@ -5,6 +5,7 @@ import {
   saveConnection,
 } from '@vereda/domain/coreBanking/wire';
 import {HOUR_MS, MINUTE_MS} from '@vereda/domain/time/units';
+import {qualify} from '@vereda/server/coreBanking/qualify';
 import {startFineract} from '../../../dev/standIns/core/fineract';
 import {startHttpCore} from '../../../dev/standIns/core/httpCore';
 import {eventually} from '../../support/eventually';
@@ -143,6 +144,27 @@ describe('a submission', () => {
     await sweepAfter(lender, MINUTE_MS);
 
     expect((await work.settled(application)).status).toBe('approved');
+  });
+
+  test('gets nothing more from a worker whose lease has gone to another', async () => {
+    const {id} = await failed();
+    const {services} = lender.server;
+    await services.db
+      .updateTable('applications')
+      .set({status: 'submitted'})
+      .execute();
+    async function fetch(url, init) {
+      await services.db
+        .updateTable('coreCases')
+        .set({lease: randomUUID()})
+        .execute();
+      return lender.fetch(url, init);
+    }
+
+    await qualify({...services, fetch}, {applicationId: id});
+
+    expect([core.accounts.length, core.documents.length]).toEqual([1, 0]);
+    expect((await work.stored({id})).status).toBe('qualifying');
   });
 
   test('whose files never come is sent nowhere, but adopts an account that the core has', async () => {
