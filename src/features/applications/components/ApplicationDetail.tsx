@@ -19,8 +19,10 @@ import {
 } from '@shared/components';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import {useStanding} from '../hooks/useStanding';
+import {labelledFiles} from '../services/files';
 import {AttachmentsCard} from './AttachmentsCard';
 import {DecisionCard} from './DecisionCard';
+import {LostFile} from './LostFile';
 import {TimelineCard} from './TimelineCard';
 
 export function ApplicationDetail({application}: {application: Application}) {
@@ -39,6 +41,8 @@ export function ApplicationDetail({application}: {application: Application}) {
   const product = useRecord('product', application.productId);
   const template = useRecord('formTemplate', application.templateId);
   const standing = useStanding(application);
+  const files = template ? labelledFiles(template, application) : [];
+  const lost = files.filter(({file}) => standing.lostIds.includes(file.id));
   const Columns = isTablet ? Row : Stack;
 
   return (
@@ -53,7 +57,12 @@ export function ApplicationDetail({application}: {application: Application}) {
             standing={standing}
             isOwn={isOwn}
           />
-          {!standing.refusal && <SyncTrouble entity="application" id={id} />}
+          {lost.map(each => (
+            <LostFile key={each.file.id} {...each} />
+          ))}
+          {!standing.refusal && lost.length === 0 && (
+            <SyncTrouble entity="application" id={id} />
+          )}
           {application.duplicateId && !isOwn && (
             <Banner
               tone="warning"
@@ -71,7 +80,10 @@ export function ApplicationDetail({application}: {application: Application}) {
             <>
               {!isTablet && <GroupLabel title={t('detail.answers')} />}
               <AnswersSummary template={template} answers={answers} />
-              <AttachmentsCard application={application} template={template} />
+              <AttachmentsCard
+                listed={files.filter(each => !lost.includes(each))}
+                isOwn={isOwn}
+              />
             </>
           )}
           {!standing.refusal && (

@@ -1,24 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {Application} from '@vereda/domain/records/application';
-import type {FormTemplate} from '@vereda/domain/records/formTemplate';
-import {useUser, useWorkspace} from '@core/hooks';
+import type {Attachment} from '@vereda/domain/records/application';
+import {useWorkspace} from '@core/hooks';
 import {AttachmentImage} from '@features/forms';
 import {AppText, Button, Card, Pill, Row, Stack} from '@shared/components';
-import {labelledFiles} from '../services/files';
 
 interface AttachmentsCardProps {
-  application: Application;
-  template: FormTemplate;
+  listed: {file: Attachment; label: string}[];
+  isOwn: boolean;
 }
 
 /** Files that only the server holds wait to be asked for: fetching costs data, and is audited. */
-export function AttachmentsCard({application, template}: AttachmentsCardProps) {
+export function AttachmentsCard({listed, isOwn}: AttachmentsCardProps) {
   const {t} = useTranslation('applications');
   const {attachments, files} = useWorkspace();
-  const isOwn = useUser().id === application.agentId;
-  const listed = labelledFiles(template, application);
   const [isShown, setIsShown] = useState(() =>
     listed.every(({file}) => !file.remoteKey || files.has(file.id)),
   );

@@ -1,5 +1,6 @@
 import {entryOf, fieldsOf, type FormLayout} from '@vereda/domain/forms/fields';
-import type {Application} from '@vereda/domain/records/application';
+import type {Application, Attachment} from '@vereda/domain/records/application';
+import type {Workspace} from '@core/session/workspace';
 
 /** An application's photos and signatures in the form's order, each with its field's label. */
 export const labelledFiles = (
@@ -10,3 +11,12 @@ export const labelledFiles = (
     const file = attachments.find(({id}) => id === entryOf(answers, key));
     return file ? [{file, label}] : [];
   });
+
+export async function replaceFile(
+  {attachments, sync}: Workspace,
+  file: Attachment,
+  bytes: Uint8Array,
+) {
+  await attachments.retake(file, bytes);
+  void sync.syncNow();
+}
