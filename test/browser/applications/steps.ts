@@ -73,3 +73,20 @@ export const seeOutcome = (phone: Phone, name: string) =>
 
 export const seePending = (phone: Phone, count: number) =>
   expect(phone.field(`Pending sync, ${count}`)).toBeVisible();
+
+/** Kills the app, and opens the applicant's draft again from Today. */
+export async function reopen(phone: Phone) {
+  await phone.reload();
+  await phone.press(new RegExp(NAME));
+}
+
+/** Finding signal starts a sync, whichever screen is open. */
+export async function syncNow(phone: Phone) {
+  await phone.goOffline();
+  await phone.goOnline();
+}
+
+export async function openFromList(phone: Phone) {
+  await phone.openTab('Applications');
+  await phone.press(new RegExp(`^${NAME}`));
+}

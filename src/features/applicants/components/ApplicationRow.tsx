@@ -55,6 +55,9 @@ export function ApplicationRow({
           {item && needsAttention(item) && (
             <Pill tone="error" label={t('row.notSent')} />
           )}
+          {application.duplicateId && (
+            <Pill tone="warning" icon="flag" label={t('row.duplicateId')} />
+          )}
           {application.replacedBy ? <Pill label={t('row.replaced')} /> : null}
         </>
       }

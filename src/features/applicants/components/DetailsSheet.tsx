@@ -1,6 +1,6 @@
-import {Fragment, useMemo, useState} from 'react';
+import {Fragment, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInputProps} from 'react-native';
+import type {TextInput, TextInputProps} from 'react-native';
 import type {Applicant} from '@vereda/domain/records/applicant';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {useRecords, useWorkspace} from '@core/hooks';
@@ -49,6 +49,7 @@ export function DetailsSheet({
   const [initial] = useState<Details>(applicant ?? detailsFromQuery(query));
   const [typed, setTyped] = useState(initial);
   const [left, setLeft] = useState<DetailKey[]>([]);
+  const inputs = useRef<(TextInput | null)[]>([]);
 
   const {details, faulty} = readDetails(typed);
   const keepsIdNumber =
@@ -85,6 +86,11 @@ export function DetailsSheet({
     }
   }
 
+  function moveOn(position: number) {
+    const next = inputs.current[position + 1];
+    return next ? next.focus() : save();
+  }
+
   return (
     <Sheet
       visible
@@ -104,10 +110,16 @@ export function DetailsSheet({
           />
         )
       }>
-      {DETAIL_FIELDS.map(({key, required}) => (
+      {DETAIL_FIELDS.map(({key, required}, position) => (
         <Fragment key={key}>
           <TextField
             {...KEYPADS[key]}
+            ref={input => {
+              inputs.current[position] = input;
+            }}
+            enterKeyHint={DETAIL_FIELDS[position + 1] ? 'next' : 'done'}
+            submitBehavior="submit"
+            onSubmitEditing={() => moveOn(position)}
             label={t(`fields.${key}`)}
             optional={!required}
             value={typed[key]}

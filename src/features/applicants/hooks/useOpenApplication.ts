@@ -1,13 +1,19 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {Application} from '@vereda/domain/records/application';
 
-/** Pushes, so that Back returns to the application that led to this one. */
+/** Goes back to an application that is already open, since two forms would overwrite each other. */
 export function useOpenApplication() {
   const navigation = useNavigation();
   return ({id, status}: Application) => {
     const screen = status === 'draft' ? 'ApplicationForm' : 'ApplicationDetail';
+    const depth = [...(navigation.getState()?.routes ?? [])]
+      .reverse()
+      .findIndex(({params}) => params && 'id' in params && params.id === id);
+    // The second tap of a double tap finds its screen already covered.
     if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.push(screen, {id}));
+      navigation.dispatch(
+        depth > 0 ? StackActions.pop(depth) : StackActions.push(screen, {id}),
+      );
     }
   };
 }

@@ -5,7 +5,7 @@ import {useDevice, useRecords, useWorkspace} from '@core/hooks';
 import {useOpenApplication} from '@features/applicants';
 import {Banner} from '@shared/components';
 import {warmUpGps} from '../services/place';
-import {rivalOf} from '../services/standing';
+import {rivalOf} from '@features/applicants/services/standing';
 import {LoanEstimate} from './LoanEstimate';
 
 /** What the review step adds to the answers. */

@@ -69,7 +69,7 @@ export function NextSteps({application, standing, isOwn}: NextStepsProps) {
     return null;
   }
 
-  const isUrgent = mayCopy && status !== 'declined';
+  const isUrgent = mayRetry || (mayCopy && status !== 'declined');
   return (
     <Stack gap="sm">
       {steps.map((step, position) => (

@@ -9,16 +9,16 @@ export function TimelineCard({application}: {application: Application}) {
   const format = useFormat();
   const steps = timelineOf(application);
   const times = steps.map(({at}) => at && format.dateTime(at));
+  // A run of steps within one minute is dated at its two ends.
+  const isMidRun = (position: number) =>
+    times[position - 1] === times[position] &&
+    times[position] === times[position + 1];
   return (
     <Card title={t('timeline.title')}>
       <Timeline
         items={steps.map(({step, state}, position) => ({
           title: t(`timeline.${step}`),
-          // Steps taken within one minute share its label.
-          meta:
-            times[position] === times[position - 1]
-              ? undefined
-              : times[position],
+          meta: isMidRun(position) ? undefined : times[position],
           state,
         }))}
       />

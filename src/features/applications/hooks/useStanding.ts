@@ -1,6 +1,6 @@
 import type {Application} from '@vereda/domain/records/application';
 import {useUnsentWork, useWorkspace} from '@core/hooks';
-import {standingOf} from '../services/standing';
+import {standingOf} from '@features/applicants/services/standing';
 
 /** An application's standing, and which of its files have to be taken again. */
 export function useStanding(application: Application) {

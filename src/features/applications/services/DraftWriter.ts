@@ -4,7 +4,7 @@ import {Refusal} from '@vereda/domain/wire/errors';
 import type {Workspace} from '@core/session/workspace';
 import type {AttachmentsPort, FormDraft} from '@features/forms';
 import {heldDraft} from './commands';
-import {refusedBefore, rivalOf} from './standing';
+import {refusedBefore, rivalOf} from '@features/applicants/services/standing';
 
 /** Carries an open form into its record, for as long as that record is a draft. */
 export class DraftWriter {

@@ -4,7 +4,7 @@ import type {Application} from '@vereda/domain/records/application';
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Workspace} from '@core/session/workspace';
-import {standingOf} from './standing';
+import {standingOf} from '@features/applicants/services/standing';
 
 export function newDraft(
   {newId, user, clock}: Workspace,

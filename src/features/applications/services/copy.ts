@@ -4,7 +4,7 @@ import type {Answer, Application} from '@vereda/domain/records/application';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Workspace} from '@core/session/workspace';
 import {newDraft} from './commands';
-import {idToReplace, standingOf} from './standing';
+import {idToReplace, standingOf} from '@features/applicants/services/standing';
 
 /**
  * A draft on the product's current form, with the answers that still have a field and

@@ -1,20 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {
-  useInstitution,
-  useNow,
-  useRecords,
-  useUnsentWork,
-  useUser,
-} from '@core/hooks';
-import {needsAttention} from '@core/sync/delivery';
+import {useNow, useUser} from '@core/hooks';
 import {SyncNotices} from '@features/sync';
+import {NextVisitHero, useTodayVisits} from '@features/visits';
 import {Button, ListCard, Page, Row, Stack, StatTile} from '@shared/components';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import type {ScreenProps} from '@shared/types/navigation';
 import {Greeting} from '../components/Greeting';
 import {Shortlist} from '../components/Shortlist';
-import {digestOf} from '../services/digest';
+import {useDigest} from '../hooks/useDigest';
 
 const LISTS = ['troubled', 'drafts', 'decisions'] as const;
 
@@ -22,34 +16,32 @@ export function TodayScreen({navigation}: ScreenProps<'Today'>) {
   const {t} = useTranslation('today');
   const now = useNow(MINUTE_MS);
   const agentId = useUser().id;
-  const pending = useUnsentWork().filter(
-    ({entity, record}) => entity === 'application' && record,
-  );
-  const stuck = pending.filter(({delivery}) => needsAttention(delivery));
-  const digest = digestOf(
-    useRecords('application'),
-    new Set(stuck.map(({id}) => id)),
-    now,
-    useInstitution().timeZone,
-  );
-  const lists = LISTS.filter(list => digest[list].length > 0);
+  const visits = useTodayVisits();
+  const digest = useDigest(now);
+  const lists = LISTS.filter(list => digest[list].length > 0).map(list => (
+    <Shortlist key={list} title={t(list)} applications={digest[list]} />
+  ));
   const hasColumns = useIsTablet() && lists.length > 0;
-  const Columns = hasColumns ? Row : Stack;
 
   return (
     <Page wide={hasColumns}>
       <Greeting now={now} />
       <SyncNotices />
-      <Columns
-        gap={hasColumns ? 'xl' : 'md'}
-        align={hasColumns ? 'flex-start' : 'stretch'}>
-        <Stack fill={hasColumns}>
+      <Row gap="xl" align="flex-start">
+        <Stack fill>
+          <NextVisitHero />
           <Row align="stretch">
             <StatTile
+              icon="calendar"
+              label={t('visits')}
+              value={visits.length}
+              onPress={() => navigation.navigate('Appointments')}
+            />
+            <StatTile
               icon="cloud-upload"
-              tone={pending.length > 0 ? 'warning' : 'neutral'}
+              tone={digest.pendingCount > 0 ? 'warning' : 'neutral'}
               label={t('pending')}
-              value={pending.length}
+              value={digest.pendingCount}
               onPress={() => navigation.navigate('Sync')}
             />
             <StatTile
@@ -65,11 +57,7 @@ export function TodayScreen({navigation}: ScreenProps<'Today'>) {
             label={t('newApplication')}
             onPress={() => navigation.navigate('NewApplication')}
           />
-        </Stack>
-        <Stack fill={hasColumns}>
-          {lists.map(list => (
-            <Shortlist key={list} title={t(list)} applications={digest[list]} />
-          ))}
+          {!hasColumns && lists}
           <ListCard
             icon="line-chart"
             tone="accent"
@@ -78,7 +66,8 @@ export function TodayScreen({navigation}: ScreenProps<'Today'>) {
             onPress={() => navigation.navigate('AgentMetrics', {agentId})}
           />
         </Stack>
-      </Columns>
+        {hasColumns && <Stack fill>{lists}</Stack>}
+      </Row>
     </Page>
   );
 }

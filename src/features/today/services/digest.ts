@@ -1,8 +1,10 @@
-import {canRetry, isDecided} from '@vereda/domain/applications/status';
+import {isDecided} from '@vereda/domain/applications/status';
 import type {Application} from '@vereda/domain/records/application';
 import {dayOf, isWithin, spanOf} from '@vereda/domain/time/calendar';
 import {DAY_MS, toInstant} from '@vereda/domain/time/units';
+import type {Records} from '@core/records/Records';
 import {filedAt, newestFirst} from '@features/applicants/services/recency';
+import {standingOf} from '@features/applicants/services/standing';
 
 // Long enough for Friday's decisions to be there on Monday.
 const FRESH_FOR_MS = 4 * DAY_MS;
@@ -12,20 +14,16 @@ const decidedAt = ({status, timeline, updatedAt}: Application) =>
 
 /** What an agent's applications ask of them today, and what has come of them lately. */
 export function digestOf(
-  applications: readonly Application[],
+  records: Records,
   stuckIds: Set<string>,
   now: number,
   timeZone: string,
 ) {
   const week = spanOf(dayOf(now, timeZone), 'week', timeZone);
   const freshSince = toInstant(now - FRESH_FOR_MS);
-  const corrected = new Set(
-    applications.map(({status, replaces}) => status !== 'draft' && replaces),
-  );
+  const applications = records.all('application');
   const hasFailed = (application: Application) =>
-    canRetry(application) &&
-    !corrected.has(application.id) &&
-    application.failure?.code !== 'original_has_account';
+    application.status === 'error' && standingOf(records, application).mayRetry;
   const drafts = applications.filter(({status}) => status === 'draft');
   const decided = applications.filter(({status}) => isDecided(status));
 

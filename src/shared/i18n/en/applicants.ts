@@ -42,6 +42,7 @@ export const applicants = {
     unknownProduct: 'Application',
     notSent: 'Not sent',
     replaced: 'Replaced',
+    duplicateId: 'Repeated ID',
   },
   privacy: {
     title: 'Privacy',

@@ -126,7 +126,7 @@ export const applications = {
       'Check that the same person has not also applied through another agent.',
     answers: 'Answers',
     version: 'Form version',
-    place: 'Location at Submit',
+    place: 'Agent’s location',
     noGps: 'No GPS',
   },
   files: {

@@ -45,6 +45,7 @@ export const applicants: Translation<typeof english> = {
     unknownProduct: 'Solicitud',
     notSent: 'Sin enviar',
     replaced: 'Reemplazada',
+    duplicateId: 'Documento repetido',
   },
   privacy: {
     title: 'Privacidad',

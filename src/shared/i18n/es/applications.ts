@@ -141,7 +141,7 @@ export const applications: Translation<typeof english> = {
       'Verifica que la misma persona no haya hecho otra solicitud con otro asesor.',
     answers: 'Respuestas',
     version: 'Versión del formulario',
-    place: 'Ubicación al enviar',
+    place: 'Ubicación del asesor',
     noGps: 'Sin GPS',
   },
   files: {

@@ -16,16 +16,18 @@ export function refusalOf(records: Records, {id, status}: Application) {
 export const idToReplace = (records: Records, application: Application) =>
   (refusalOf(records, application) && application.replaces) || application.id;
 
+/** A copy that the server stopped, since the core had booked its original after all. */
+const wasNeedless = ({failure}: Application) =>
+  failure?.code === 'original_has_account';
+
 /** Whether another application can still take this one's place without a second account. */
 function isReplaceable(records: Records, application: Application) {
-  const {status, failure, replacedBy} = application;
-  return (
-    (status === 'declined' ||
-      status === 'error' ||
-      Boolean(refusalOf(records, application))) &&
-    failure?.code !== 'original_has_account' &&
-    !replacedBy
-  );
+  const {status, replacedBy} = application;
+  const hasStopped =
+    status === 'declined' ||
+    status === 'error' ||
+    Boolean(refusalOf(records, application));
+  return hasStopped && !replacedBy && !wasNeedless(application);
 }
 
 const copiesOf = (records: Records, id: string) =>
@@ -35,37 +37,36 @@ const sentCopyOf = (records: Records, id: string) =>
   copiesOf(records, id).find(
     copy =>
       copy.status !== 'draft' &&
-      copy.failure?.code !== 'original_has_account' &&
+      !wasNeedless(copy) &&
       !refusalOf(records, copy),
   );
 
-/** For an unsent copy: what has gone ahead in its place, be it the original or another copy. */
-export function rivalOf(records: Records, {replaces}: Application) {
-  if (!replaces) {
-    return undefined;
-  }
+/** What has gone ahead in the place of an unsent application: a copy, or its original. */
+export function rivalOf(records: Records, {id, replaces = id}: Application) {
   const original = records.get('application', replaces);
+  const isOriginalOpen =
+    original &&
+    original.status !== 'draft' &&
+    !isReplaceable(records, original);
   return (
-    sentCopyOf(records, replaces) ??
-    (original && !isReplaceable(records, original) ? original : undefined)
+    sentCopyOf(records, replaces) ?? (isOriginalOpen ? original : undefined)
   );
 }
 
 /** Where a submitted application stands among its copies, and what may be done about it. */
 export function standingOf(records: Records, application: Application) {
   const refusal = refusalOf(records, application);
-  const successor =
-    sentCopyOf(records, application.id) ??
-    (refusal && rivalOf(records, application));
-  const mayCopy = !successor && isReplaceable(records, application);
+  const successor = refusal
+    ? rivalOf(records, application)
+    : sentCopyOf(records, application.id);
+  const copies = copiesOf(records, idToReplace(records, application));
+  const isCurable = !successor && isReplaceable(records, application);
   return {
     refusal,
     successor,
-    mayCopy,
-    mayRetry: mayCopy && canRetry(application),
-    draftCopy: copiesOf(records, idToReplace(records, application)).find(
-      ({status}) => status === 'draft',
-    ),
+    mayRetry: isCurable && canRetry(application),
+    mayCopy: isCurable && !copies.some(wasNeedless),
+    draftCopy: copies.find(({status}) => status === 'draft'),
   };
 }
 
