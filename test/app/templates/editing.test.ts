@@ -13,6 +13,7 @@ import {
   toDraft,
 } from '@features/templates/services/fieldDraft';
 import {
+  namesOf,
   readFormula,
   writeFormula,
 } from '@features/templates/services/formulaText';
@@ -101,7 +102,11 @@ describe('a formula as an administrator writes it', () => {
       '(a + b) / 12',
     ]) {
       expect(
-        readFormula(writeFormula(formula, fields, format), fields, format),
+        readFormula(
+          writeFormula(formula, namesOf(fields), format),
+          fields,
+          format,
+        ),
       ).toEqual({formula});
     }
   });

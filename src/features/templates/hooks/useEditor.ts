@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {createStore} from 'zustand/vanilla';
 import {useInstitution, useServerQuery, useWorkspace} from '@core/hooks';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
 import {useToast} from '@shared/components';
@@ -29,7 +30,10 @@ export function useEditor(
   const startDraft = useStartDraft();
   const cores = useServerQuery(listConnections, {}, {keepOffline: true});
   const kind = connectionFor(product, cores.data?.connections ?? [])?.kind;
-  const [sheet, setSheet] = useState<EditorSheet>();
+  // In a store, so that opening a sheet does not render a long form again.
+  const [openSheet] = useState(() =>
+    createStore<{sheet?: EditorSheet}>(() => ({})),
+  );
 
   function apply(edit: Edit) {
     const stored = records.get('formTemplate', template.id);
@@ -59,8 +63,8 @@ export function useEditor(
     institution,
     takesOwnNames: !kind || takesOwnNames(kind),
     apply,
-    open: setSheet,
-    close: () => setSheet(undefined),
+    open: sheet => openSheet.setState({sheet}),
+    close: () => openSheet.setState({sheet: undefined}),
   };
-  return {editor, sheet};
+  return {editor, openSheet};
 }

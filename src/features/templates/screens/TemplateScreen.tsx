@@ -21,7 +21,7 @@ function OpenTemplate({template, product, isGone}: OpenTemplateProps) {
   const navigation = useNavigation();
   const onMoved = (id: string) =>
     navigation.dispatch(StackActions.replace('TemplateEditor', {id}));
-  const {editor, sheet} = useEditor(template, product, onMoved);
+  const {editor, openSheet} = useEditor(template, product, onMoved);
   const shown = {title: product.name, template, onMoved};
 
   return (
@@ -37,7 +37,7 @@ function OpenTemplate({template, product, isGone}: OpenTemplateProps) {
       ) : (
         <VersionView {...shown} />
       )}
-      {sheet && <EditorSheets editor={editor} sheet={sheet} />}
+      <EditorSheets editor={editor} openSheet={openSheet} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import type {
 } from '@vereda/domain/records/formTemplate';
 import type {NumberFormat} from '@vereda/domain/records/institution';
 import {FIELD_MEANINGS} from '@vereda/domain/records/formTemplate';
-import {writeFormula} from './formulaText';
+import {namesOf, writeFormula} from './formulaText';
 import {suggestMeaning} from './suggestMeaning';
 
 /** A field as its sheet holds it, with everything still as typed. */
@@ -52,7 +52,7 @@ export function toDraft(
     max: limitText(field.max),
     regex: field.regex ?? '',
     calculated: isCalculated(field),
-    formula: writeFormula(field.formula ?? '', others, format),
+    formula: writeFormula(field.formula ?? '', namesOf(others), format),
     showIf: field.showIf,
     meaning: field.meaning ?? (field.key ? 'none' : 'suggested'),
     figure: field.figure ?? false,

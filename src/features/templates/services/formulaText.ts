@@ -51,10 +51,9 @@ export const withKeysChanged = (
 
 export function writeFormula(
   formula: string,
-  fields: readonly Field[],
+  names: Map<string, string>,
   format: NumberFormat,
 ) {
-  const names = namesOf(fields);
   return formula.replace(
     STORED_TOKEN,
     (token, key?: string, call?: string, number?: string) => {

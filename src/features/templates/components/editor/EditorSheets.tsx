@@ -1,3 +1,4 @@
+import {useStore, type StoreApi} from 'zustand';
 import type {Editor, EditorSheet} from '../../services/editor';
 import {FieldSheet} from '../fieldSheet/FieldSheet';
 import {FieldTypeSheet} from './FieldTypeSheet';
@@ -8,12 +9,15 @@ import {SectionSheet} from './SectionSheet';
 
 export function EditorSheets({
   editor,
-  sheet,
+  openSheet,
 }: {
   editor: Editor;
-  sheet: EditorSheet;
+  openSheet: StoreApi<{sheet?: EditorSheet}>;
 }) {
-  switch (sheet.kind) {
+  const {sheet} = useStore(openSheet);
+  switch (sheet?.kind) {
+    case undefined:
+      return null;
     case 'section':
       return <SectionSheet editor={editor} {...sheet} />;
     case 'sectionMenu':

@@ -10,7 +10,7 @@ import {
 } from '@vereda/domain/forms/fields';
 import type {Field} from '@vereda/domain/records/formTemplate';
 import type {Editor} from '../../services/editor';
-import {writeFormula} from '../../services/formulaText';
+import {namesOf, writeFormula} from '../../services/formulaText';
 import {subjectsOf} from '../../services/subjects';
 import {SectionCard} from './SectionCard';
 
@@ -27,11 +27,12 @@ export function SectionList({
   const [reordering, setReordering] = useState(false);
   const {sections} = content;
   const fields = fieldsOf(content);
+  const names = namesOf(fields);
   const conditionText = useConditionText(subjectsOf(fields));
 
   const logicOf = (field: Field) => [
     ...(isCalculated(field)
-      ? [`= ${writeFormula(field.formula ?? '', fields, numberFormat)}`]
+      ? [`= ${writeFormula(field.formula ?? '', names, numberFormat)}`]
       : []),
     ...(field.showIf
       ? [t('field.shownWhen', {condition: conditionText(field.showIf)})]
