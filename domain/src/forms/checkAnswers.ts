@@ -8,7 +8,7 @@ import {compileForm} from './compile';
 import {isAttachment, type FormContext, type FormLayout} from './fields';
 import {resolveForm} from './resolve';
 
-export interface AnswerProblem extends FieldProblem {
+interface AnswerProblem extends FieldProblem {
   key: string;
 }
 

@@ -6,7 +6,7 @@ import type {CompiledField} from './compile';
 import {ADULT_AGE, ageOn, isDay, OLDEST_AGE} from './dates';
 import type {FormContext} from './fields';
 
-export type AnswerProblemCode =
+type AnswerProblemCode =
   | NumberProblem
   | 'required'
   | 'not_calculable'

@@ -1,5 +1,4 @@
 import type {SubjectKind} from '../conditions/comparisons';
-import type {Answers} from '../records/application';
 import type {
   Field,
   FieldMeaning,
@@ -57,13 +56,3 @@ export const fieldsOf = ({sections}: FormLayout) =>
 /** Reads by key, where "constructor" is a key like any other. */
 export const entryOf = <Value>(record: Record<string, Value>, key: string) =>
   Object.hasOwn(record, key) ? record[key] : undefined;
-
-export function answerByMeaning(
-  template: FormLayout,
-  answers: Answers,
-  meaning: FieldMeaning,
-) {
-  const field = fieldsOf(template).find(each => each.meaning === meaning);
-  const answer = field && entryOf(answers, field.key);
-  return typeof answer === 'string' ? answer : undefined;
-}

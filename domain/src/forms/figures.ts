@@ -4,7 +4,7 @@ import type {Field} from '../records/formTemplate';
 import {entryOf, isNumeric, type FormLayout} from './fields';
 
 /** The answers that are not personal: metrics read them, and erasure keeps them. */
-export interface Figures {
+interface Figures {
   amount?: string;
   /** In months. */
   term?: number;

@@ -12,7 +12,7 @@ interface Inputs {
 /** Gives undefined for a blank. */
 type Term = (inputs: Inputs) => Big | undefined;
 
-export interface FormulaReference {
+interface FormulaReference {
   key: string;
   kind: 'number' | 'date';
 }

@@ -9,7 +9,7 @@ import {
   type FormLayout,
 } from './fields';
 
-export interface ResolvedForm {
+interface ResolvedForm {
   /** The answers that count: known, shown, not blank, and calculated afresh. */
   values: Map<string, Answer>;
   hidden: Set<string>;

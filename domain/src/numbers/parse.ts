@@ -6,7 +6,7 @@ import type {MoneyFormat} from './format';
 export type NumberProblem =
   'not_a_number' | 'ambiguous_number' | 'too_many_decimals' | 'too_many_digits';
 
-export type ParsedNumber =
+type ParsedNumber =
   | {decimal: string; problem?: undefined}
   | {decimal?: undefined; problem: NumberProblem};
 

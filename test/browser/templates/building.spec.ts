@@ -197,3 +197,25 @@ test('a starter form is published as it is, followed by a new version, which is 
     [2, 'retired', 17],
   ]);
 });
+
+test('a draft can be deleted, and its product renamed and withdrawn', async ({
+  lender,
+  openPhone,
+}) => {
+  await aSavedDraft(lender);
+  const phone = await openDraft(await openPhone(lender.admin));
+  await phone.press('Delete draft');
+  await phone.press('Delete');
+  await phone.see('Start its form');
+  await phone.press('Edit product');
+  await phone.fill('Name', 'Stock loan');
+  await phone.press('Offered to agents');
+  await saveSheet(phone, 'Save product');
+  await phone.see('Agents are not offered this product');
+  await expect
+    .poll(() => lender.agent.download('product'))
+    .toMatchObject([
+      {name: 'Stock loan', active: false, coreProductCode: 'MICRO'},
+    ]);
+  expect(await storedForm(lender)).toBeUndefined();
+});

@@ -67,7 +67,7 @@ export function writeFormula(
   );
 }
 
-export type FormulaTextProblem =
+type FormulaTextProblem =
   'unknownField' | 'unclearNumber' | 'unclearComma' | 'notAFormula';
 
 export function readFormula(

@@ -196,6 +196,14 @@ export const templates = {
       idNumber: 'The applicant’s ID number',
       phone: 'The applicant’s phone',
     },
+    marks: {
+      amount: 'Sets the amount',
+      term: 'Sets the term',
+      dateOfBirth: 'Age is checked',
+      name: 'Prefilled',
+      idNumber: 'Prefilled',
+      phone: 'Prefilled',
+    },
     effects: {
       none: 'An ordinary answer.',
       amount: 'Used in instalments and metrics, and sent to the core.',

@@ -203,6 +203,14 @@ export const templates: Translation<typeof english> = {
       idNumber: 'El documento del solicitante',
       phone: 'El teléfono del solicitante',
     },
+    marks: {
+      amount: 'Define el monto',
+      term: 'Define el plazo',
+      dateOfBirth: 'Se verifica la edad',
+      name: 'Prellenado',
+      idNumber: 'Prellenado',
+      phone: 'Prellenado',
+    },
     effects: {
       none: 'Una respuesta común.',
       amount: 'Se usa en cuotas y métricas, y se envía al core.',

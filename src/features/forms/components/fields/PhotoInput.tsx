@@ -4,9 +4,7 @@ import {Button, Field} from '@shared/components';
 import {MAX_PHOTOS} from '@vereda/domain/records/application';
 import {useField, type FieldInputProps} from '../../hooks/useField';
 import {usePhoto} from '../../hooks/usePhoto';
-import {AttachmentImage} from '../AttachmentImage';
-import {CaptureActions} from './CaptureActions';
-import {CaptureButton} from './CaptureButton';
+import {AttachmentSlot} from './AttachmentSlot';
 
 export function PhotoInput({form, field}: FieldInputProps) {
   const {t} = useTranslation('forms');
@@ -19,29 +17,14 @@ export function PhotoInput({form, field}: FieldInputProps) {
 
   return (
     <Field {...frame} error={error}>
-      {id ? (
-        <>
-          <AttachmentImage
-            id={id}
-            kind="photo"
-            label={field.label}
-            load={form.loadAttachment}
-          />
-          <CaptureActions
-            form={form}
-            field={field}
-            again={{icon: 'camera', label: t('photo.retake'), onPress: take}}
-          />
-        </>
-      ) : (
-        <CaptureButton
-          icon="camera"
-          label={t('photo.take')}
-          fieldLabel={field.label}
-          invalid={Boolean(error)}
-          onPress={take}
-        />
-      )}
+      <AttachmentSlot
+        form={form}
+        field={field}
+        kind="photo"
+        id={id}
+        invalid={Boolean(error)}
+        onCapture={take}
+      />
       {failure === 'denied' && (
         <Button
           variant="quiet"

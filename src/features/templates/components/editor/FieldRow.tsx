@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet} from 'react-native';
-import {AppText, IconTile, Row, Stack} from '@shared/components';
+import {AppText, IconTile, Pill, Row, Stack} from '@shared/components';
 import {colors, spacing} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 import {isCalculated} from '@vereda/domain/forms/fields';
@@ -55,11 +55,7 @@ export function FieldRow({
           <AppText variant="meta" tone="secondary">
             {traits.filter(Boolean).join(' · ')}
           </AppText>
-          {meaning && (
-            <AppText variant="meta" tone="info">
-              {t(`meaning.names.${meaning}`)}
-            </AppText>
-          )}
+          {meaning && <Pill label={t(`meaning.marks.${meaning}`)} />}
           {logic.map(line => (
             <AppText key={line} variant="meta" tone="accent" numberOfLines={2}>
               {line}
