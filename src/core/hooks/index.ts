@@ -1,5 +1,5 @@
 export {useDevice} from '../device/context';
-export {useIsInView} from './focus';
+export {useIsInView, useWhileInView} from './focus';
 export {
   useEntry,
   useInstitution,

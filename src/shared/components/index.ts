@@ -44,7 +44,7 @@ export {Checkbox} from './inputs/Checkbox';
 export {ChoiceRow} from './inputs/ChoiceRow';
 export {DateField} from './inputs/DateField';
 export {Field, FieldError, type FieldProps} from './inputs/Field';
-export type {Option} from './inputs/OptionsSheet';
+export {OptionsSheet, type Option} from './inputs/OptionsSheet';
 export {PickerField} from './inputs/PickerField';
 export {SearchField} from './inputs/SearchField';
 export {MultiSelectField, SelectField} from './inputs/SelectField';

@@ -44,7 +44,7 @@ export const common: Translation<typeof english> = {
     institution: 'Institución',
   },
   roles: {
-    agent: 'Agente de campo',
+    agent: 'Asesor de campo',
     supervisor: 'Supervisor',
     admin: 'Administrador',
   },
