@@ -1,5 +1,25 @@
 import type {Screens} from '@shared/types/navigation';
+import {AcceptInvitationScreen} from './screens/AcceptInvitationScreen';
+import {ChangePasswordScreen} from './screens/ChangePasswordScreen';
+import {ForgotPasswordScreen} from './screens/ForgotPasswordScreen';
+import {PinScreen} from './screens/PinScreen';
+import {ResetPasswordScreen} from './screens/ResetPasswordScreen';
 
-export const accountsScreens = {} satisfies Screens;
+declare module '@shared/types/navigation' {
+  interface Routes {
+    ResetPassword: {email: string};
+    ChangePassword: undefined;
+    Pin: undefined;
+  }
+}
 
-export const signedOutScreens = {} satisfies Screens;
+export const accountsScreens = {
+  ChangePassword: ChangePasswordScreen,
+  Pin: PinScreen,
+} satisfies Screens;
+
+export const signedOutScreens = {
+  AcceptInvitation: AcceptInvitationScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  ResetPassword: ResetPasswordScreen,
+} satisfies Screens;

@@ -1,3 +1,20 @@
 import type {Screens} from '@shared/types/navigation';
+import {PeopleScreen} from './screens/PeopleScreen';
+import {PersonFormScreen} from './screens/PersonFormScreen';
+import {PersonScreen} from './screens/PersonScreen';
+import {TeamFormScreen} from './screens/TeamFormScreen';
 
-export const peopleScreens = {} satisfies Screens;
+declare module '@shared/types/navigation' {
+  interface Routes {
+    Person: {id: string};
+    PersonForm: {id: string} | undefined;
+    TeamForm: {id: string} | undefined;
+  }
+}
+
+export const peopleScreens = {
+  People: PeopleScreen,
+  Person: PersonScreen,
+  PersonForm: PersonFormScreen,
+  TeamForm: TeamFormScreen,
+} satisfies Screens;

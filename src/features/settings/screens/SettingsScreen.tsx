@@ -1,47 +1,42 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDevice, useInstitution, useRecord, useUser} from '@core/hooks';
+import {useStore} from 'zustand';
+import {teamsOf} from '@vereda/domain/accounts/roster';
+import {
+  useDevice,
+  useInstitution,
+  useRecords,
+  useSession,
+  useUser,
+  useWorkspace,
+} from '@core/hooks';
 import {SyncBadge} from '@features/sync';
 import {
   AppText,
-  Avatar,
-  Card,
   GroupLabel,
   Page,
-  Row,
   SegmentedControl,
   SettingsGroup,
   SettingsRow,
-  Stack,
 } from '@shared/components';
+import {PersonCard} from '@shared/components/cards/PersonCard';
 import {LANGUAGES} from '@shared/i18n';
-import {useSignOut} from '../hooks/useSignOut';
+import type {ScreenProps} from '@shared/types/navigation';
+import {SignOutSheet} from '../components/SignOutSheet';
 
-export function SettingsScreen() {
+export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t, i18n} = useTranslation('settings');
   const {appVersion} = useDevice();
+  const session = useSession();
   const user = useUser();
-  const team = useRecord('team', user.teamId);
+  const teams = useRecords('team');
   const institution = useInstitution();
-  const signOut = useSignOut();
+  const {pin} = useStore(useWorkspace().credentials.state);
+  const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
     <Page title={t('tabs.settings')} right={<SyncBadge />}>
-      <Card>
-        <Row gap="md">
-          <Avatar name={user.name} size={56} />
-          <Stack gap="xxs" fill>
-            <AppText variant="header">{user.name}</AppText>
-            <AppText variant="meta" tone="secondary">
-              {[t(`roles.${user.role}`), team?.name]
-                .filter(Boolean)
-                .join(' · ')}
-            </AppText>
-            <AppText variant="meta" tone="secondary">
-              {user.email}
-            </AppText>
-          </Stack>
-        </Row>
-      </Card>
+      <PersonCard user={user} teams={teamsOf(user, teams)} />
       <GroupLabel title={t('language')} />
       <SegmentedControl
         label={t('language')}
@@ -52,17 +47,40 @@ export function SettingsScreen() {
         value={i18n.language}
         onChange={language => i18n.changeLanguage(language)}
       />
-      <SettingsGroup>
+      <SettingsGroup title={t('security')}>
+        <SettingsRow
+          icon="lock"
+          label={t('lockNow')}
+          onPress={() => session.lock()}
+        />
+        <SettingsRow
+          icon="th"
+          label={t(pin ? 'changePin' : 'setPin')}
+          onPress={() => navigation.navigate('Pin')}
+        />
+        <SettingsRow
+          icon="key"
+          label={t('changePassword')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('account')}>
+        <SettingsRow
+          icon="eraser"
+          label={t('requestDeletion')}
+          onPress={() => navigation.navigate('RequestDeletion')}
+        />
         <SettingsRow
           icon="sign-out"
           tone="error"
-          label={t('signOut.action')}
-          onPress={signOut}
+          label={t('signOut.sent.action')}
+          onPress={() => setIsSigningOut(true)}
         />
       </SettingsGroup>
       <AppText variant="meta" tone="secondary" align="center">
         {t('about', {institution: institution.name, version: appVersion})}
       </AppText>
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </Page>
   );
 }

@@ -1,17 +1,30 @@
 export const settings = {
   language: 'Language',
+  security: 'Security',
+  lockNow: 'Lock now',
+  setPin: 'Set a PIN',
+  changePin: 'Change or remove PIN',
+  changePassword: 'Change password',
+  account: 'Account and data',
+  requestDeletion: 'Request data deletion',
   about: '{{institution}} · Vereda {{version}}',
   signOut: {
-    action: 'Sign out',
-    title: 'Sign out?',
-    message:
-      'All your work has been sent. It is removed from this phone, and you will need a connection to sign in again.',
-    unsentTitle: 'You have unsent work',
-    unsent_one:
+    sent: {
+      title: 'Sign out?',
+      message:
+        'All your work has been sent. It is removed from this phone, and you will need a connection to sign in again.',
+      action: 'Sign out',
+    },
+    unsent: {
+      title: 'You have unsent work',
+      message:
+        'Send it first. If you are only lending the phone, use Lock now: a colleague can sign in, and your work stays safe.',
+      action: 'Discard and sign out',
+    },
+    loss_one:
       '{{count}} item exists only on this phone. Signing out destroys it for good.',
-    unsent_other:
+    loss_other:
       '{{count}} items exist only on this phone. Signing out destroys them for good.',
-    discard: 'Discard and sign out',
-    stay: 'Stay signed in',
+    review: 'See unsent work',
   },
 } as const;

@@ -3,18 +3,31 @@ import type {Translation} from '../translation';
 
 export const settings: Translation<typeof english> = {
   language: 'Idioma',
+  security: 'Seguridad',
+  lockNow: 'Bloquear ahora',
+  setPin: 'Crear un PIN',
+  changePin: 'Cambiar o quitar el PIN',
+  changePassword: 'Cambiar contraseña',
+  account: 'Cuenta y datos',
+  requestDeletion: 'Solicitar eliminación de datos',
   about: '{{institution}} · Vereda {{version}}',
   signOut: {
-    action: 'Cerrar sesión',
-    title: '¿Cerrar sesión?',
-    message:
-      'Todo tu trabajo ya se envió. Se borrará de este teléfono y necesitarás conexión para volver a entrar.',
-    unsentTitle: 'Tienes trabajo sin enviar',
-    unsent_one:
+    sent: {
+      title: '¿Cerrar sesión?',
+      message:
+        'Todo tu trabajo ya se envió. Se borrará de este teléfono y necesitarás conexión para volver a entrar.',
+      action: 'Cerrar sesión',
+    },
+    unsent: {
+      title: 'Tienes trabajo sin enviar',
+      message:
+        'Envíalo primero. Si solo vas a prestar el teléfono, usa Bloquear ahora: otra persona puede entrar y tu trabajo queda a salvo.',
+      action: 'Descartar y cerrar sesión',
+    },
+    loss_one:
       '{{count}} elemento solo existe en este teléfono. Al cerrar sesión se pierde para siempre.',
-    unsent_other:
+    loss_other:
       '{{count}} elementos solo existen en este teléfono. Al cerrar sesión se pierden para siempre.',
-    discard: 'Descartar y cerrar sesión',
-    stay: 'Seguir en mi sesión',
+    review: 'Ver lo que falta enviar',
   },
 };

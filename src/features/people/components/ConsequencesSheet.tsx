@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {teamsRelyingOn} from '@vereda/domain/accounts/roster';
+import type {User} from '@vereda/domain/records/user';
+import {Banner, Sheet, Stack} from '@shared/components';
+import {useActivity} from '../hooks/useActivity';
+import {useRoster} from '../hooks/useRoster';
+import {Activity} from './Activity';
+import {SaveFooter} from './SaveFooter';
+
+interface ConsequencesSheetProps {
+  user: User;
+  title: string;
+  warning: string;
+  confirmLabel: string;
+  /** Gives something truthy once it is done. */
+  onConfirm: () => Promise<unknown>;
+  error: unknown;
+  onClose: () => void;
+}
+
+/** Shows what a user would leave behind, before they lose their role or their access. */
+export function ConsequencesSheet({
+  user,
+  title,
+  warning,
+  confirmLabel,
+  onConfirm,
+  error,
+  onClose,
+}: ConsequencesSheetProps) {
+  const {t} = useTranslation('people');
+  const {users, teams} = useRoster();
+  const {data} = useActivity(user);
+  const visitCount = data?.openWork.visits ?? 0;
+  const leftAlone = teamsRelyingOn(user, teams, users).map(({name}) => name);
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={
+        <SaveFooter
+          variant="danger"
+          label={confirmLabel}
+          disabled={!data}
+          error={error}
+          onPress={async () => (await onConfirm()) && onClose()}
+        />
+      }>
+      <Stack gap="sm">
+        <Banner tone="error" message={warning} />
+        {user.role === 'agent' && visitCount > 0 && (
+          <Banner
+            tone="warning"
+            message={t('stranded.visits', {count: visitCount})}
+          />
+        )}
+        {leftAlone.length > 0 && (
+          <Banner
+            tone="warning"
+            message={t('stranded.teams', {
+              count: leftAlone.length,
+              teams: leftAlone.join(', '),
+            })}
+          />
+        )}
+        <Activity user={user} />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSession, useUnsentWork} from '@core/hooks';
+import {AppText, Banner, Button, Sheet} from '@shared/components';
+
+/** Follows the queue, which may empty while the user is deciding. */
+export function SignOutSheet({onClose}: {onClose: () => void}) {
+  const {t} = useTranslation('settings');
+  const navigation = useNavigation();
+  const session = useSession();
+  const count = useUnsentWork().length;
+  const state = count > 0 ? 'unsent' : 'sent';
+
+  function review() {
+    onClose();
+    navigation.navigate('Sync');
+  }
+
+  return (
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t(`signOut.${state}.title`)}
+      footer={
+        <>
+          {count > 0 && (
+            <Button
+              icon="cloud-upload"
+              label={t('signOut.review')}
+              onPress={review}
+            />
+          )}
+          <Button
+            variant={count > 0 ? 'danger' : 'primary'}
+            label={t(`signOut.${state}.action`)}
+            onPress={() => session.signOut()}
+          />
+        </>
+      }>
+      {count > 0 && (
+        <Banner tone="warning" message={t('signOut.loss', {count})} />
+      )}
+      <AppText tone="secondary">{t(`signOut.${state}.message`)}</AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,103 @@
+import {MINUTE_MS} from '@vereda/domain/time/units';
+import {apply, NAME, seePending} from '../applications/steps';
+import {expect, test} from '../support';
+import {PIN, seeTab, setPin, unlockWith} from './steps';
+
+test('the phone locks after 15 idle minutes, and its PIN opens it offline', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
+  const phone = await openPhone(lender.agent);
+  await phone.goOffline();
+  await setPin(phone, lender.agent);
+
+  await passTime(13 * MINUTE_MS);
+  await phone.openTab('Applications');
+  await passTime(13 * MINUTE_MS);
+  await seeTab(phone, 'Applications');
+  await passTime(2 * MINUTE_MS);
+  await phone.see('Vereda is locked');
+  await expect(phone.page.getByRole('tab')).toHaveCount(0);
+
+  await unlockWith(phone, 'PIN', '000000');
+  await phone.see('That PIN is wrong');
+  await unlockWith(phone, 'PIN', PIN);
+  await seeTab(phone, 'Applications');
+});
+
+test('a PIN is changed or removed only with the password, whose wrong tries slow down', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
+  const phone = await openPhone(lender.agent);
+  await setPin(phone, lender.agent);
+  await phone.press('Change or remove PIN');
+  for (const guess of [PIN, 'a guess', 'another guess']) {
+    await unlockWith(phone, 'Password', guess);
+    await phone.see('That password is wrong');
+  }
+  await phone.see('Too many wrong tries');
+  await passTime(MINUTE_MS);
+  await phone.seeNo('Too many wrong tries');
+
+  await unlockWith(phone, 'Password', lender.agent.password);
+  await phone.fill('New PIN', '123456');
+  await phone.press('Save PIN');
+  await phone.see('Too easy to guess');
+  await phone.see('The two PINs differ');
+  await phone.expectAccessible();
+
+  await phone.press('Remove PIN');
+  await phone.press('Lock now');
+  await phone.see('Vereda is locked');
+  await expect(phone.field('PIN')).toBeHidden();
+});
+
+test('signing out with unsent work leads to that work, and destroys it only when told to', async ({
+  lender,
+  openPhone,
+}) => {
+  await lender.publishForm();
+  const phone = await openPhone(lender.agent);
+  await phone.goOffline();
+  await apply(phone);
+  await phone.reload();
+  await phone.openTab('Settings');
+
+  await phone.press('Sign out');
+  await phone.see('You have unsent work');
+  await phone.expectAccessible();
+  await phone.press('See unsent work');
+  await phone.see(NAME);
+
+  await phone.press('Back');
+  await phone.press('Sign out');
+  await phone.press('Discard and sign out');
+  await phone.see('I have an invitation code');
+  await phone.goOnline();
+  await phone.signIn(lender.agent);
+  await seePending(phone, 0);
+  expect(await lender.agent.download('application')).toEqual([]);
+});
+
+test('the sign-out warning lifts once the work has been sent', async ({
+  lender,
+  openPhone,
+}) => {
+  await lender.publishForm();
+  const phone = await openPhone(lender.agent);
+  await phone.set({hasSignal: false});
+  await apply(phone, '900');
+  await phone.press('Back');
+  await phone.openTab('Settings');
+  await phone.press('Sign out');
+  await phone.see('only on this phone');
+
+  await phone.goOnline();
+  await phone.see('All your work has been sent');
+  await phone.press('Sign out');
+  await phone.see('I have an invitation code');
+  expect(await lender.agent.download('application')).toHaveLength(1);
+});
