@@ -5,7 +5,7 @@ import {
   MAX_CONCURRENCY,
   MAX_TIMEOUT_SECONDS,
 } from '@vereda/domain/coreBanking/connection';
-import type {Form} from '../hooks/useForm';
+import type {Form} from '@shared/hooks/useForm';
 import type {TypedConnection} from '../services/connectionForm';
 
 const VERBATIM = {

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, FieldError, Page, Row} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
-import type {Form} from '../hooks/useForm';
+import type {Form} from '@shared/hooks/useForm';
 
 export interface EditPageProps<Value> {
   title: string;

@@ -4,7 +4,7 @@ import {Banner, Card, SegmentedControl, TextField} from '@shared/components';
 import {useFormat} from '@shared/format';
 import {estimateLoan} from '@vereda/domain/loans/estimate';
 import type {Product} from '@vereda/domain/records/product';
-import type {Form} from '../hooks/useForm';
+import type {Form} from '@shared/hooks/useForm';
 import {MAX_ANNUAL_PERCENT, type TypedTerms} from '../services/termsForm';
 
 const METHODS = ['declining', 'flat'] as const;

@@ -13,7 +13,7 @@ import {ConnectionFields} from '../components/ConnectionFields';
 import {ConnectionTest} from '../components/ConnectionTest';
 import {EditPage} from '../components/EditPage';
 import {useConnections} from '../hooks/useCore';
-import {useForm} from '../hooks/useForm';
+import {useForm} from '@shared/hooks/useForm';
 import {readConnection, typeConnection} from '../services/connectionForm';
 
 export function ConnectionScreen({route}: ScreenProps<'CoreConnection'>) {

@@ -3,8 +3,7 @@ import {useInstitution} from '@core/hooks';
 import {Banner, Card, TextField} from '@shared/components';
 import {institutionSchema} from '@vereda/domain/records/institution';
 import {SettingsPage} from '../components/SettingsPage';
-import {useForm} from '../hooks/useForm';
-import {readWith} from '../services/reading';
+import {readWith, useForm} from '@shared/hooks/useForm';
 
 const consentSchema = institutionSchema.pick({consentText: true});
 

@@ -7,8 +7,8 @@ import {
   type Institution,
 } from '@vereda/domain/records/institution';
 import {SettingsPage} from '../components/SettingsPage';
-import {useForm} from '../hooks/useForm';
-import {readWith, wholeNumber} from '../services/reading';
+import {readWith, useForm} from '@shared/hooks/useForm';
+import {wholeNumber} from '../services/wholeNumber';
 
 const fieldWorkSchema = institutionSchema.pick({
   shiftCutoff: true,

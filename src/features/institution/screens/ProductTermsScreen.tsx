@@ -17,7 +17,7 @@ import {CoreProductField, TypedCodeField} from '../components/CoreProductField';
 import {EditPage} from '../components/EditPage';
 import {RateCard} from '../components/RateCard';
 import {useConnections} from '../hooks/useCore';
-import {useForm} from '../hooks/useForm';
+import {useForm} from '@shared/hooks/useForm';
 import {readTerms, typeTerms} from '../services/termsForm';
 
 function TermsForm({product}: {product: Product}) {

@@ -17,8 +17,7 @@ import {
 import {timeOf, timeZones} from '@vereda/domain/time/calendar';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {SettingsPage} from '../components/SettingsPage';
-import {useForm} from '../hooks/useForm';
-import {readWith} from '../services/reading';
+import {readWith, useForm} from '@shared/hooks/useForm';
 import {zoneOption} from '../services/zones';
 
 const regionSchema = institutionSchema.pick({

@@ -8,7 +8,8 @@ import {
   type ConnectionInput,
 } from '@vereda/domain/coreBanking/connection';
 import type {NumberFormat} from '@vereda/domain/records/institution';
-import {readWith, wholeNumber, type Reading} from './reading';
+import {readWith, type Reading} from '@shared/hooks/useForm';
+import {wholeNumber} from './wholeNumber';
 
 const NEW_CONNECTION = {
   kind: 'fineract' as AdapterKind,

@@ -1,7 +1,7 @@
 import {formatNumber, type MoneyFormat} from '@vereda/domain/numbers/format';
 import {parseMoney, parseNumber} from '@vereda/domain/numbers/parse';
 import {productSchema, type Product} from '@vereda/domain/records/product';
-import {readWith} from './reading';
+import {readWith} from '@shared/hooks/useForm';
 
 export const MAX_ANNUAL_PERCENT = 999;
 const RATE_DECIMALS = 4;
