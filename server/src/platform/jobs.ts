@@ -40,6 +40,8 @@ export function startJobs(pool: pg.Pool, services: Services) {
     ...workerOptions(pool, services.log),
     concurrency: services.settings.jobConcurrency,
     taskList,
+    // Stopping waits for batched results only, and the pool closes right after.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     parsedCronItems: parseCronItems(
       schedules.map(([task, match]) => ({
         task,
