@@ -24,6 +24,7 @@ import {
 import {aMasterKey, openSite, type Site} from './site';
 
 const EMAIL = 'marta@lender.example';
+const TEAM = {name: 'Hills', supervisorIds: []};
 const NO_TLS = {TLS_KEY_FILE: '', TLS_CERT_FILE: ''};
 
 let site: Site;
@@ -41,7 +42,7 @@ const createAdmin = (email = EMAIL, password = NEW_PASSWORD) =>
 const addTeam = admin =>
   admin.call(saveTeam, {
     params: {id: randomUUID()},
-    body: {name: 'Hills', supervisorIds: []},
+    body: TEAM,
   });
 
 async function serveWithAdmin(changes?) {
@@ -179,11 +180,25 @@ it('migrates an empty database from three processes at once', async () => {
   ).toEqual({ok: 3});
 });
 
+it('starts while a backup is reading every table', async () => {
+  await createAdmin();
+  const backup = await site.connect();
+  const {rows} = await backup.query(
+    'select relid::regclass as name from pg_stat_user_tables',
+  );
+  await backup.query(
+    `begin; lock ${rows.map(({name}) => name)} in access share mode`,
+  );
+  expect(
+    await signInClient(await site.serve(), EMAIL, NEW_PASSWORD),
+  ).toMatchObject({role: 'admin'});
+});
+
 it('finishes the request in hand when it is told to stop', async () => {
   const {server, admin} = await serveWithAdmin();
   const database = await site.connect();
   await database.query('begin; lock table teams');
-  const saving = addTeam(admin);
+  const saving = admin.request('PUT', `/teams/${randomUUID()}`, TEAM);
   await eventually(async () => {
     const waiting = await database.query(`
       select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`);
@@ -194,7 +209,9 @@ it('finishes the request in hand when it is told to stop', async () => {
   await server.printed(/stopping/);
   expect(await tryToken(admin)).not.toBe('ok');
   await database.query('commit');
-  expect(await saving).toMatchObject({name: 'Hills'});
+  const reply = await saving;
+  expect(await reply.json()).toMatchObject(TEAM);
+  expect(reply.headers.get('connection')).toBe('close');
   expect(await stopped).toMatchObject({code: 0});
 });
 

@@ -86,6 +86,12 @@ export async function createHttp(
   fastify.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is no such route.');
   });
+  // A connection kept alive after its last reply would hold up a shutdown.
+  fastify.addHook('onSend', async (_request, reply) => {
+    if (!fastify.server.listening) {
+      reply.header('connection', 'close');
+    }
+  });
   checkWithSchemas(fastify);
   await fastify.register(helmet);
   await guard(fastify, services, identify);

@@ -52,7 +52,8 @@ export async function openKeyring(
     );
 
   const fingerprintKey = await db.transaction().execute(async trx => {
-    await sql`lock table master_keys`.execute(trx);
+    // A stronger lock would wait for a running backup to end.
+    await sql`lock table master_keys in exclusive mode`.execute(trx);
     const inUse = await trx.selectFrom('masterKeys').select('id').execute();
     inUse.forEach(({id}) => masterKey(id));
     await trx
