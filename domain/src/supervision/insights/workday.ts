@@ -6,14 +6,16 @@ import {DEFAULT_SPEED_KMH, legBetween} from '../../routes/travel';
 import {visitWindow} from '../../routes/window';
 import {MINUTE_MS, toInstant} from '../../time/units';
 import {CHECK_IN_RADIUS_M} from '../../visits/checkIn';
+import {visitEnd} from '../../visits/overlap';
 import {isRecent} from '../freshness';
 import {positionOf, type LiveAgent} from '../wire';
 import type {Insight} from './insight';
 
 /** Longer than the usual stretch of road with no signal. */
 const SILENCE_MS = 30 * MINUTE_MS;
-/** How wrong an estimate of travel may be. */
-const ETA_MARGIN_MS = 10 * MINUTE_MS;
+
+/** How wrong an estimate may be: the more, the further ahead it looks. */
+const marginFor = (aheadMs: number) => 5 * MINUTE_MS + aheadMs / 4;
 
 /** What the server knows of one agent's day so far. */
 export interface Workday extends LiveAgent {
@@ -48,12 +50,12 @@ function likelyLate(day: Workday, {nowMs}: Moment): Insight | undefined {
     if (visit.status !== 'confirmed') {
       continue;
     }
-    const {opens, closes} = visitWindow(visit, 0);
+    const {closes} = visitWindow(visit, 0);
     const arrives = leaves + legBetween(from, visit, speed).travelMs;
     const awayM = Math.round(distanceM(position, visit));
-    if (arrives <= closes + ETA_MARGIN_MS) {
+    if (arrives <= closes + marginFor(arrives - nowMs)) {
       from = visit;
-      leaves = Math.max(arrives, opens) + visit.durationMin * MINUTE_MS;
+      leaves = Math.max(arrives, visitEnd(visit));
     } else if (awayM > CHECK_IN_RADIUS_M) {
       missed.push({id: visit.id, start: visit.start, arrives, awayM});
     }

@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {Chip, type IconName} from '@shared/components';
-import {OptionsSheet} from '@shared/components/inputs/OptionsSheet';
+import {Chip, OptionsSheet, type IconName} from '@shared/components';
 
 interface ChoiceChipProps {
   icon: IconName;

@@ -1,7 +1,11 @@
 import {useMemo} from 'react';
 import {spanOf} from '@vereda/domain/time/calendar';
-import {useInstitution, useRecords, useWorkspace} from '@core/hooks';
-import {useWhileInView} from '@core/hooks/focus';
+import {
+  useInstitution,
+  useRecords,
+  useWhileInView,
+  useWorkspace,
+} from '@core/hooks';
 import {progressDuring} from '../services/progress';
 import {withUnsentOrders} from '../services/reassignment';
 

@@ -46,11 +46,11 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
       right={<SyncBadge />}
       map={{label: t('map.label'), markers, frame}}>
       {unplaced.length < members.length && (
-        <Row role="group" aria-label={t('map.filter')} wrap gap="xs">
+        <Row role="group" aria-label={t('map.filter')} wrap>
           {FRESHNESSES.map(freshness => (
             <Chip
               key={freshness}
-              {...FRESHNESS_LOOKS[freshness]}
+              tone={FRESHNESS_LOOKS[freshness].tone}
               multiple
               label={t(`freshness.${freshness}`)}
               count={thatAre(freshness).length}

@@ -3,8 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useWorkspace} from '@core/hooks';
 import {ApplicationRow} from '@features/applicants';
 import {SyncBadge} from '@features/sync';
-import {EmptyState, ListPage, SegmentedControl} from '@shared/components';
-import {OptionsSheet} from '@shared/components/inputs/OptionsSheet';
+import {
+  EmptyState,
+  ListPage,
+  OptionsSheet,
+  SegmentedControl,
+} from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {ScreenProps} from '@shared/types/navigation';
 import {QueueFilters} from '../components/QueueFilters';

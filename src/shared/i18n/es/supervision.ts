@@ -46,7 +46,7 @@ export const supervision: Translation<typeof english> = {
     reassignDay: 'Reasignar el día',
     trail: 'Recorrido',
     gap: 'Sin datos',
-    planned: 'Por recorrer',
+    planned: 'Falta',
     gaps: 'Tramos sin datos',
     gapsHint:
       'En estos tramos el teléfono estuvo apagado, sin GPS o dio ubicaciones poco confiables.',
