@@ -20,7 +20,8 @@ const COMMANDS = new Map<string, Command>([
 const HELP = [
   'The commands are:',
   ...[...COMMANDS].map(
-    ([name, {usage = '', summary}]) => `  ${name} ${usage}\n      ${summary}`,
+    ([name, {usage = '', summary}]) =>
+      `  ${name} ${usage}`.trimEnd() + `\n      ${summary}`,
   ),
 ].join('\n');
 

@@ -17,6 +17,7 @@ export {DetailRow} from './cards/DetailRow';
 export {GroupLabel} from './cards/GroupLabel';
 export {HeroCard} from './cards/HeroCard';
 export {ListCard} from './cards/ListCard';
+export {PersonCard} from './cards/PersonCard';
 export {SettingsGroup, SettingsRow} from './cards/SettingsGroup';
 export {StatTile} from './cards/StatTile';
 

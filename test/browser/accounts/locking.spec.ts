@@ -75,6 +75,7 @@ test('signing out with unsent work leads to that work, and destroys it only when
   await phone.press('Back');
   await phone.press('Sign out');
   await phone.press('Discard and sign out');
+  await phone.press('Discard');
   await phone.see('I have an invitation code');
   await phone.goOnline();
   await phone.signIn(lender.agent);
@@ -88,7 +89,7 @@ test('the sign-out warning lifts once the work has been sent', async ({
 }) => {
   await lender.publishForm();
   const phone = await openPhone(lender.agent);
-  await phone.set({hasSignal: false});
+  await phone.goOffline();
   await apply(phone, '900');
   await phone.press('Back');
   await phone.openTab('Settings');

@@ -72,6 +72,7 @@ test('deactivation warns first, then wipes the phone when it next connects', asy
   await office.see('Work not sent by now is lost for good');
   await office.see('reassign 1 open visit');
   await office.expectAccessible();
+  await office.press('I understand what this does');
   await office.press('Deactivate');
   await office.see('This account is deactivated');
 
@@ -117,6 +118,7 @@ test('a role change warns of what it strands, and reaches the phone', async ({
   await pick(office, 'Role', 'Field agent');
   await office.press('Save');
   await office.see('Hills will be left with no supervisor');
+  await office.press('I understand what this does');
   await office.press('Change role');
   await office.see('Field agent · Hills');
 

@@ -43,7 +43,7 @@ export function AccountPage({
         </>
       }>
       <Card gap="lg">
-        <Row gap="md" align="flex-start">
+        <Row gap="md">
           <IconTile icon={icon} />
           <AppText tone="secondary">{intro}</AppText>
         </Row>

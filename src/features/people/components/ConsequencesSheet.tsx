@@ -1,7 +1,8 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {teamsRelyingOn} from '@vereda/domain/accounts/roster';
 import type {User} from '@vereda/domain/records/user';
-import {Banner, Sheet, Stack} from '@shared/components';
+import {Banner, Checkbox, Sheet, Stack} from '@shared/components';
 import {useActivity} from '../hooks/useActivity';
 import {useRoster} from '../hooks/useRoster';
 import {Activity} from './Activity';
@@ -31,6 +32,7 @@ export function ConsequencesSheet({
   const {t} = useTranslation('people');
   const {users, teams} = useRoster();
   const {data} = useActivity(user);
+  const [isUnderstood, setIsUnderstood] = useState(false);
   const visitCount = data?.openWork.visits ?? 0;
   const leftAlone = teamsRelyingOn(user, teams, users).map(({name}) => name);
 
@@ -40,13 +42,20 @@ export function ConsequencesSheet({
       title={title}
       onClose={onClose}
       footer={
-        <SaveFooter
-          variant="danger"
-          label={confirmLabel}
-          disabled={!data}
-          error={error}
-          onPress={async () => (await onConfirm()) && onClose()}
-        />
+        <>
+          <Checkbox
+            label={t('understood')}
+            value={isUnderstood}
+            onChange={setIsUnderstood}
+          />
+          <SaveFooter
+            variant="danger"
+            label={confirmLabel}
+            disabled={!data || !isUnderstood}
+            error={error}
+            onPress={async () => (await onConfirm()) && onClose()}
+          />
+        </>
       }>
       <Stack gap="sm">
         <Banner tone="error" message={warning} />

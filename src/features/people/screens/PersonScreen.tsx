@@ -1,8 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {teamsOf} from '@vereda/domain/accounts/roster';
 import {useRecord, useRecords} from '@core/hooks';
-import {Banner, Button, Card, EmptyState, Page} from '@shared/components';
-import {PersonCard} from '@shared/components/cards/PersonCard';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Page,
+  PersonCard,
+} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
 import type {ScreenProps} from '@shared/types/navigation';
 import {AccessRows} from '../components/AccessRows';

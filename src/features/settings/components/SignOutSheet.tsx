@@ -1,19 +1,34 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSession, useUnsentWork} from '@core/hooks';
-import {AppText, Banner, Button, Sheet} from '@shared/components';
+import {AppText, Banner, Button, Sheet, useConfirm} from '@shared/components';
 
 /** Follows the queue, which may empty while the user is deciding. */
 export function SignOutSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation('settings');
   const navigation = useNavigation();
   const session = useSession();
+  const confirm = useConfirm();
   const count = useUnsentWork().length;
   const state = count > 0 ? 'unsent' : 'sent';
 
   function review() {
     onClose();
     navigation.navigate('Sync');
+  }
+
+  async function signOut() {
+    const isSure =
+      count === 0 ||
+      (await confirm({
+        title: t('signOut.discardTitle'),
+        message: t('signOut.loss', {count}),
+        confirmLabel: t('actions.discard'),
+        danger: true,
+      }));
+    if (isSure) {
+      await session.signOut();
+    }
   }
 
   return (
@@ -33,7 +48,7 @@ export function SignOutSheet({onClose}: {onClose: () => void}) {
           <Button
             variant={count > 0 ? 'danger' : 'primary'}
             label={t(`signOut.${state}.action`)}
-            onPress={() => session.signOut()}
+            onPress={signOut}
           />
         </>
       }>

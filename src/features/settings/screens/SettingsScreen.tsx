@@ -15,11 +15,11 @@ import {
   AppText,
   GroupLabel,
   Page,
+  PersonCard,
   SegmentedControl,
   SettingsGroup,
   SettingsRow,
 } from '@shared/components';
-import {PersonCard} from '@shared/components/cards/PersonCard';
 import {LANGUAGES} from '@shared/i18n';
 import type {ScreenProps} from '@shared/types/navigation';
 import {SignOutSheet} from '../components/SignOutSheet';

@@ -13,6 +13,7 @@ export const people = {
     action: 'Create a team',
   },
   person: 'User',
+  understood: 'I understand what this does',
   access: 'Access',
   duties: {
     agent: 'Visits applicants and takes applications.',

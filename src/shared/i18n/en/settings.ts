@@ -7,7 +7,7 @@ export const settings = {
   changePassword: 'Change password',
   account: 'Account and data',
   requestDeletion: 'Request data deletion',
-  about: '{{institution}} · Vereda {{version}}',
+  about: '{{institution}} · Version {{version}}',
   signOut: {
     sent: {
       title: 'Sign out?',
@@ -25,6 +25,7 @@ export const settings = {
       '{{count}} item exists only on this phone. Signing out destroys it for good.',
     loss_other:
       '{{count}} items exist only on this phone. Signing out destroys them for good.',
+    discardTitle: 'Discard your unsent work?',
     review: 'See unsent work',
   },
 } as const;

@@ -10,7 +10,7 @@ export const accounts: Translation<typeof english> = {
   },
   password: {
     label: 'Contraseña nueva',
-    help: 'Mínimo {{min}} caracteres. Una frase corta sirve.',
+    help: 'Mínimo {{min}} caracteres. Puedes usar una frase.',
     repeat: 'Repite la contraseña',
     short: 'Usa al menos {{min}} caracteres.',
     long: 'La contraseña es demasiado larga.',

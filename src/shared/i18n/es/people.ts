@@ -16,6 +16,7 @@ export const people: Translation<typeof english> = {
     action: 'Crear un equipo',
   },
   person: 'Usuario',
+  understood: 'Entiendo las consecuencias',
   access: 'Acceso',
   duties: {
     agent: 'Visita a los solicitantes y toma solicitudes.',

@@ -10,7 +10,7 @@ export const settings: Translation<typeof english> = {
   changePassword: 'Cambiar contraseña',
   account: 'Cuenta y datos',
   requestDeletion: 'Solicitar eliminación de datos',
-  about: '{{institution}} · Vereda {{version}}',
+  about: '{{institution}} · Versión {{version}}',
   signOut: {
     sent: {
       title: '¿Cerrar sesión?',
@@ -28,6 +28,7 @@ export const settings: Translation<typeof english> = {
       '{{count}} elemento solo existe en este teléfono. Al cerrar sesión se pierde para siempre.',
     loss_other:
       '{{count}} elementos solo existen en este teléfono. Al cerrar sesión se pierden para siempre.',
+    discardTitle: '¿Descartar el trabajo sin enviar?',
     review: 'Ver lo que falta enviar',
   },
 };
