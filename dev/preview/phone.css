@@ -5,7 +5,8 @@
 
 /* Or else a browser scrolls a sheet's host to reach what is still sliding in. */
 [role='dialog'] > *,
-:has(> [role='dialog']) {
+:has(> [role='dialog']),
+:has(> .map) + :last-child {
   overflow: clip !important;
 }
 

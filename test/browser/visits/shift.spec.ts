@@ -1,0 +1,86 @@
+import {MINUTE_MS} from '@vereda/domain/time/units';
+import type {Lender} from '../../support/lender';
+import {expect, test} from '../support';
+import {beginAt, book, kmNorth, seeStops, startRoute} from './day';
+
+const pingsOn = ({server}: Lender) =>
+  expect.poll(() => server.services.db.selectFrom('pings').selectAll().execute());
+
+const shiftsOf = ({agent}: Lender) => expect.poll(() => agent.download('shift'));
+
+test('a shift asks first, shows its sign, goes on while locked and stops at End day', async ({lender, openPhone, passTime}) => {
+  beginAt(lender, '08:00');
+  const phone = await openPhone(lender.agent, {locationPermission: 'unasked'});
+  await phone.press('Start route');
+  await phone.see('every 2 minutes or 100 m');
+  await phone.press('Not now');
+  await phone.seeNo('Sharing your location');
+
+  await startRoute(phone);
+  await phone.see('Sharing your location');
+  await pingsOn(lender).not.toHaveLength(0);
+
+  await phone.reload({unlock: false});
+  await phone.moveTo(kmNorth(0.2));
+  await pingsOn(lender).toContainEqual(expect.objectContaining(kmNorth(0.2)));
+
+  await phone.unlock();
+  await phone.press('End day');
+  await phone.see('End your day?');
+  await phone.press('End day');
+  await shiftsOf(lender).toMatchObject([{endedAt: expect.any(String)}]);
+  await phone.moveTo(kmNorth(1));
+  await passTime(3 * MINUTE_MS);
+
+  await phone.moveTo(kmNorth(2));
+  await phone.press('Start route');
+  await pingsOn(lender).toContainEqual(expect.objectContaining(kmNorth(2)));
+  await pingsOn(lender).not.toContainEqual(expect.objectContaining(kmNorth(1)));
+});
+
+test('a shift ends by itself at the cut-off, with no signal', async ({lender, openPhone, passTime}) => {
+  beginAt(lender, '19:50');
+  const phone = await openPhone(lender.agent);
+  await phone.goOffline();
+  await startRoute(phone);
+  await phone.see('Until 8:00 PM');
+
+  await passTime(11 * MINUTE_MS);
+  await phone.see('Start route');
+  await phone.goOnline();
+  await shiftsOf(lender).toMatchObject([{endedAt: expect.stringContaining('T20:00:00')}]);
+});
+
+test('the agent is told when the phone gave no location for a while', async ({lender, openPhone, passTime}) => {
+  beginAt(lender, '08:00');
+  const phone = await openPhone(lender.agent, {gps: 'silent'});
+  await startRoute(phone);
+  await phone.see('Until 8:00 PM');
+  await passTime(12 * MINUTE_MS);
+  await phone.see('Waiting for GPS');
+
+  await phone.set({gps: 'good', position: kmNorth(1)});
+  await phone.see('your trail has a gap');
+  await phone.press('Got it');
+  await phone.seeNo('your trail has a gap');
+});
+
+test('with location denied, the route works, warns and leads to the phone’s settings', async ({lender, openPhone}) => {
+  beginAt(lender, '08:00');
+  await book(lender, 'Alba Rojas', '10:00');
+  const phone = await openPhone(lender.agent, {locationPermission: 'blocked'});
+  await startRoute(phone);
+  await phone.see('Location not shared');
+  await phone.see('check-ins record “no GPS”');
+  await phone.press('Expand panel');
+  await phone.press('Optimize');
+  await phone.see('Optimized');
+  await seeStops(phone, ['Alba Rojas']);
+
+  await phone.press('Open phone settings');
+  expect(await phone.openedLinks()).toEqual(['app-settings:']);
+  await phone.set({isInForeground: false, locationPermission: 'granted'});
+  await phone.set({isInForeground: true});
+  await phone.seeNo('Location is not allowed');
+  await pingsOn(lender).not.toHaveLength(0);
+});
