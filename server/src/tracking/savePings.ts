@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type {Institution} from '@vereda/domain/records/institution';
 import type {LocationPing} from '@vereda/domain/records/shift';
 import {correctStamps} from '@vereda/domain/sync/stamps';
-import {isWithin} from '@vereda/domain/time/calendar';
+import {dayOf, isWithin, spanOf} from '@vereda/domain/time/calendar';
 import type {sendPings} from '@vereda/domain/tracking/wire';
 import type {InputOf} from '@vereda/domain/wire/endpoint';
 import {Refusal} from '@vereda/domain/wire/errors';
@@ -14,7 +14,10 @@ import {keptSince} from './remove';
 import {saveShift} from './saveShift';
 import {lockTrail, retotal} from './totals';
 
-async function withinShifts(
+/** More than a phone can make. Every ping has its whole day totalled again. */
+const MAX_PINGS_IN_A_DAY = 10_000;
+
+async function worthKeeping(
   tx: Transaction,
   agentId: string,
   pings: LocationPing[],
@@ -25,7 +28,21 @@ async function withinShifts(
   const [from = tx.now] = recent.map(({at}) => at).sort();
   const since = {from, to: tx.now};
   const shifts = await readShiftsDuring(tx, [agentId], since, institution);
-  return recent.filter(({at}) => shifts.some(({span}) => isWithin(at, span)));
+  const fullDays = await tx.db
+    .selectFrom('pingDays')
+    .select('day')
+    .where('agentId', '=', agentId)
+    .where('day', '>=', dayOf(from, institution.timeZone))
+    .where('pings', '>=', MAX_PINGS_IN_A_DAY)
+    .execute();
+  const full = fullDays.map(({day}) =>
+    spanOf(day, 'day', institution.timeZone),
+  );
+  return recent.filter(
+    ({at}) =>
+      shifts.some(({span}) => isWithin(at, span)) &&
+      !full.some(span => isWithin(at, span)),
+  );
 }
 
 const insertNew = (agentId: string, pings: LocationPing[]) => sql<{at: string}>`
@@ -51,7 +68,7 @@ export async function savePings(
   }
   const institution = await readInstitution(tx);
   const corrected = pings.map(ping => correctStamps(ping, clocks));
-  const kept = await withinShifts(tx, viewer.id, corrected, institution);
+  const kept = await worthKeeping(tx, viewer.id, corrected, institution);
   const {rows} = await insertNew(viewer.id, kept).execute(tx.db);
   await retotal(tx, viewer.id, rows, institution);
   return {stored: rows.length, discarded: pings.length - kept.length};

@@ -52,6 +52,8 @@ async function move(
     .set({
       agentId: toAgentId,
       routeOrder: null,
+      // A visit that was reopened may still say where the former agent stood.
+      sealedFix: null,
       history: JSON.stringify(history),
     })
     .where('id', '=', id)

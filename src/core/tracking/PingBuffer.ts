@@ -58,12 +58,15 @@ export class PingBuffer {
   }
 
   private async sendBatch(names: string[]) {
-    const {api, vault, clock, records} = this.context;
+    const {api, vault, clock, records, user} = this.context;
     const pings = names.flatMap(name => this.read(name) ?? []);
     const shifts = records
       .all('shift')
       .filter(({id}) => records.entry('shift', id)?.item);
-    await api.call(sendPings, {body: {pings, shifts, sentAt: clock.stamp()}});
+    // The server would refuse for ever those of someone who is no longer an agent.
+    if (user().role === 'agent') {
+      await api.call(sendPings, {body: {pings, shifts, sentAt: clock.stamp()}});
+    }
     for (const name of names) {
       vault.remove(name);
       this.names.delete(name);

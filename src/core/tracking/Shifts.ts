@@ -61,8 +61,9 @@ export class Shifts {
   }
 
   private get shift() {
-    const duty = this.duty.get();
-    return duty && this.context.records.get('shift', duty.shiftId);
+    const {records, user} = this.context;
+    const duty = user().role === 'agent' ? this.duty.get() : undefined;
+    return duty && records.get('shift', duty.shiftId);
   }
 
   private get hours() {

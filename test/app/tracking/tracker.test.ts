@@ -64,7 +64,13 @@ describe('a shift', () => {
   it('pings every 2 minutes or 100 m, with the battery', async () => {
     await startShift();
     const counts = [];
-    for (const [seconds, metres] of [[15, 0], [15, 60], [15, 110], [60, 110], [60, 110]]) {
+    for (const [seconds, metres] of [
+      [15, 0],
+      [15, 60],
+      [15, 110],
+      [60, 110],
+      [60, 110],
+    ]) {
       await fixAfter(seconds, metres);
       counts.push((await stored()).length);
     }
@@ -82,7 +88,9 @@ describe('a shift', () => {
 
     expect(isWatching()).toBe(false);
     expect(await stored()).toHaveLength(1);
-    expect(await agent.download('shift')).toMatchObject([{endedAt: expect.any(String)}]);
+    expect(await agent.download('shift')).toMatchObject([
+      {endedAt: expect.any(String)},
+    ]);
   });
 
   it('ends at the cut-off with no signal, by a fix or by a timer', async () => {
@@ -113,6 +121,16 @@ describe('a shift', () => {
     expect(isWatching()).toBe(false);
   });
 
+  it('stops when the agent is given another role', async () => {
+    await startShift();
+    await lender.admin.request('PATCH', `/users/${agent.id}`, {
+      role: 'supervisor',
+    });
+    await phone.wait(2 * MINUTE_MS);
+    expect(isWatching()).toBe(false);
+    expect(phone.unsent).toEqual([]);
+  });
+
   it('stops at “End day” even when the storage is full', async () => {
     await startShift();
     phone.isDiskFull = true;
@@ -137,7 +155,10 @@ describe('a shift', () => {
   it('runs without the permission, and tracks once it is given', async () => {
     phone.locationPermission = 'blocked';
     await startShift();
-    expect(status()).toMatchObject({shiftEndsAt: expect.any(String), permission: 'blocked'});
+    expect(status()).toMatchObject({
+      shiftEndsAt: expect.any(String),
+      permission: 'blocked',
+    });
     expect(isWatching()).toBe(false);
 
     phone.locationPermission = 'granted';
@@ -171,7 +192,8 @@ describe('a shift', () => {
 
 describe('pings', () => {
   const hang = path => {
-    phone.link = ({url}, deliver) => (url.endsWith(path) ? new Promise(() => {}) : deliver());
+    phone.link = ({url}, deliver) =>
+      url.endsWith(path) ? new Promise(() => {}) : deliver();
   };
 
   it('wait sealed through a restart with no signal, and then all arrive', async () => {
@@ -210,7 +232,9 @@ describe('pings', () => {
     await startShift();
     await fixAfter(60);
     await phone.setSignal(true);
-    expect(await stored()).toMatchObject([{at: expect.stringContaining('T08:0')}]);
+    expect(await stored()).toMatchObject([
+      {at: expect.stringContaining('T08:0')},
+    ]);
   });
 
   it('hold back no work when 2,000 of them wait and their call times out', async () => {
@@ -221,7 +245,10 @@ describe('pings', () => {
       await fixAfter(15, step * 110);
     }
     const applicant = phone.records.save('applicant', anApplicant(agent));
-    const {id} = phone.records.save('application', anApplication(agent, applicant, template));
+    const {id} = phone.records.save(
+      'application',
+      anApplication(agent, applicant, template),
+    );
 
     const {link} = phone;
     hang('/pings');
@@ -232,7 +259,7 @@ describe('pings', () => {
     expect(buffered()).toHaveLength(2000);
 
     phone.link = link;
-    await fixAfter(90, 1999 * 110);
-    expect(await stored()).toHaveLength(2000);
+    await fixAfter(120, 2000 * 110);
+    expect(await stored()).toHaveLength(2001);
   });
 });

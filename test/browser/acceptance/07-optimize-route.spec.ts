@@ -1,7 +1,10 @@
 import {test} from '../support';
 import {beginAt, bookZigzag, BY_ROAD, BY_START, seeStops} from '../visits/day';
 
-test('Optimize reorders five stops with ETAs, and goes by start time with a notice when routing is down', async ({lender, openPhone}) => {
+test('Optimize reorders five stops with ETAs, and goes by start time with a notice when routing is down', async ({
+  lender,
+  openPhone,
+}) => {
   beginAt(lender, '09:00');
   await bookZigzag(lender);
   const phone = await openPhone(lender.agent);
@@ -17,6 +20,8 @@ test('Optimize reorders five stops with ETAs, and goes by start time with a noti
 
   lender.controls.isRoutingDown = true;
   await phone.press('Optimize');
-  await phone.see('could not be optimized, so the stops are ordered by start time');
+  await phone.see(
+    'could not be optimized, so the stops are ordered by start time',
+  );
   await seeStops(phone, BY_START);
 });

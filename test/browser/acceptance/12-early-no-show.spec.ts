@@ -2,7 +2,11 @@ import {MINUTE_MS} from '@vereda/domain/time/units';
 import {test} from '../support';
 import {beginAt, book, onServer, openVisit} from '../visits/day';
 
-test('a no-show at 10:05 for a visit at 10:00 is blocked with a message', async ({lender, openPhone, passTime}) => {
+test('a no-show at 10:05 for a visit at 10:00 is blocked with a message', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
   beginAt(lender, '10:05');
   const visit = await book(lender, 'Alba Rojas', '10:00');
   const phone = await openPhone(lender.agent);

@@ -23,7 +23,10 @@ async function chooseTime(phone: Phone, hour: string) {
   await phone.press('Done');
 }
 
-test('a visit for a new applicant is booked offline, and syncs after a restart', async ({lender, openPhone}) => {
+test('a visit for a new applicant is booked offline, and syncs after a restart', async ({
+  lender,
+  openPhone,
+}) => {
   const {productId} = await lender.publishForm();
   const phone = await openPhone(lender.agent);
   await phone.goOffline();
@@ -48,13 +51,25 @@ test('a visit for a new applicant is booked offline, and syncs after a restart',
 
   await phone.reload();
   await phone.goOnline();
-  await expect.poll(() => lender.supervisor.download('appointment')).toMatchObject([
-    {productId, start: expect.stringContaining('T15:00'), durationMin: 45, lat: expect.closeTo(2.1959, 3)},
+  await expect
+    .poll(() => lender.supervisor.download('appointment'))
+    .toMatchObject([
+      {
+        productId,
+        start: expect.stringContaining('T15:00'),
+        durationMin: 45,
+        lat: expect.closeTo(2.1959, 3),
+      },
+    ]);
+  expect(await lender.supervisor.download('applicant')).toMatchObject([
+    {fullName: NAME},
   ]);
-  expect(await lender.supervisor.download('applicant')).toMatchObject([{fullName: NAME}]);
 });
 
-test('with no map, the pin is typed and the route is a list', async ({lender, openPhone}) => {
+test('with no map, the pin is typed and the route is a list', async ({
+  lender,
+  openPhone,
+}) => {
   const phone = await openPhone(lender.agent);
   await phone.page.evaluate(() => delete window.phone.device.views.Map);
   await beginBooking(phone);
@@ -69,14 +84,21 @@ test('with no map, the pin is typed and the route is a list', async ({lender, op
   await expect(phone.page.locator('.map')).toHaveCount(0);
 });
 
-test('rescheduling warns of an overlap, and keeps what a supervisor changed meanwhile', async ({lender, openPhone, passTime}) => {
+test('rescheduling warns of an overlap, and keeps what a supervisor changed meanwhile', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
   const visit = await book(lender, NAME, '09:00', {status: 'confirmed'});
   const phone = await openPhone(lender.agent);
   await openVisit(phone, NAME);
   await phone.press(/^Reschedule/);
   await chooseTime(phone, '11 AM');
 
-  await lender.supervisor.save('appointment', {...visit, address: 'By the bridge'});
+  await lender.supervisor.save('appointment', {
+    ...visit,
+    address: 'By the bridge',
+  });
   await book(lender, 'Berta Cano', '11:15');
   await passTime(MINUTE_MS);
   await phone.see('Overlaps with Berta Cano, 11:15 AM – 11:45 AM.');
@@ -85,10 +107,17 @@ test('rescheduling warns of an overlap, and keeps what a supervisor changed mean
   await phone.press('Save visit');
 
   await phone.see('11:00 AM – 11:30 AM');
-  await onServer(lender, visit).toMatchObject({start: at('11:00'), status: 'scheduled', address: 'By the bridge'});
+  await onServer(lender, visit).toMatchObject({
+    start: at('11:00'),
+    status: 'scheduled',
+    address: 'By the bridge',
+  });
 });
 
-test('cancelling needs a reason, and the list then filters by it', async ({lender, openPhone}) => {
+test('cancelling needs a reason, and the list then filters by it', async ({
+  lender,
+  openPhone,
+}) => {
   const visit = await book(lender, NAME, '09:00');
   await book(lender, 'Berta Cano', '11:00');
   const phone = await openPhone(lender.agent);
@@ -99,7 +128,10 @@ test('cancelling needs a reason, and the list then filters by it', async ({lende
   await phone.see('Say why the visit is cancelled.');
   await phone.press('Road or weather');
   await phone.press('Cancel visit');
-  await onServer(lender, visit).toMatchObject({status: 'cancelled', cancelReason: 'Road or weather'});
+  await onServer(lender, visit).toMatchObject({
+    status: 'cancelled',
+    cancelReason: 'Road or weather',
+  });
 
   await phone.press('Back');
   await phone.press('Cancelled, 1');
@@ -108,11 +140,18 @@ test('cancelling needs a reason, and the list then filters by it', async ({lende
   await phone.expectAccessible();
 });
 
-test('an open visit that is reassigned says so', async ({lender, openPhone, passTime}) => {
+test('an open visit that is reassigned says so', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
   const visit = await book(lender, NAME, '09:00');
   const phone = await openPhone(lender.agent);
   await openVisit(phone, NAME);
-  await lender.supervisor.save('reassignment', aReassignment(visit, await lender.addUser('agent')));
+  await lender.supervisor.save(
+    'reassignment',
+    aReassignment(visit, await lender.addUser('agent')),
+  );
   await passTime(MINUTE_MS);
   await phone.see('This visit is no longer on this phone');
 });

@@ -5,7 +5,10 @@ const NAME = 'Alba Rojas';
 
 test.beforeEach(({lender}) => beginAt(lender, '10:00'));
 
-test('a visit goes from confirming to completing with no signal, and leads to its application', async ({lender, openPhone}) => {
+test('a visit goes from confirming to completing with no signal, and leads to its application', async ({
+  lender,
+  openPhone,
+}) => {
   const {productId} = await lender.publishForm();
   const visit = await book(lender, NAME, '10:00', {productId});
   const phone = await openPhone(lender.agent);
@@ -13,7 +16,10 @@ test('a visit goes from confirming to completing with no signal, and leads to it
   await openVisit(phone, NAME);
   await phone.press('Navigate');
   await phone.press(`Call ${NAME}`);
-  expect(await phone.openedLinks()).toEqual(['geo:2.1959,-75.6278', 'tel:3105550142']);
+  expect(await phone.openedLinks()).toEqual([
+    'geo:2.1959,-75.6278',
+    'tel:3105550142',
+  ]);
   await phone.expectAccessible();
 
   await phone.press('Confirm visit');
@@ -28,15 +34,31 @@ test('a visit goes from confirming to completing with no signal, and leads to it
   await phone.see('Book another visit');
 
   await phone.goOnline();
-  await onServer(lender, visit).toMatchObject({status: 'completed', checkIn: {flags: []}});
+  await onServer(lender, visit).toMatchObject({
+    status: 'completed',
+    checkIn: {flags: []},
+  });
 });
 
 for (const [flag, conditions, warning, pill] of [
-  ['distant', {position: kmNorth(1)}, 'You are 1 km from the visit', '1 km away'],
+  [
+    'distant',
+    {position: kmNorth(1)},
+    'You are 1 km from the visit',
+    '1 km away',
+  ],
   ['mocked', {gps: 'mocked'}, 'location is simulated', 'Simulated location'],
-  ['noGps', {locationPermission: 'blocked'}, 'This check-in will record “no GPS”', /^No GPS$/],
+  [
+    'noGps',
+    {locationPermission: 'blocked'},
+    'This check-in will record “no GPS”',
+    /^No GPS$/,
+  ],
 ] as const) {
-  test(`a check-in warns, goes ahead and is flagged as ${flag}`, async ({lender, openPhone}) => {
+  test(`a check-in warns, goes ahead and is flagged as ${flag}`, async ({
+    lender,
+    openPhone,
+  }) => {
     const visit = await book(lender, NAME, '10:00');
     const phone = await openPhone(lender.agent, conditions);
     await openVisit(phone, NAME);
@@ -45,6 +67,9 @@ for (const [flag, conditions, warning, pill] of [
     await phone.see(warning);
     await phone.press('Check in anyway');
     await phone.see(pill);
-    await onServer(lender, visit).toMatchObject({status: 'checkedIn', checkIn: {flags: [flag]}});
+    await onServer(lender, visit).toMatchObject({
+      status: 'checkedIn',
+      checkIn: {flags: [flag]},
+    });
   });
 }

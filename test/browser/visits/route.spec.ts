@@ -1,9 +1,22 @@
 import {expect, test} from '../support';
-import {at, beginAt, book, bookZigzag, BY_ROAD, kmNorth, onServer, seeStops, stopRows} from './day';
+import {
+  at,
+  beginAt,
+  book,
+  bookZigzag,
+  BY_ROAD,
+  kmNorth,
+  onServer,
+  seeStops,
+  stopRows,
+} from './day';
 
 test.beforeEach(({lender}) => beginAt(lender, '09:00'));
 
-test('the optimized order outlasts a restart with no signal', async ({lender, openPhone}) => {
+test('the optimized order outlasts a restart with no signal', async ({
+  lender,
+  openPhone,
+}) => {
   await bookZigzag(lender);
   const phone = await openPhone(lender.agent);
   await phone.openTab('Route');
@@ -17,27 +30,44 @@ test('the optimized order outlasts a restart with no signal', async ({lender, op
   await phone.press('Optimize');
   await phone.press('Navigate');
   await seeStops(phone, BY_ROAD);
-  expect(await phone.openedLinks()).toEqual([`geo:${kmNorth(0.5).lat},-75.6278`]);
+  expect(await phone.openedLinks()).toEqual([
+    `geo:${kmNorth(0.5).lat},-75.6278`,
+  ]);
 });
 
-test('a stop whose ETA strays from its start can be moved there', async ({lender, openPhone}) => {
+test('a stop whose ETA strays from its start can be moved there', async ({
+  lender,
+  openPhone,
+}) => {
   const [, berta] = await bookZigzag(lender);
   const phone = await openPhone(lender.agent, {size: 'tablet'});
   await phone.openTab('Route');
   await phone.press('Optimize');
   await phone.see('Booked for 10:20 AM');
-  await onServer(lender, berta).toMatchObject({start: at('10:20'), routeOrder: 1});
+  await onServer(lender, berta).toMatchObject({
+    start: at('10:20'),
+    routeOrder: 1,
+  });
 
   await phone.press('Move Berta Cano to 9:15 AM');
   await phone.press('Move visit');
   await phone.seeNo('Booked for 10:20 AM');
   await seeStops(phone, BY_ROAD);
-  await onServer(lender, berta).toMatchObject({start: at('09:15'), routeOrder: 1});
+  await onServer(lender, berta).toMatchObject({
+    start: at('09:15'),
+    routeOrder: 1,
+  });
 });
 
-test('past 25 stops, the earliest are planned and the rest listed', async ({lender, openPhone}) => {
+test('past 25 stops, the earliest are planned and the rest listed', async ({
+  lender,
+  openPhone,
+}) => {
   for (let place = 1; place <= 26; place++) {
-    await book(lender, `Neighbour ${place}`, `12:${place + 10}`, {...kmNorth(place / 10), durationMin: 5});
+    await book(lender, `Neighbour ${place}`, `12:${place + 10}`, {
+      ...kmNorth(place / 10),
+      durationMin: 5,
+    });
   }
   const phone = await openPhone(lender.agent, {size: 'tablet'});
   await phone.openTab('Route');

@@ -4,11 +4,18 @@ import {expect, test} from '../support';
 import {beginAt, book, kmNorth, seeStops, startRoute} from './day';
 
 const pingsOn = ({server}: Lender) =>
-  expect.poll(() => server.services.db.selectFrom('pings').selectAll().execute());
+  expect.poll(() =>
+    server.services.db.selectFrom('pings').selectAll().execute(),
+  );
 
-const shiftsOf = ({agent}: Lender) => expect.poll(() => agent.download('shift'));
+const shiftsOf = ({agent}: Lender) =>
+  expect.poll(() => agent.download('shift'));
 
-test('a shift asks first, shows its sign, goes on while locked and stops at End day', async ({lender, openPhone, passTime}) => {
+test('a shift asks first, shows its sign, goes on while locked and stops at End day', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
   beginAt(lender, '08:00');
   const phone = await openPhone(lender.agent, {locationPermission: 'unasked'});
   await phone.press('Start route');
@@ -38,7 +45,11 @@ test('a shift asks first, shows its sign, goes on while locked and stops at End 
   await pingsOn(lender).not.toContainEqual(expect.objectContaining(kmNorth(1)));
 });
 
-test('a shift ends by itself at the cut-off, with no signal', async ({lender, openPhone, passTime}) => {
+test('a shift ends by itself at the cut-off, with no signal', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
   beginAt(lender, '19:50');
   const phone = await openPhone(lender.agent);
   await phone.goOffline();
@@ -48,10 +59,16 @@ test('a shift ends by itself at the cut-off, with no signal', async ({lender, op
   await passTime(11 * MINUTE_MS);
   await phone.see('Start route');
   await phone.goOnline();
-  await shiftsOf(lender).toMatchObject([{endedAt: expect.stringContaining('T20:00:00')}]);
+  await shiftsOf(lender).toMatchObject([
+    {endedAt: expect.stringContaining('T20:00:00')},
+  ]);
 });
 
-test('the agent is told when the phone gave no location for a while', async ({lender, openPhone, passTime}) => {
+test('the agent is told when the phone gave no location for a while', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
   beginAt(lender, '08:00');
   const phone = await openPhone(lender.agent, {gps: 'silent'});
   await startRoute(phone);
@@ -65,7 +82,10 @@ test('the agent is told when the phone gave no location for a while', async ({le
   await phone.seeNo('your trail has a gap');
 });
 
-test('with location denied, the route works, warns and leads to the phone’s settings', async ({lender, openPhone}) => {
+test('with location denied, the route works, warns and leads to the phone’s settings', async ({
+  lender,
+  openPhone,
+}) => {
   beginAt(lender, '08:00');
   await book(lender, 'Alba Rojas', '10:00');
   const phone = await openPhone(lender.agent, {locationPermission: 'blocked'});

@@ -40,8 +40,13 @@ describe('a shift', () => {
 
   it('ends at “End day” or the cut-off, whichever is first', () => {
     const endOf = endedAt =>
-      shiftSpan({startedAt: at('08:00'), endedAt}, {timeZone: 'UTC', shiftCutoff: '20:00'}).to;
-    expect([at('17:00'), at('22:00'), undefined].map(endOf)).toEqual(['17:00', '20:00', '20:00'].map(at));
+      shiftSpan(
+        {startedAt: at('08:00'), endedAt},
+        {timeZone: 'UTC', shiftCutoff: '20:00'},
+      ).to;
+    expect([at('17:00'), at('22:00'), undefined].map(endOf)).toEqual(
+      ['17:00', '20:00', '20:00'].map(at),
+    );
   });
 });
 
@@ -82,12 +87,18 @@ describe('a trail', () => {
 
 describe('an agent’s speed', () => {
   it('goes by where a trip ends, not by the bends on the way', () => {
-    expect(sumTrips([along(0, 1, 2, 1)])).toEqual({tripM: 1000, tripMs: 6 * 60_000});
+    expect(sumTrips([along(0, 1, 2, 1)])).toEqual({
+      tripM: 1000,
+      tripMs: 6 * 60_000,
+    });
   });
 
   it('counts a halt in traffic, but not a visit', () => {
     expect(sumTrips([along(0, 1, 1, 2)]).tripMs).toBe(6 * 60_000);
-    expect(sumTrips([along(0, 1, 1, 1, 1, 1, 0)])).toEqual({tripM: 2000, tripMs: 4 * 60_000});
+    expect(sumTrips([along(0, 1, 1, 1, 1, 1, 0)])).toEqual({
+      tripM: 2000,
+      tripMs: 4 * 60_000,
+    });
   });
 
   it('starts at the default and nears a walker’s own pace', () => {

@@ -5,7 +5,8 @@ import {canStep, stepObstacle} from '@vereda/domain/visits/steps';
 import {at, kmNorth, visit} from '../routes/sampleVisits';
 
 describe('a visit’s steps', () => {
-  const obstacleAt = (time, step) => stepObstacle(visit(1, '10:00'), step, Date.parse(at(time)));
+  const obstacleAt = (time, step) =>
+    stepObstacle(visit(1, '10:00'), step, Date.parse(at(time)));
 
   it.each([
     ['scheduled', ['confirmed', 'checkedIn', 'noShow', 'cancelled']],
@@ -25,8 +26,13 @@ describe('a visit’s steps', () => {
   });
 
   it('need a reason to cancel, and a check-in to complete', () => {
-    const cancel = cancelReason => obstacleAt('09:00', {status: 'cancelled', cancelReason});
-    expect([undefined, ' \n', 'Flood'].map(cancel)).toEqual(['needsReason', 'needsReason', undefined]);
+    const cancel = cancelReason =>
+      obstacleAt('09:00', {status: 'cancelled', cancelReason});
+    expect([undefined, ' \n', 'Flood'].map(cancel)).toEqual([
+      'needsReason',
+      'needsReason',
+      undefined,
+    ]);
     expect(obstacleAt('11:00', {status: 'completed'})).toBe('wrongStatus');
   });
 });
@@ -50,5 +56,7 @@ it.each([
   ['40 minutes old', {at: at('09:20')}, ['noGps']],
 ])('flags a check-in whose fix is %s', (_, changes, flags) => {
   const fix = {...kmNorth(0), accuracyM: 10, at: at('10:00'), ...changes};
-  expect(assessCheckIn(kmNorth(0), {at: at('10:00'), fix}).flags).toEqual(flags);
+  expect(assessCheckIn(kmNorth(0), {at: at('10:00'), fix}).flags).toEqual(
+    flags,
+  );
 });

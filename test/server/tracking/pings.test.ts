@@ -184,6 +184,19 @@ describe('a day', () => {
     ]);
   });
 
+  it('takes no more pings once it has 10,000', async () => {
+    const replies = [];
+    while (replies.length < 6) {
+      replies.push(
+        await send(Array.from({length: 2000}, () => aPing('09:00'))),
+      );
+    }
+    expect(replies.slice(-2)).toEqual([
+      {stored: 2000, discarded: 0},
+      {stored: 0, discarded: 2000},
+    ]);
+  });
+
   it('teaches the planner the agent’s speed', async () => {
     const speed = async () =>
       (
