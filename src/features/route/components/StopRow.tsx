@@ -18,7 +18,7 @@ export function StopRow({stop, number}: {stop: DayStop; number: number}) {
   const {visit, eta, distanceM} = stop;
   const name = useApplicantName()(visit);
   const move = useMoveStop(stop);
-  const isLate = eta > visit.start;
+  const isLate = stop.lateMin > 0;
   return (
     <ListCard
       leading={<StopPin number={number} />}

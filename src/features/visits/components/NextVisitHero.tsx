@@ -16,16 +16,19 @@ export function NextVisitHero() {
   const nameOf = useApplicantName();
   const shift = useShift();
   const {visits, underWay, stops} = useDayRoute();
-  const visit = underWay[0] ?? stops[0]?.visit;
+  const [next] = stops;
+  const visit = underWay[0] ?? next?.visit;
 
   function headings() {
     if (visit) {
+      const time = format.time(visit.start);
+      const eta = visit === next?.visit ? format.time(next.eta) : time;
       return {
-        eyebrow: underWay[0]
-          ? t('hero.underWay')
-          : t('hero.next', {time: format.time(visit.start)}),
+        eyebrow: underWay[0] ? t('hero.underWay') : t('hero.next', {time}),
         title: nameOf(visit),
-        meta: visit.address,
+        meta: [visit.address, eta !== time && t('eta', {time: eta})]
+          .filter(Boolean)
+          .join(' · '),
       };
     }
     return visits.length > 0
