@@ -85,9 +85,10 @@ it('shows a draft to its agent alone', async () => {
   expect(await lender.supervisor.find('application', id)).toBeUndefined();
 });
 
-it('deletes a draft, but nothing later', async () => {
+it('deletes a draft for good, but nothing later', async () => {
   const draft = await lender.submit(template, {status: 'draft'});
   expect(await send(draft, 'delete')).toMatchObject({status: 200});
+  expect(await send(draft)).toMatchObject({code: 'not_found'});
   expect(await lender.agent.find('application', draft.id)).toBeUndefined();
   expect(await send(await lender.submit(template), 'delete')).toMatchObject({
     status: 409,

@@ -1,3 +1,4 @@
+import type {Application} from '@vereda/domain/records/application';
 import {DAY_MS, toInstant} from '@vereda/domain/time/units';
 import {DAYS_ON_PHONE} from '@vereda/domain/sync/entities';
 import {Refusal} from '@vereda/domain/wire/errors';
@@ -30,6 +31,27 @@ export async function deleteDraft(
   }
   await tx.db.deleteFrom('applications').where('id', '=', id).execute();
   tx.feed.withdraw(viewer.id, 'application', id);
+}
+
+/** A delayed request must not bring a deleted draft back. Another phone may still submit it. */
+export async function findDeletedDrafts(
+  tx: Transaction,
+  viewer: Viewer,
+  sent: Application[],
+) {
+  const ids = sent.filter(({status}) => status === 'draft').map(({id}) => id);
+  const deleted =
+    ids.length > 0
+      ? await tx.db
+          .selectFrom('feed')
+          .select('entityId')
+          .where('entityId', '=', anyOf(ids))
+          .where('stream', '=', viewer.id)
+          .where('entity', '=', 'application')
+          .where('state', '=', 'withdrawn')
+          .execute()
+      : [];
+  return new Set(deleted.map(({entityId}) => entityId));
 }
 
 /** Keeps only the figures of what was submitted. The core's reference names a person too. */

@@ -12,6 +12,7 @@ import {openAttachmentList} from './attachmentList';
 import {capture, type Captured} from './capture';
 import {markReplaced, retryApplication, type ApplicationRow} from './progress';
 import {loadApplications} from './read';
+import {findDeletedDrafts} from './remove';
 
 const originalOf = ({status, replaces}: Application) =>
   status === 'queued' ? replaces : undefined;
@@ -56,6 +57,7 @@ async function openBatch(tx: Transaction, viewer: Viewer, sent: Application[]) {
       rows.filter(row => row.status !== 'draft').map(row => row.replaces),
     ),
     attachments: await openAttachmentList(tx, sent),
+    deleted: await findDeletedDrafts(tx, viewer, sent),
   };
 }
 
@@ -122,6 +124,9 @@ function judge(sent: Application, batch: Batch): Verdict {
   }
   if (stored && arrival === 'retry') {
     return {retry: stored};
+  }
+  if (!stored && batch.deleted.has(sent.id)) {
+    return new Refusal('not_found', 'This draft was deleted.');
   }
   const template = batch.templates.get(sent.templateId);
   if (!template) {
