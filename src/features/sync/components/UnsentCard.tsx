@@ -95,7 +95,9 @@ export function UnsentCard({work}: {work: UnsentWork}) {
           </AppText>
         ) : null}
       </ListCard>
-      {work.item?.isRefused && <WaysOut entity={entity} id={id} />}
+      {work.item && needsAttention(delivery) && (
+        <WaysOut entity={entity} id={id} />
+      )}
     </Stack>
   );
 }
