@@ -1,0 +1,102 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {awaitsDecision} from '@vereda/domain/applications/status';
+import {SECOND_MS} from '@vereda/domain/time/units';
+import {codeOf} from '@core/Fault';
+import {eventually} from '../support/eventually';
+import {startLender, type Lender} from '../support/lender';
+import {AMOUNT_FIELD} from '../support/records';
+import {FAULTS, stormyLink} from './faults';
+import {expectPromisesKept} from './promises';
+import {isRetryable, retry, WORK} from './work';
+import {World} from './World';
+
+const STEPS = 160;
+
+// A seed fixes every choice, though not how real requests interleave.
+const [FIRST_SEED, LAST_SEED = FIRST_SEED] = (
+  process.env.SIMULATION_SEEDS ?? '1-12'
+)
+  .split('-')
+  .map(Number);
+const SEEDS = Array.from(
+  {length: LAST_SEED - FIRST_SEED + 1},
+  (_, index) => FIRST_SEED + index,
+);
+
+let lender: Lender;
+let template;
+beforeAll(async () => {
+  lender = await startLender();
+  await lender.connectCore();
+  const photos = ['front', 'back'].map(key => ({
+    key,
+    label: key,
+    type: 'photo',
+  }));
+  template = await lender.publishForm({fields: [AMOUNT_FIELD, ...photos]});
+});
+afterAll(() => lender.stop());
+
+async function step(world: World) {
+  const person = world.pick([...world.people, ...world.agents]);
+  const {phone, user} = person;
+  if (!phone.isRunning || !phone.workspace) {
+    return phone.launch();
+  }
+  try {
+    await world.pickWeighted(world.below(2) ? WORK[user.role] : FAULTS)(
+      world,
+      person,
+    );
+  } catch (error) {
+    if (codeOf(error) !== 'storage_full') {
+      throw error;
+    }
+  }
+  await (world.below(2) ? phone.settle() : nextTurn());
+}
+
+async function heal(world: World) {
+  world.isStormy = false;
+  for (const {phone} of world.people) {
+    Object.assign(phone, {isDiskFull: false, beforeWrite: () => {}});
+    await (phone.isRunning && phone.workspace
+      ? phone.settle()
+      : phone.launch());
+    await phone.setSignal(true);
+  }
+  await eventually(async () => {
+    await Promise.all(world.held.splice(0).map(release => release()));
+    let isQuiet = true;
+    for (const person of world.people) {
+      const {phone} = person;
+      await phone.wait(SECOND_MS);
+      await phone.syncNow();
+      const applications = phone.records.all('application');
+      const failed =
+        person === world.supervisor
+          ? []
+          : applications.filter(held => isRetryable(held, phone));
+      failed.forEach(application => retry(world, person, application));
+      isQuiet &&=
+        phone.unsent.every(({delivery}) => delivery.isRefused) &&
+        !applications.some(({status}) => awaitsDecision(status));
+    }
+    return isQuiet;
+  });
+  await Promise.all(world.people.map(({phone}) => phone.syncNow()));
+}
+
+it.each(SEEDS)(
+  'loses, repeats and leaks nothing through the storm of seed %i',
+  async seed => {
+    const world = await World.create(lender, template, seed);
+    world.people.forEach(({phone}) => (phone.link = stormyLink(world)));
+    for (let count = 0; count < STEPS; count++) {
+      await step(world);
+    }
+    await heal(world);
+    await expectPromisesKept(world);
+    lender.core.documents.length = 0;
+  },
+);

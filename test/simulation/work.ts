@@ -1,0 +1,172 @@
+import {randomUUID} from 'node:crypto';
+import {PIECE_BYTES} from '@vereda/domain/wire/attachments';
+import {standingOf} from '@features/applicants/services/standing';
+import {
+  aJpeg,
+  anApplicant,
+  anApplication,
+  anAppointment,
+} from '../support/records';
+import type {World} from './World';
+
+/** A save counts only if the app lived to show it as saved. */
+function save(phone, entity, record, remember = _saved => {}) {
+  const saved = phone.records.save(entity, record);
+  if (phone.isRunning) {
+    remember(saved);
+  }
+  return saved;
+}
+
+const saveApplication = (world: World, phone, application) =>
+  save(phone, 'application', application, saved =>
+    world.applications.set(saved.id, saved),
+  );
+
+function someApplicant(world: World, {phone, user}) {
+  const known =
+    world.below(3) === 0 && world.pick(phone.records.all('applicant'));
+  return known || save(phone, 'applicant', anApplicant(user));
+}
+
+/** An action on one of the phone's records, if it has one that fits. */
+const onSome = (entity, fits, act) => (world: World, person) => {
+  const record = world.pick(
+    person.phone.records
+      .all(entity)
+      .filter(candidate => fits(candidate, person.phone)),
+  );
+  return record && act(world, person, record);
+};
+const onDraft = act =>
+  onSome('application', ({status}) => status === 'draft', act);
+const onVisit = act => onSome('appointment', () => true, act);
+
+export const isRetryable = (application, phone) =>
+  standingOf(phone.records, application).mayRetry;
+
+export const retry = (world: World, {phone}, failed) =>
+  saveApplication(world, phone, {
+    ...failed,
+    status: 'queued',
+    attempt: failed.attempt + 1,
+  });
+
+const startDraft = (world: World, person) =>
+  saveApplication(
+    world,
+    person.phone,
+    anApplication(person.user, someApplicant(world, person), world.template, {
+      status: 'draft',
+    }),
+  );
+
+const editDraft = onDraft((world, {phone}, draft) =>
+  saveApplication(world, phone, {
+    ...draft,
+    answers: {...draft.answers, amount: String(100 + world.below(9000))},
+  }),
+);
+
+const takePhoto = onDraft(async (world, {phone}, {id}) => {
+  const file = aJpeg(100 + world.below(3 * PIECE_BYTES));
+  const photo = await phone.workspace.attachments.add(id, 'photo', file);
+  world.photos.set(photo.id, file);
+  const key = world.pick(['front', 'back']);
+  const draft = phone.records.get('application', id);
+  if (draft) {
+    saveApplication(world, phone, {
+      ...draft,
+      answers: {...draft.answers, [key]: photo.id},
+      attachments: [
+        ...draft.attachments.filter(
+          earlier => earlier.id !== draft.answers[key],
+        ),
+        photo,
+      ],
+    });
+  }
+});
+
+const submit = onDraft((world, {phone}, draft) =>
+  saveApplication(world, phone, {...draft, status: 'queued'}),
+);
+
+const deleteDraft = onDraft((world, {phone}, {id}) => {
+  phone.records.remove('application', id);
+  if (phone.isRunning) {
+    world.applications.delete(id);
+  }
+});
+
+const submitCopy = onSome(
+  'application',
+  isRetryable,
+  (world, {phone, user}, failed) =>
+    saveApplication(
+      world,
+      phone,
+      anApplication(user, {id: failed.applicantId}, world.template, {
+        replaces: failed.id,
+      }),
+    ),
+);
+
+function scheduleVisit(world: World, person) {
+  const agent = person === world.supervisor ? world.pick(world.agents) : person;
+  const visit = anAppointment(agent.user, someApplicant(world, person));
+  save(person.phone, 'appointment', visit, () =>
+    world.visits.set(visit.id, visit.agentId),
+  );
+}
+
+const confirmVisit = onVisit((_world, {phone}, visit) =>
+  save(phone, 'appointment', {...visit, status: 'confirmed'}),
+);
+
+const reassignVisit = onVisit((world, {phone}, {id}) => {
+  const agentId = world.pick(world.agents).user.id;
+  save(
+    phone,
+    'reassignment',
+    {id: randomUUID(), appointmentId: id, agentId},
+    () => world.visits.set(id, agentId),
+  );
+});
+
+const noteOn = subjectType =>
+  onSome(
+    subjectType,
+    () => true,
+    (world, {phone}, {id: subjectId, applicantId}) => {
+      const note = {
+        id: randomUUID(),
+        subjectType,
+        subjectId,
+        applicantId,
+        text: 'Call first',
+        createdAt: phone.workspace.clock.stamp(),
+      };
+      save(phone, 'note', note, () => world.notes.add(note.id));
+    },
+  );
+
+export const WORK = {
+  agent: [
+    [4, startDraft],
+    [5, editDraft],
+    [3, takePhoto],
+    [3, submit],
+    [1, deleteDraft],
+    [1, onSome('application', isRetryable, retry)],
+    [1, submitCopy],
+    [1, scheduleVisit],
+    [2, confirmVisit],
+  ],
+  supervisor: [
+    [1, scheduleVisit],
+    [2, reassignVisit],
+    [1, noteOn('appointment')],
+    [1, noteOn('application')],
+  ],
+};
