@@ -1,3 +1,4 @@
+import {BUILT_IN_METRICS} from '@vereda/domain/metrics/builtIns';
 import {userSchema} from '@vereda/domain/records/user';
 import {changeInstitution} from '@vereda/domain/wire/institution';
 import {publishTemplate} from '@vereda/domain/wire/templates';
@@ -15,6 +16,12 @@ export const SHIFT_CUTOFF = '23:59';
 
 /** The first logins are agents for a person to play. The other agents are simulated. */
 const PLAYED_AGENTS = 2;
+
+const TARGETS = [
+  {...BUILT_IN_METRICS.conversion, target: 0.7},
+  {...BUILT_IN_METRICS.visitCompletion, target: 0.85},
+  {...BUILT_IN_METRICS.applications, target: 7, targetPer: 'week'},
+];
 
 /**
  * API clients for the test logins that still have their role. They take no
@@ -92,6 +99,9 @@ export async function foundLender(backend: Backend) {
       params: {id: template.id},
       body: {},
     });
+  }
+  for (const metric of TARGETS) {
+    await staff.admin?.save('metricDefinition', metric);
   }
   return staff;
 }

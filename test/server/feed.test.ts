@@ -53,9 +53,9 @@ it('pages a large download, products and templates first', async () => {
   await lender.publishForm();
   const {changes, more} = await pull(lender.agent);
   const order = [...new Set(changes.map(({entity}) => entity))];
-  expect([more, order.slice(0, 2)]).toEqual([
+  expect([more, order.slice(0, 3)]).toEqual([
     true,
-    ['product', 'formTemplate'],
+    ['metricDefinition', 'product', 'formTemplate'],
   ]);
   expect(await lender.agent.download('applicant')).toHaveLength(2700);
 });

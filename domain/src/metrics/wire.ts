@@ -68,7 +68,11 @@ export const getRanking = endpoint({
     by: z.enum(RANKED).default('agent'),
     limit: z.coerce.number().int().min(1).optional(),
   }),
-  reply: z.object({days, places: z.array(placeSchema)}),
+  reply: z.object({
+    definition: metricDefinitionSchema,
+    days,
+    places: z.array(placeSchema),
+  }),
 });
 
 export const previewMetric = endpoint({

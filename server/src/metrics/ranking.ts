@@ -29,7 +29,7 @@ export async function readRanking(
   );
   const ranked = agents
     .map(agent => ({...agent, tally: tallyOf(definition, agent.id)}))
-    .filter(({active, tally}) => active || tally.count > 0);
+    .filter(({isWorking, tally}) => isWorking || tally.count > 0);
   const ofTeam = (id: string) => ({
     id,
     tally: pool(
@@ -41,6 +41,7 @@ export async function readRanking(
       ? ranked
       : [...new Set(ranked.flatMap(({teamId}) => teamId ?? []))].map(ofTeam);
   return {
+    definition,
     days: whole,
     places: rank(definition, entrants).slice(0, query.limit),
   };

@@ -26,7 +26,7 @@ export async function readReport(
     {formulas: definitions, timeZone, agentIds},
     [...new Set([...compared, ...charted])].filter(day => day <= today),
   );
-  const agentCount = agents.filter(({active}) => active).length;
+  const agentCount = agents.filter(({isWorking}) => isWorking).length;
 
   const metrics = definitions.map(definition => {
     const over = (days: string[]) =>

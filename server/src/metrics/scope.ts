@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Selection} from '@vereda/domain/metrics/wire';
 import {dayOf} from '@vereda/domain/time/calendar';
 import {Refusal} from '@vereda/domain/wire/errors';
@@ -7,10 +8,15 @@ import type {Services} from '../platform/subject';
 import type {Reader} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
 
+/** One who is deactivated or only invited is not working, and has no target to meet. */
 export const selectAgents = ({db}: Reader) =>
   db
     .selectFrom('users')
-    .select(['id', 'teamId', 'active'])
+    .select([
+      'id',
+      'teamId',
+      sql<boolean>`active and password_hash is not null`.as('isWorking'),
+    ])
     .where('role', '=', 'agent')
     .orderBy('name');
 

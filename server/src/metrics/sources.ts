@@ -7,9 +7,8 @@ type Sql = RawBuilder<unknown>;
 
 export interface Source {
   table: keyof Tables;
-  /** The column that says which day a row counts on. */
-  time: Sql;
-  timeType: 'timestamptz' | 'date';
+  /** Whether a row counts in the days of a relation named `span`. */
+  isInSpan: Sql;
   count: Sql;
 }
 
@@ -18,9 +17,8 @@ export const SOURCES: {
 } = {
   applications: {
     table: 'applications',
-    // A draft has none, so it falls on no day.
-    time: sql`submitted_at`,
-    timeType: 'timestamptz',
+    // A draft has no such time, so it falls on no day.
+    isInSpan: sql`submitted_at >= span.starts and submitted_at < span.ends`,
     count: sql`count(*)`,
     columns: {
       status: sql`status`,
@@ -31,8 +29,7 @@ export const SOURCES: {
   },
   appointments: {
     table: 'appointments',
-    time: sql`start`,
-    timeType: 'timestamptz',
+    isInSpan: sql`start >= span.starts and start < span.ends`,
     count: sql`count(*)`,
     columns: {
       status: sql`status`,
@@ -47,8 +44,7 @@ export const SOURCES: {
   },
   pings: {
     table: 'pingDays',
-    time: sql`day`,
-    timeType: 'date',
+    isInSpan: sql`day between span.first_day and span.last_day`,
     count: sql`sum(pings)`,
     columns: {distanceKm: sql`distance_m * 0.001`, pings: sql`pings::numeric`},
   },

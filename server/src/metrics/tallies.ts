@@ -11,7 +11,7 @@ import type {Reader} from '../platform/transaction';
 import {tallySql} from './compile';
 import {SOURCES, type Source} from './sources';
 
-export interface Question {
+interface Question {
   formulas: Formula[];
   timeZone: string;
   /** Absent for everyone, former agents included. */
@@ -58,41 +58,44 @@ async function tally(
 const ofAgents = ({agentIds}: Question) =>
   agentIds ? sql`agent_id = ${anyOf(agentIds)}` : sql`true`;
 
-/** Days are cut with the app's own zone rules. A date column reads only the date of an instant. */
-const daySpan = ({timeType}: Source, day: string, timeZone: string) =>
-  spanOf(day, 'day', timeType === 'date' ? 'UTC' : timeZone);
+export function tallyByDay(reader: Reader, question: Question, days: string[]) {
+  // Days are cut here, not in SQL, so that they follow the same zone rules as on phones.
+  const spans = days.map(day => spanOf(day, 'day', question.timeZone));
+  return tally(
+    reader,
+    question.formulas,
+    ({table, isInSpan}, aggregates) => sql`
+      select first_day as key, totals, counts
+      from unnest(
+        ${days}::date[],
+        ${days}::date[],
+        ${spans.map(({from}) => from)}::timestamptz[],
+        ${spans.map(({to}) => to)}::timestamptz[]
+      ) span (first_day, last_day, starts, ends), lateral (
+        select ${aggregates} from ${sql.table(table)}
+        where ${isInSpan} and ${ofAgents(question)}
+      ) tallies
+    `,
+  );
+}
 
-export const tallyByDay = (
+export const tallyByAgent = (
   reader: Reader,
   question: Question,
-  days: string[],
+  {from, to}: Days,
 ) =>
-  tally(reader, question.formulas, (source, aggregates) => {
-    const spans = days.map(day => daySpan(source, day, question.timeZone));
-    const times = sql.raw(`${source.timeType}[]`);
-    return sql`
-      select span.key, totals, counts
-      from unnest(
-        ${days}::text[],
-        ${spans.map(({from}) => from)}::${times},
-        ${spans.map(({to}) => to)}::${times}
-      ) span (key, starts, ends), lateral (
-        select ${aggregates} from ${sql.table(source.table)}
-        where ${source.time} >= span.starts and ${source.time} < span.ends
-          and ${ofAgents(question)}
-      ) tallies
-    `;
-  });
-
-export const tallyByAgent = (reader: Reader, question: Question, days: Days) =>
   tally(
     reader,
     question.formulas,
-    (source, aggregates) => sql`
-      select agent_id as key, ${aggregates} from ${sql.table(source.table)}
-      where ${source.time} >= ${daySpan(source, days.from, question.timeZone).from}
-        and ${source.time} < ${daySpan(source, days.to, question.timeZone).to}
-        and ${ofAgents(question)}
+    ({table, isInSpan}, aggregates) => sql`
+      select agent_id as key, ${aggregates}
+      from ${sql.table(table)}, (values (
+        ${from}::date,
+        ${to}::date,
+        ${spanOf(from, 'day', question.timeZone).from}::timestamptz,
+        ${spanOf(to, 'day', question.timeZone).to}::timestamptz
+      )) span (first_day, last_day, starts, ends)
+      where ${isInSpan} and ${ofAgents(question)}
       group by agent_id
     `,
   );

@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRecord, useUser} from '@core/hooks';
+import {EmptyState, LoadingState, Page} from '@shared/components';
+import type {ScreenProps} from '@shared/types/navigation';
+import {Freshness} from '../components/Freshness';
+import {MetricGrid} from '../components/MetricGrid';
+import {PeriodBar, type When} from '../components/PeriodBar';
+import {TipCard} from '../components/TipCard';
+import {useReport} from '../hooks/useFigures';
+
+export function AgentMetricsScreen({route}: ScreenProps<'AgentMetrics'>) {
+  const {t} = useTranslation('metrics');
+  const {agentId} = route.params;
+  const agent = useRecord('user', agentId);
+  const isMine = useUser().id === agentId;
+  const [when, setWhen] = useState<When>({period: 'month'});
+  const query = useReport({...when, agentId});
+  const report = query.data;
+
+  if (!agent || agent.erased) {
+    return (
+      <Page title={t('tabs.metrics')}>
+        <EmptyState icon="user-o" tone="neutral" title={t('agent.gone')} />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      wide
+      title={isMine ? t('agent.mine') : agent.name}
+      toolbar={<PeriodBar value={when} onChange={setWhen} shown={report} />}>
+      <Freshness query={query} />
+      {query.isLoading && <LoadingState />}
+      {report?.metrics.length === 0 && (
+        <EmptyState
+          icon="bar-chart"
+          title={t('empty.title')}
+          message={t('empty.others')}
+        />
+      )}
+      {report && report.metrics.length > 0 && (
+        <>
+          <TipCard
+            eyebrow={t(isMine ? 'agent.myTip' : 'agent.theirTip')}
+            report={report}
+          />
+          <MetricGrid report={report} />
+        </>
+      )}
+    </Page>
+  );
+}

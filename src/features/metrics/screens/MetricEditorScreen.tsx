@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useRecord} from '@core/hooks';
+import {Button, IconButton, Page, Row} from '@shared/components';
+import {sizes, spacing} from '@shared/constants/theme';
+import {useIsTablet} from '@shared/hooks/useIsTablet';
+import type {ScreenProps} from '@shared/types/navigation';
+import {FormulaFields} from '../components/editor/FormulaFields';
+import {MetricPreview} from '../components/editor/MetricPreview';
+import {TargetFields} from '../components/editor/TargetFields';
+import {useMetricEditor, type MetricEditor} from '../hooks/useMetricEditor';
+
+export function MetricEditorScreen({route}: ScreenProps<'MetricEditor'>) {
+  const {t} = useTranslation('metrics');
+  const isTablet = useIsTablet();
+  // What was opened stays, even if a colleague changes or deletes it meanwhile.
+  const [stored] = useState(useRecord('metricDefinition', route.params?.id));
+  const editor = useMetricEditor(stored);
+  const panes = [
+    <Fields key="fields" editor={editor} />,
+    <MetricPreview key="preview" editor={editor} />,
+  ];
+
+  return (
+    <Page
+      wide
+      scroll={!isTablet}
+      title={t(stored ? 'editor.edit' : 'editor.new')}
+      right={
+        stored && (
+          <IconButton
+            icon="trash-o"
+            tone="error"
+            label={t('editor.delete')}
+            onPress={editor.remove}
+          />
+        )
+      }
+      footer={
+        <Row justify="flex-end">
+          <Button
+            label={t('editor.save')}
+            fill={!isTablet}
+            onPress={editor.save}
+          />
+        </Row>
+      }>
+      {isTablet ? (
+        <Row fill gap="none" align="stretch" style={styles.panes}>
+          {panes.map(pane => (
+            <ScrollView
+              key={pane.key}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              style={styles.pane}
+              contentContainerStyle={styles.paneContent}>
+              {pane}
+            </ScrollView>
+          ))}
+        </Row>
+      ) : (
+        panes
+      )}
+    </Page>
+  );
+}
+
+function Fields({editor}: {editor: MetricEditor}) {
+  return (
+    <>
+      <FormulaFields editor={editor} />
+      <TargetFields editor={editor} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.wideContent,
+    paddingHorizontal: spacing.sm,
+  },
+  pane: {flex: 1},
+  paneContent: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+});
