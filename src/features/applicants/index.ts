@@ -4,6 +4,7 @@ import {ApplicantScreen} from './screens/ApplicantScreen';
 export {ApplicantCard} from './components/ApplicantCard';
 export {ApplicantField} from './components/ApplicantField';
 export {ApplicationRow} from './components/ApplicationRow';
+export {useDirectory} from './hooks/useDirectory';
 export {useHistory} from './hooks/useHistory';
 export {useOpenApplication} from './hooks/useOpenApplication';
 export {usePickedApplicant} from './hooks/usePickedApplicant';

@@ -13,7 +13,7 @@ import {prepareCopy, saveCopy} from '@features/applications/services/copy';
 import {DraftWriter} from '@features/applications/services/DraftWriter';
 import {digestOf} from '@features/today/services/digest';
 import {forgetApplicant} from '@core/sync/forget';
-import {publishTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate, retireTemplate} from '@vereda/domain/wire/templates';
 import {startLender, type Lender} from '../../support/lender';
 import {aJpeg, AMOUNT_FIELD, aTemplate} from '../../support/records';
 import {TestPhone} from '../../support/TestPhone';
@@ -182,6 +182,19 @@ test('a copy starts on the current form, without the answers whose field has cha
 
   expect(copy.templateVersion).toBe(2);
   expect(copy.answers).toEqual({amount: '2500'});
+});
+
+test('once its form is retired, a failed application can still be corrected but a declined one cannot be copied', async () => {
+  const failed = await aFailure();
+  const mayCopy = status =>
+    standingOf(phone.records, {...failed, status}).mayCopy;
+  expect(mayCopy('declined')).toBe(true);
+
+  await lender.admin.call(retireTemplate, {params: {id: template.id}});
+  await phone.syncNow();
+
+  expect(mayCopy('declined')).toBe(false);
+  expect(mayCopy('error')).toBe(true);
 });
 
 test('a refused application is corrected by a copy, and then no longer waits in the queue', async () => {

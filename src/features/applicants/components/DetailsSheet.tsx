@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import type {TextInput, TextInputProps} from 'react-native';
 import type {Applicant} from '@vereda/domain/records/applicant';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
-import {useRecords, useWorkspace} from '@core/hooks';
+import {useWorkspace} from '@core/hooks';
 import {Banner, Button, Sheet, TextField} from '@shared/components';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
+import {useDirectory} from '../hooks/useDirectory';
 import {correctDetails, isUnsaved, newApplicant} from '../services/commands';
 import {
   DETAIL_FIELDS,
@@ -45,7 +46,7 @@ export function DetailsSheet({
   const {t} = useTranslation('applicants');
   const workspace = useWorkspace();
   const trySaving = useTrySaving();
-  const applicants = useRecords('applicant');
+  const applicants = useDirectory();
   const [initial] = useState<Details>(applicant ?? detailsFromQuery(query));
   const [typed, setTyped] = useState(initial);
   const [left, setLeft] = useState<DetailKey[]>([]);

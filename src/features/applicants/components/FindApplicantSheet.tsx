@@ -1,7 +1,6 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Applicant} from '@vereda/domain/records/applicant';
-import {useRecords} from '@core/hooks';
 import {
   ApplicationStatusPill,
   AppText,
@@ -12,6 +11,7 @@ import {
   Sheet,
   Stack,
 } from '@shared/components';
+import {useDirectory} from '../hooks/useDirectory';
 import {useHistory} from '../hooks/useHistory';
 import {useIdentityLine} from '../hooks/useIdentityLine';
 import {findApplicants} from '../services/directory';
@@ -33,7 +33,7 @@ export function FindApplicantSheet({
   const {t} = useTranslation('applicants');
   const identityLine = useIdentityLine();
   const historyOf = useHistory();
-  const applicants = useRecords('applicant');
+  const applicants = useDirectory();
   const [query, setQuery] = useState('');
   const sought = useDeferredValue(query);
 

@@ -33,6 +33,9 @@ function keysOf(applicant: Applicant) {
   return keys;
 }
 
+export const prepareSearch = (applicants: Applicant[]) =>
+  applicants.forEach(keysOf);
+
 /** Matches a name's words in any order, and an ID or phone however it is spaced. */
 export function applicantMatcher(query: string) {
   const words = wordsOf(query);

@@ -1,6 +1,14 @@
 import {canRetry, isAccepted} from '@vereda/domain/applications/status';
+import {currentVersion} from '@vereda/domain/forms/versions';
 import type {Application} from '@vereda/domain/records/application';
+import type {FormTemplate} from '@vereda/domain/records/formTemplate';
+import type {Product} from '@vereda/domain/records/product';
 import type {Records} from '@core/records/Records';
+
+export const isOnOffer = (
+  product: Product | undefined,
+  templates: readonly FormTemplate[],
+) => Boolean(product?.active && currentVersion(templates, product.id));
 
 /** Why the server said no for good to an application that it has never accepted. */
 export function refusalOf(records: Records, {id, status}: Application) {
@@ -61,11 +69,18 @@ export function standingOf(records: Records, application: Application) {
     : sentCopyOf(records, application.id);
   const copies = copiesOf(records, idToReplace(records, application));
   const isCurable = !successor && isReplaceable(records, application);
+  // Correcting a failure finishes work in hand, but trying again after a decline is new business.
+  const isStillSold =
+    application.status !== 'declined' ||
+    isOnOffer(
+      records.get('product', application.productId),
+      records.all('formTemplate'),
+    );
   return {
     refusal,
     successor,
     mayRetry: isCurable && canRetry(application),
-    mayCopy: isCurable && !copies.some(wasNeedless),
+    mayCopy: isCurable && isStillSold && !copies.some(wasNeedless),
     draftCopy: copies.find(({status}) => status === 'draft'),
   };
 }

@@ -1,14 +1,19 @@
 import {useDeferredValue, useMemo} from 'react';
 import {searchMatcher} from '@vereda/domain/text/search';
 import {useRecords} from '@core/hooks';
-import {applicantMatcher, filedAt, newestFirst} from '@features/applicants';
+import {
+  applicantMatcher,
+  filedAt,
+  newestFirst,
+  useDirectory,
+} from '@features/applicants';
 
 const idsOf = (records: {id: string}[]) => new Set(records.map(({id}) => id));
 
 /** Applications by their applicant, product or core reference, the newest first. */
 export function useApplicationSearch(query: string) {
   const applications = useRecords('application');
-  const applicants = useRecords('applicant');
+  const applicants = useDirectory();
   const products = useRecords('product');
   const sought = useDeferredValue(query).trim();
   const sorted = useMemo(

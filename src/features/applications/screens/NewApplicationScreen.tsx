@@ -9,6 +9,7 @@ import {
   recordConsent,
   usePickedApplicant,
 } from '@features/applicants';
+import {isOnOffer} from '@features/applicants/services/standing';
 import {
   Button,
   Card,
@@ -33,7 +34,7 @@ export function NewApplicationScreen({
   const {consentText} = useInstitution();
   const templates = useRecords('formTemplate');
   const products = useRecords('product')
-    .filter(({id, active}) => active && currentVersion(templates, id))
+    .filter(each => isOnOffer(each, templates))
     .sort((a, b) => a.name.localeCompare(b.name));
 
   const [productId, setProductId] = useState(params?.productId);
