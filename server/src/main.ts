@@ -2,6 +2,7 @@ import {Refusal} from '@vereda/domain/wire/errors';
 import type {Command} from './commands/command';
 import {createAdmin} from './commands/createAdmin';
 import {endSignIns} from './commands/endSignIns';
+import {listErasures, replayErasures} from './commands/erasures';
 import {rotateKey} from './commands/rotateKey';
 import {serve} from './commands/serve';
 import {createLog} from './platform/log';
@@ -15,6 +16,8 @@ const COMMANDS = new Map<string, Command>([
   ['create-admin', createAdmin],
   ['rotate-key', rotateKey],
   ['end-sign-ins', endSignIns],
+  ['list-erasures', listErasures],
+  ['replay-erasures', replayErasures],
 ]);
 
 const HELP = [

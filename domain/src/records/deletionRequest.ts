@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {id, instant, optional, text} from './values';
 
+export const MAX_REJECTION_LENGTH = 500;
+
 export const deletionRequestSchema = z.object({
   id,
   /** Who asked. */
@@ -9,7 +11,18 @@ export const deletionRequestSchema = z.object({
   subjectId: id,
   status: z.enum(['open', 'done', 'rejected']),
   createdAt: instant,
-  rejectionReason: optional(text(500)),
+  /** Only while unsent, so that the request leaves the phone if its applicant is erased first. */
+  applicantId: optional(id),
   updatedAt: optional(instant),
+
+  // The server owns these, and the status.
+  closedAt: optional(instant),
+  closedBy: optional(id),
+  rejectionReason: optional(text(MAX_REJECTION_LENGTH)),
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+export type DeletionSubject = Pick<
+  DeletionRequest,
+  'subjectType' | 'subjectId'
+>;

@@ -1,0 +1,92 @@
+import {z} from 'zod';
+import type {AuditAction} from '../records/audit';
+import {day, id, instant, optional} from '../records/values';
+import {endpoint} from '../wire/endpoint';
+
+export const AUDIT_TOPICS = [
+  'signIns',
+  'dataAccess',
+  'erasure',
+  'people',
+  'setup',
+] as const;
+export type AuditTopic = (typeof AUDIT_TOPICS)[number];
+
+export const TOPIC_OF: Record<AuditAction, AuditTopic> = {
+  signedIn: 'signIns',
+  signInFailed: 'signIns',
+  signedOut: 'signIns',
+  signedOutEverywhere: 'signIns',
+  passwordChanged: 'signIns',
+  passwordReset: 'signIns',
+  applicationsExported: 'dataAccess',
+  visitsExported: 'dataAccess',
+  metricsExported: 'dataAccess',
+  attachmentViewed: 'dataAccess',
+  applicantLookedUp: 'dataAccess',
+  deletionRequested: 'erasure',
+  deletionRejected: 'erasure',
+  applicantErased: 'erasure',
+  userErased: 'erasure',
+  backupRestored: 'erasure',
+  invitationAccepted: 'people',
+  userInvited: 'people',
+  userChanged: 'people',
+  userDeactivated: 'people',
+  userReactivated: 'people',
+  teamChanged: 'people',
+  teamRemoved: 'people',
+  institutionChanged: 'setup',
+  productChanged: 'setup',
+  templatePublished: 'setup',
+  templateRetired: 'setup',
+  metricChanged: 'setup',
+  metricRemoved: 'setup',
+  connectionChanged: 'setup',
+  connectionRemoved: 'setup',
+  applicationRetried: 'setup',
+  webhookChanged: 'setup',
+  webhookRemoved: 'setup',
+  apiKeyCreated: 'setup',
+  apiKeyRevoked: 'setup',
+  masterKeyRotated: 'setup',
+};
+
+export const isAuditAction = (action: string): action is AuditAction =>
+  action in TOPIC_OF;
+
+const auditEntrySchema = z.object({
+  seq: z.int(),
+  at: instant,
+  /** A user or an API key. Absent for a stranger, or the server's operator. */
+  actorId: optional(id),
+  // Any text, so that a phone can list an action that is newer than it is.
+  action: z.string(),
+  subjectId: optional(id),
+});
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+
+export const auditDay = day.regex(/^2/, 'The year must be from 2000 to 2999');
+
+const auditFilterSchema = z.object({
+  topic: z.enum(AUDIT_TOPICS).optional(),
+  /** What they did, and what was done to their account. */
+  userId: id.optional(),
+  /** The last day to include. */
+  until: auditDay.optional(),
+});
+export type AuditFilter = z.infer<typeof auditFilterSchema>;
+
+export const readAuditLog = endpoint({
+  method: 'GET',
+  path: '/audit',
+  summary: 'Read a page of the audit log, the newest first',
+  query: auditFilterSchema.extend({
+    before: z.coerce.number().int().min(1).optional(),
+  }),
+  reply: z.object({
+    entries: z.array(auditEntrySchema),
+    /** The next page's `before`, if there is one. */
+    next: optional(z.int()),
+  }),
+});

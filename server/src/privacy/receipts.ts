@@ -1,0 +1,118 @@
+import {toInstant} from '@vereda/domain/time/units';
+import type {Keyring} from '../platform/sealing/keyring';
+import type {Services} from '../platform/subject';
+import type {Jobs, Reader, Transaction} from '../platform/transaction';
+import {receiptLetter} from './letters';
+
+declare module '../platform/transaction' {
+  interface Jobs {
+    logReceipts: {receipts: string[]};
+    mailReceipts: {receipts: string[]; userId: string};
+  }
+}
+
+const KINDS = ['applicant', 'user', 'number'] as const;
+type Kind = (typeof KINDS)[number];
+
+/** One fact that a restored backup must learn again. */
+export interface Erasure {
+  kind: Kind;
+  /** A record's id, or the keyed hash of an ID number. */
+  key: string;
+  at: string;
+}
+
+const RECEIPT = new RegExp(`erased:(?:${KINDS.join('|')}):[\\w:-]*`, 'g');
+const SIGNATURE_LENGTH = 22;
+
+/** Signed, so that a forged or mangled receipt erases nobody. */
+function writeReceipt(keyring: Keyring, {kind, key, at}: Erasure) {
+  const claim = `erased:${kind}:${key}:${Date.parse(at)}`;
+  const signature = keyring.fingerprint(claim).toString('base64url');
+  return `${claim}:${signature.slice(0, SIGNATURE_LENGTH)}`;
+}
+
+/** The receipts anywhere in a text. One that this database did not issue is undefined. */
+export const findReceipts = (keyring: Keyring, text: string) =>
+  (text.match(RECEIPT) ?? []).map((receipt): Erasure | undefined => {
+    const [, kind, key = '', ms = ''] = receipt.split(':');
+    if (!/^\d{1,15}$/.test(ms)) {
+      return undefined;
+    }
+    const erasure = {kind: kind as Kind, key, at: toInstant(Number(ms))};
+    return writeReceipt(keyring, erasure) === receipt ? erasure : undefined;
+  });
+
+/** Once the transaction commits, its receipts leave the database by log and by mail. */
+export function issueReceipts(
+  tx: Transaction,
+  keys: Partial<Record<Kind, string[]>>,
+) {
+  const receipts = KINDS.flatMap(kind =>
+    (keys[kind] ?? []).map(key =>
+      writeReceipt(tx.keyring, {kind, key, at: tx.now}),
+    ),
+  );
+  tx.enqueue('logReceipts', {receipts});
+}
+
+export async function logReceipts(
+  {log, write}: Services,
+  {receipts}: Jobs['logReceipts'],
+) {
+  // With a level of its own, so that no LOG_LEVEL silences it.
+  log.child({}, {level: 'info'}).info({receipts}, 'erasure');
+  await write(async tx => {
+    const administrators = await tx.db
+      .selectFrom('users')
+      .select('id')
+      .where(eb => eb.and({role: 'admin', active: true}))
+      .where('passwordHash', 'is not', null)
+      .execute();
+    for (const {id} of administrators) {
+      tx.enqueue('mailReceipts', {receipts, userId: id});
+    }
+  });
+}
+
+export async function mailReceipts(
+  {db, mailer}: Services,
+  {receipts, userId}: Jobs['mailReceipts'],
+) {
+  const administrator = await db
+    .selectFrom('users')
+    .select(['email', 'language'])
+    .where(eb => eb.and({id: userId, active: true}))
+    .executeTakeFirst();
+  if (administrator) {
+    await mailer.send(receiptLetter(administrator, receipts));
+  }
+}
+
+/** A receipt for every erasure that this database knows of. */
+export async function listReceipts({db, keyring}: Reader, now: string) {
+  const applicants = await db
+    .selectFrom('applicants')
+    .select('id')
+    .where('wrappedKey', 'is', null)
+    .execute();
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where('erased', '=', true)
+    .execute();
+  const numbers = await db
+    .selectFrom('erasedIdNumbers')
+    .selectAll()
+    .orderBy('idHash')
+    .execute();
+  const receipt = (kind: Kind, key: string, at = now) =>
+    writeReceipt(keyring, {kind, key, at});
+  return [
+    ...applicants.map(({id}) => receipt('applicant', id)),
+    ...users.map(({id}) => receipt('user', id)),
+    ...numbers.map(({idHash, erasedAt}) =>
+      receipt('number', idHash.toString('base64url'), erasedAt),
+    ),
+  ];
+}
