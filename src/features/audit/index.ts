@@ -1,3 +1,4 @@
 import type {Screens} from '@shared/types/navigation';
+import {AuditLogScreen} from './screens/AuditLogScreen';
 
-export const auditScreens = {} satisfies Screens;
+export const auditScreens = {AuditLog: AuditLogScreen} satisfies Screens;

@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {
+  isAuditAction,
+  TOPIC_OF,
+  type AuditEntry,
+  type AuditTopic,
+} from '@vereda/domain/privacy/auditLog';
+import {useRecord} from '@core/hooks';
+import {
+  AppText,
+  Card,
+  IconTile,
+  Row,
+  Stack,
+  type IconName,
+} from '@shared/components';
+import type {Tone} from '@shared/constants/theme';
+import {useFormat} from '@shared/format';
+import {useSubjectName} from '../hooks/useSubjectName';
+
+const LOOKS: Record<AuditTopic | 'failure', {icon: IconName; tone: Tone}> = {
+  signIns: {icon: 'sign-in', tone: 'neutral'},
+  dataAccess: {icon: 'eye', tone: 'warning'},
+  erasure: {icon: 'eraser', tone: 'success'},
+  people: {icon: 'users', tone: 'accent'},
+  setup: {icon: 'sliders', tone: 'info'},
+  failure: {icon: 'exclamation-triangle', tone: 'error'},
+};
+
+const shortId = (id: string) => `#${id.slice(0, 8)}`;
+
+export function AuditRow({entry}: {entry: AuditEntry}) {
+  const {t} = useTranslation('audit');
+  const format = useFormat();
+  const {action, actorId, subjectId, at} = entry;
+  const actor = useRecord('user', actorId);
+  const subjectName = useSubjectName(subjectId);
+  const isKnown = isAuditAction(action);
+  const isFailure = action === 'signInFailed';
+  const topic = isKnown ? TOPIC_OF[action] : 'setup';
+  const who = actorId
+    ? (actor?.name ?? t('actors.apiKey', {id: shortId(actorId)}))
+    : t(isFailure ? 'actors.stranger' : 'actors.operator');
+
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <IconTile {...LOOKS[isFailure ? 'failure' : topic]} size={36} />
+        <Stack gap="xxs" fill>
+          <AppText variant="strong">
+            {isKnown ? t(`events.${action}`) : action}
+          </AppText>
+          {subjectId && subjectId !== actorId ? (
+            <AppText variant="meta">
+              {subjectName ?? shortId(subjectId)}
+            </AppText>
+          ) : null}
+          <AppText variant="meta" tone="secondary">
+            {t('byLine', {time: format.time(at), who})}
+          </AppText>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

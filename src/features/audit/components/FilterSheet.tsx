@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {auditDay, type AuditFilter} from '@vereda/domain/privacy/auditLog';
+import {useRecords} from '@core/hooks';
+import {Button, DateField, Row, SelectField, Sheet} from '@shared/components';
+
+export type Narrowing = Omit<AuditFilter, 'topic'>;
+
+interface FilterSheetProps {
+  value: Narrowing;
+  onClose: (value: Narrowing) => void;
+}
+
+export function FilterSheet({value, onClose}: FilterSheetProps) {
+  const {t} = useTranslation('audit');
+  const users = useRecords('user');
+  const [userId, setUserId] = useState(value.userId ?? '');
+  const [until, setUntil] = useState(value.until ?? '');
+  const [wasTried, setWasTried] = useState(false);
+  const isBadDay = until !== '' && !auditDay.safeParse(until).success;
+
+  function apply() {
+    setWasTried(true);
+    if (!isBadDay) {
+      onClose({userId: userId || undefined, until: until || undefined});
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('filter.title')}
+      onClose={() => onClose(value)}
+      footer={
+        <Row>
+          <Button
+            variant="secondary"
+            label={t('actions.clear')}
+            onPress={() => onClose({})}
+          />
+          <Button fill label={t('actions.apply')} onPress={apply} />
+        </Row>
+      }>
+      <SelectField
+        label={t('filter.person')}
+        help={t('filter.personHelp')}
+        options={[
+          {value: '', label: t('filter.everyone')},
+          ...users
+            .map(({id, name}) => ({value: id, label: name}))
+            .sort((a, b) => a.label.localeCompare(b.label)),
+        ]}
+        value={userId}
+        onChange={setUserId}
+      />
+      <DateField
+        optional
+        label={t('filter.until')}
+        error={wasTried && isBadDay ? t('filter.badDay') : undefined}
+        value={until}
+        onChange={setUntil}
+      />
+    </Sheet>
+  );
+}

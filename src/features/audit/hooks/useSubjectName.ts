@@ -1,0 +1,17 @@
+import {useRecord} from '@core/hooks';
+import {useMetricName} from '@shared/hooks/useMetricName';
+
+/** The log holds ids alone, so a name shows only while this phone holds its record. */
+export function useSubjectName(id: string | undefined) {
+  const metricName = useMetricName();
+  const user = useRecord('user', id);
+  const team = useRecord('team', id);
+  const metric = useRecord('metricDefinition', id);
+  const template = useRecord('formTemplate', id);
+  const product = useRecord('product', template?.productId ?? id);
+
+  if (template && product) {
+    return `${product.name} · v${template.version}`;
+  }
+  return (user ?? team ?? product)?.name ?? (metric && metricName(metric));
+}

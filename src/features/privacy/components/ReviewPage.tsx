@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {DeletionRequest} from '@vereda/domain/records/deletionRequest';
+import {useIsOnline} from '@core/hooks';
+import {
+  Button,
+  ErrorState,
+  FieldError,
+  LoadingState,
+  Page,
+  Row,
+} from '@shared/components';
+import {useErrorText} from '@shared/hooks/useErrorText';
+import {useReview} from '../hooks/useReview';
+import {Effects} from './Effects';
+import {HoldingsCard} from './HoldingsCard';
+import {Outcome} from './Outcome';
+import {RejectSheet} from './RejectSheet';
+import {RequestFacts} from './RequestFacts';
+import {UserUnderReview} from './UserUnderReview';
+
+export function ReviewPage({request}: {request: DeletionRequest}) {
+  const {t} = useTranslation('privacy');
+  const errorText = useErrorText();
+  const isOnline = useIsOnline();
+  const {isSent, user, holdings, activity, query, erase, eraseError} =
+    useReview(request);
+  const [isRejecting, setIsRejecting] = useState(false);
+
+  function whileUnknown() {
+    if (!isSent) {
+      return <Outcome request={request} />;
+    }
+    return query.error ? (
+      <ErrorState
+        offline={!isOnline}
+        message={errorText(query.error)}
+        onRetry={query.refetch}
+      />
+    ) : (
+      <LoadingState />
+    );
+  }
+
+  if (!query.data) {
+    return <Page title={t('review.title')}>{whileUnknown()}</Page>;
+  }
+  return (
+    <Page
+      title={t('review.title')}
+      footer={
+        <>
+          <FieldError error={eraseError ? errorText(eraseError) : undefined} />
+          <Row>
+            <Button
+              variant="secondary"
+              label={t('review.reject')}
+              onPress={() => setIsRejecting(true)}
+            />
+            <Button
+              fill
+              variant="danger"
+              icon="eraser"
+              label={t('review.erase')}
+              onPress={erase}
+            />
+          </Row>
+        </>
+      }>
+      {holdings && <HoldingsCard holdings={holdings} />}
+      {user && activity && <UserUnderReview user={user} activity={activity} />}
+      <Effects subjectType={request.subjectType} />
+      <RequestFacts request={request} />
+      {isRejecting && (
+        <RejectSheet id={request.id} onClose={() => setIsRejecting(false)} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import type {DeletionRequest} from '@vereda/domain/records/deletionRequest';
+import {useEntry, useRecord} from '@core/hooks';
+
+const LOOKS = {
+  unsent: {tone: 'neutral', icon: 'cloud-upload'},
+  open: {tone: 'warning', icon: 'clock-o'},
+  done: {tone: 'success', icon: 'check'},
+  rejected: {tone: 'error', icon: 'ban'},
+} as const;
+
+/** Where a request stands, and whom it is about as far as this phone knows. */
+export function useRequestLook(request: DeletionRequest) {
+  const {t} = useTranslation('privacy');
+  const {id, status, subjectType, subjectId} = request;
+  const applicant = useRecord('applicant', subjectId);
+  const user = useRecord('user', subjectId);
+  const isQueued = Boolean(useEntry('deletionRequest', id)?.item);
+  const stage = isQueued && status === 'open' ? 'unsent' : status;
+  return {
+    stage,
+    name: applicant?.fullName ?? user?.name ?? t(`unnamed.${subjectType}`),
+    pill: {...LOOKS[stage], label: t(`stages.${stage}`)},
+  } as const;
+}

@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {useRecord} from '@core/hooks';
+import {Banner, EmptyState, Page} from '@shared/components';
+import type {ScreenProps} from '@shared/types/navigation';
+import {Outcome} from '../components/Outcome';
+import {RequestFacts} from '../components/RequestFacts';
+import {ReviewPage} from '../components/ReviewPage';
+
+export function DeletionRequestScreen({route}: ScreenProps<'DeletionRequest'>) {
+  const {t} = useTranslation('privacy');
+  const request = useRecord('deletionRequest', route.params.id);
+  const user = useRecord('user', request?.subjectId);
+
+  if (!request) {
+    return (
+      <Page title={t('review.title')}>
+        <EmptyState icon="eraser" tone="neutral" title={t('review.gone')} />
+      </Page>
+    );
+  }
+  if (request.status === 'open') {
+    return <ReviewPage request={request} />;
+  }
+  return (
+    <Page title={t('review.title')} subtitle={user?.name}>
+      {request.status === 'done' ? (
+        <Banner
+          tone="success"
+          title={t('outcome.done')}
+          message={t(`review.doneHint.${request.subjectType}`)}
+        />
+      ) : (
+        <Outcome request={request} />
+      )}
+      <RequestFacts request={request} />
+    </Page>
+  );
+}
