@@ -7,6 +7,7 @@ import {requestDeletion} from '@features/privacy/services/requestDeletion';
 import {dump} from '../support/backup';
 import {anApplicant, TOWN} from '../support/records';
 import {TestPhone} from '../support/TestPhone';
+import {rowsOf, untilIdle} from './support/database';
 import {MARKED_FORM, MARKS, marksIn} from './support/marks';
 import {
   doMarkedWork,
@@ -24,8 +25,7 @@ beforeEach(async () => {
 });
 afterEach(() => lender.stop());
 
-const query = async text =>
-  (await sql.raw(text).execute(lender.server.services.db)).rows;
+const query = text => rowsOf(lender, text);
 
 const readFigures = () =>
   lender.admin.call(getMetrics, {query: {period: 'month'}});
@@ -172,10 +172,25 @@ describe('erasing an applicant', () => {
 
     await erase(lender.admin, 'applicant', applicant);
     lender.core.dropConnections();
+    await untilIdle(lender);
     await lender.runJob('qualify', {applicationId: application.id});
 
     expect(lender.core.calls.slice(1).join()).not.toMatch(/PUT|POST/);
     expect(await columnsWithSealedValues()).toEqual([]);
+  });
+
+  test('does not wait for a backup that is running', async () => {
+    const {agent, admin, server} = lender;
+    const applicant = await agent.save('applicant', anApplicant(agent));
+
+    await server.services.db.transaction().execute(async backup => {
+      await sql`lock table erased_id_numbers, applicants in access share mode`.execute(
+        backup,
+      );
+      expect(await erase(admin, 'applicant', applicant)).toMatchObject({
+        status: 'done',
+      });
+    });
   });
 
   test('is refused when the ID number changed after it was reviewed', async () => {

@@ -24,6 +24,7 @@ async function readErasures(tx: Transaction, sent: Applicant[]) {
     .selectFrom('erasedIdNumbers')
     .selectAll()
     .where('idHash', '=', anyHashOf(sent.map(hashOf)))
+    .forShare()
     .execute();
   return (applicant: Applicant) =>
     erasures.some(

@@ -58,7 +58,7 @@ export const createAdmin: Command = {
     );
     await write(async tx => {
       await lockRoster(tx);
-      if ((await loadAdministrators(tx)).length > 0) {
+      if ((await loadAdministrators(tx)).some(({active}) => active)) {
         throw new SetupError(
           'There is an administrator already, who can invite others from the app.',
         );

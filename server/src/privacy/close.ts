@@ -100,7 +100,7 @@ export async function closeRequest(
   if (letter) {
     await services.mailer
       .send(letter)
-      .catch((err: unknown) => services.log.warn({err}, 'mail failed'));
+      .catch((err: unknown) => services.log.error({err}, 'mail was not sent'));
   }
   return readRequest(services, id);
 }

@@ -1,30 +1,15 @@
 import {sql} from 'kysely';
-import pg from 'pg';
-import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';
 import type {Services} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import {settleRequests} from './requests';
 
-const LOCK_NOT_AVAILABLE = '55P03';
-
 /**
- * Saving an applicant reads this list first, so none is added or renumbered until the commit.
- * It gives up soon, or every sync would queue behind it for as long as a backup runs.
+ * Saving an applicant takes a share of this list first, so none is added or renumbered
+ * until the commit. A stronger mode would wait for a running backup, and every sync with it.
  */
 export async function holdOffApplicants({db}: Transaction) {
-  await sql`
-    set local lock_timeout = '5s';
-    lock table erased_id_numbers;
-    set local lock_timeout = default
-  `
-    .execute(db)
-    .catch((error: unknown) => {
-      throw error instanceof pg.DatabaseError &&
-        error.code === LOCK_NOT_AVAILABLE
-        ? new Refusal('unavailable')
-        : error;
-    });
+  await sql`lock table erased_id_numbers in exclusive mode`.execute(db);
 }
 
 /** From now on, only a consent given after `erasedAt` lets this ID number in. */

@@ -1,18 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import type {Holdings} from '@vereda/domain/privacy/wire';
 import {AppText, Banner, Divider, Row, Stack} from '@shared/components';
-import {PersonCard} from './PersonCard';
+import {IdentityCard} from './IdentityCard';
 
 const COUNTED = ['applications', 'attachments', 'visits'] as const;
 
 export function HoldingsCard({holdings}: {holdings: Holdings}) {
-  const {t} = useTranslation(['privacy', 'applicants']);
+  const {t} = useTranslation('privacy');
   const {idNumber, undecided, coreRefs} = holdings;
   const [name = '', ...otherNames] = holdings.names;
 
   return (
     <>
-      <PersonCard name={name} detail={t('applicants:idLine', {idNumber})}>
+      <IdentityCard name={name} idNumber={idNumber}>
         <Divider />
         <Row wrap justify="space-around">
           {COUNTED.map(kind => (
@@ -26,7 +26,7 @@ export function HoldingsCard({holdings}: {holdings: Holdings}) {
             </Stack>
           ))}
         </Row>
-      </PersonCard>
+      </IdentityCard>
       {otherNames.length > 0 && (
         <Banner
           tone="warning"

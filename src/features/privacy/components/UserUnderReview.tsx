@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {teamsOf} from '@vereda/domain/accounts/roster';
 import type {UserActivity} from '@vereda/domain/accounts/wire';
 import type {User} from '@vereda/domain/records/user';
-import {Banner} from '@shared/components';
+import {useRecords} from '@core/hooks';
+import {Banner, PersonCard} from '@shared/components';
 import {useFormat} from '@shared/format';
-import {PersonCard} from './PersonCard';
 
 interface UserUnderReviewProps {
   user: User;
@@ -13,14 +14,12 @@ interface UserUnderReviewProps {
 export function UserUnderReview({user, activity}: UserUnderReviewProps) {
   const {t} = useTranslation('privacy');
   const format = useFormat();
+  const teams = useRecords('team');
   const {lastSyncAt, openWork} = activity;
 
   return (
     <>
-      <PersonCard
-        name={user.name}
-        detail={`${t(`roles.${user.role}`)}\n${user.email}`}
-      />
+      <PersonCard user={user} teams={teamsOf(user, teams)} />
       {user.active && lastSyncAt ? (
         <Banner
           tone="warning"

@@ -6,12 +6,13 @@ import {
   EmptyState,
   GroupLabel,
   Page,
+  PersonCard,
   useConfirm,
 } from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {Effects} from '../components/Effects';
+import {IdentityCard} from '../components/IdentityCard';
 import {Outcome} from '../components/Outcome';
-import {PersonCard} from '../components/PersonCard';
 import {RequestCard} from '../components/RequestCard';
 import {useRequestDeletion} from '../hooks/useRequestDeletion';
 import {useRequests} from '../hooks/useRequests';
@@ -70,14 +71,11 @@ export function RequestDeletionScreen({route}: ScreenProps<'RequestDeletion'>) {
           />
         )
       }>
-      <PersonCard
-        name={name}
-        detail={
-          applicant
-            ? t('applicants:idLine', {idNumber: applicant.idNumber})
-            : user.email
-        }
-      />
+      {applicant ? (
+        <IdentityCard name={name} idNumber={applicant.idNumber} />
+      ) : (
+        <PersonCard user={user} teams={[]} />
+      )}
       {latest && <Outcome request={latest} />}
       <Effects subjectType={subjectType} />
       {!applicantId && user.role !== 'admin' && (

@@ -1,13 +1,15 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {AppText, Avatar, Card, Row, Stack} from '@shared/components';
 
-interface PersonCardProps {
+interface IdentityCardProps {
   name: string;
-  detail: string;
+  idNumber: string;
   children?: ReactNode;
 }
 
-export function PersonCard({name, detail, children}: PersonCardProps) {
+export function IdentityCard({name, idNumber, children}: IdentityCardProps) {
+  const {t} = useTranslation('applicants');
   return (
     <Card>
       <Row gap="md">
@@ -15,7 +17,7 @@ export function PersonCard({name, detail, children}: PersonCardProps) {
         <Stack gap="xxs" fill>
           <AppText variant="header">{name}</AppText>
           <AppText variant="meta" tone="secondary">
-            {detail}
+            {t('idLine', {idNumber})}
           </AppText>
         </Stack>
       </Row>
