@@ -1,10 +1,13 @@
 import {distanceM} from '../geo/distance';
 import type {Fix} from '../records/values';
-import {HOUR_MS, MINUTE_MS} from '../time/units';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time/units';
 
 export const PING_EVERY_MS = 2 * MINUTE_MS;
 export const PING_EVERY_M = 100;
 export const FRESH_FIX_MS = 2 * MINUTE_MS;
+
+/** Fixes come some seconds apart, and waiting for the next would let the pin go stale. */
+const PING_LEEWAY_MS = 10 * SECOND_MS;
 
 const PRECISE_M = 100;
 const USELESS_M = 500;
@@ -34,5 +37,5 @@ export function isReachable(from: Fix, to: Fix) {
 /** A vague fix wanders by itself, so it counts as movement only beyond its accuracy. */
 export const isPingDue = (last: Fix | undefined, fix: Fix) =>
   !last ||
-  Math.abs(msBetween(last, fix)) >= PING_EVERY_MS ||
+  Math.abs(msBetween(last, fix)) >= PING_EVERY_MS - PING_LEEWAY_MS ||
   distanceM(last, fix) >= Math.max(PING_EVERY_M, fix.accuracyM);

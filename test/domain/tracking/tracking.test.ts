@@ -19,7 +19,8 @@ const along = (...kms) => kms.map((km, step) => fix(step * 2, km));
 it.each([
   ['after 2 minutes on the spot', fix(2, 0), true],
   ['after 100 m', fix(0.5, 0.101), true],
-  ['after 99 m and 119 seconds', fix(119 / 60, 0.099), false],
+  ['a second short of that', fix(119 / 60, 0), true],
+  ['after 99 m and 105 seconds', fix(1.75, 0.099), false],
   ['when a vague fix wanders', fix(0.5, 0.3, {accuracyM: 600}), false],
 ])('knows whether a ping is due %s', (_, next, isDue) => {
   expect(isPingDue(fix(0, 0), next)).toBe(isDue);
