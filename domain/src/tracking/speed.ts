@@ -15,7 +15,7 @@ const SLOWEST_KMH = 2;
 const FASTEST_KMH = 60;
 
 /** Trips from one stay to the next: their straight-line length and their time, summed. */
-export interface Trips {
+interface Trips {
   tripM: number;
   tripMs: number;
 }

@@ -66,7 +66,7 @@ function splitAtGaps<F extends Fix>(run: F[]) {
   return segments;
 }
 
-export interface Trail<F extends Fix> {
+interface Trail<F extends Fix> {
   /** Plausible fixes in order, with a gap between one segment and the next. */
   segments: F[][];
   /** A gap within a shift counts as a straight line. Travel between shifts does not count. */

@@ -3,7 +3,7 @@ import {locationPingSchema, shiftSchema} from '../records/shift';
 import {instant, optional} from '../records/values';
 import {endpoint} from '../wire/endpoint';
 
-export const MAX_PINGS_AT_ONCE = 2000;
+const MAX_PINGS_AT_ONCE = 2000;
 
 export const sendPings = endpoint({
   method: 'POST',

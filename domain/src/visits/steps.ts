@@ -27,7 +27,7 @@ export const isUpcoming = (status: AppointmentStatus) =>
 export const noShowFrom = ({start}: Pick<Appointment, 'start'>) =>
   Date.parse(start) + GRACE_MIN * MINUTE_MS;
 
-export type StepObstacle = 'wrongStatus' | 'tooEarly' | 'needsReason';
+type StepObstacle = 'wrongStatus' | 'tooEarly' | 'needsReason';
 
 /** Why a visit cannot take a step now, if it cannot. */
 export function stepObstacle(
