@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Period} from '@vereda/domain/time/calendar';
 
 export type TabName =
   | 'Today'
@@ -34,7 +35,7 @@ export interface Routes extends Record<TabName, undefined> {
   ProductTerms: {productId: string};
   AgentDay: {agentId: string; day?: string};
   Reassign: {appointmentIds: string[]};
-  AgentMetrics: {agentId: string};
+  AgentMetrics: {agentId: string; period?: Period; day?: string};
   RequestDeletion: {applicantId?: string} | undefined;
   DeletionRequests: undefined;
   AuditLog: undefined;

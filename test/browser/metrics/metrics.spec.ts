@@ -30,7 +30,7 @@ test('an administrator builds “average approved amount, target 2,000”, and a
   await admin.see('Choose an amount or number.');
 
   await admin.fill('Name', name);
-  await admin.fill('Target', '2,000');
+  await admin.fill('Target', '$2,000 ');
   await choose(admin, 'Average of', 'Amount');
   await expect(cardOf(admin, name)).toContainText('USD 4,200.17');
   await admin.press('Add condition');

@@ -72,7 +72,10 @@ export function RankingCard({
               place={place}
               places={places}
               onPress={() =>
-                navigation.navigate('AgentMetrics', {agentId: place.id})
+                navigation.navigate('AgentMetrics', {
+                  ...selection,
+                  agentId: place.id,
+                })
               }
             />
           ))}

@@ -27,22 +27,21 @@ export function useMetricEditor(stored: MetricDefinition | undefined) {
   const trySaving = useTrySaving();
   const confirm = useConfirm();
   const toast = useToast();
-  const {numberFormat} = institution;
 
   const [opened] = useState(() =>
     toDraft(
       stored
         ? {...stored, name: nameOf(stored)}
         : {id: newId(), name: '', source: 'applications', aggregate: 'count'},
-      numberFormat,
+      institution.numberFormat,
     ),
   );
   const [draft, setDraft] = useState(opened);
   const [showErrors, setShowErrors] = useState(false);
   const allowLeaving = useLeaveGuard(draft !== opened);
   const {definition, problems, typingProblem} = useMemo(
-    () => readDraft(draft, numberFormat),
-    [draft, numberFormat],
+    () => readDraft(draft, institution),
+    [draft, institution],
   );
 
   function targetError() {

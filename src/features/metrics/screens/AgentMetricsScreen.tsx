@@ -11,10 +11,10 @@ import {useReport} from '../hooks/useFigures';
 
 export function AgentMetricsScreen({route}: ScreenProps<'AgentMetrics'>) {
   const {t} = useTranslation('metrics');
-  const {agentId} = route.params;
+  const {agentId, period = 'month', day} = route.params;
   const agent = useRecord('user', agentId);
   const isMine = useUser().id === agentId;
-  const [when, setWhen] = useState<When>({period: 'month'});
+  const [when, setWhen] = useState<When>({period, day});
   const query = useReport({...when, agentId});
   const report = query.data;
 

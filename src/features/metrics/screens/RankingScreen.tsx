@@ -35,7 +35,7 @@ export function RankingScreen({
 
   const open = (id: string) =>
     by === 'agent'
-      ? navigation.navigate('AgentMetrics', {agentId: id})
+      ? navigation.navigate('AgentMetrics', {...when, agentId: id})
       : navigation.push('MetricRanking', {...when, metricId, teamId: id});
 
   return (

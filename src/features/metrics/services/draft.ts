@@ -1,7 +1,7 @@
 import {addsUp, takesField, type Formula} from '@vereda/domain/metrics/formula';
 import {metricProblems} from '@vereda/domain/metrics/problems';
-import {formatNumber} from '@vereda/domain/numbers/format';
-import {parseNumber} from '@vereda/domain/numbers/parse';
+import {formatNumber, type MoneyFormat} from '@vereda/domain/numbers/format';
+import {parseMoney} from '@vereda/domain/numbers/parse';
 import type {NumberFormat} from '@vereda/domain/records/institution';
 import type {MetricDefinition} from '@vereda/domain/records/metricDefinition';
 
@@ -36,12 +36,12 @@ export function toDraft(
   return {...definition, target: typed, targetPer, better};
 }
 
-export function readDraft(draft: MetricDraft, numberFormat: NumberFormat) {
+export function readDraft(draft: MetricDraft, institution: MoneyFormat) {
   const {id, source, aggregate, filter, better} = draft;
   const typed =
     aggregate === 'rate' ? draft.target.replace('%', '') : draft.target;
   const parsed = typed.trim()
-    ? parseNumber(typed, numberFormat, TARGET_DECIMALS)
+    ? parseMoney(typed, {...institution, currencyDecimals: TARGET_DECIMALS})
     : undefined;
   const definition: MetricDefinition = {
     id,
