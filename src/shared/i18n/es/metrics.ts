@@ -177,7 +177,8 @@ export const metrics: Translation<typeof english> = {
     averageOf: 'Promedio de',
     filter: 'Incluir solo',
     numerator: 'Cuenta para la tasa',
-    numeratorHelp: 'La tasa es lo que cumple esto, sobre todo lo incluido.',
+    numeratorHelp:
+      'La tasa es la parte de lo incluido que cumple esta condición.',
     target: 'Meta',
     agentTarget: 'Meta por asesor',
     agentTargetHelp: 'La meta de un equipo es esta, por sus asesores activos.',
