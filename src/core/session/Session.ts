@@ -4,7 +4,7 @@ import type {Refusal} from '@vereda/domain/wire/errors';
 import type {Page} from '@vereda/domain/wire/sync';
 import {Api} from '../api/Api';
 import type {Device} from '../device';
-import {codeOf, type ProblemCode} from '../Fault';
+import {codeOf, Fault, type ProblemCode} from '../Fault';
 import {oneAtATime} from '../sync/oneAtATime';
 import {SYNC_EVERY_MS} from '../sync/SyncEngine';
 import type {Vault} from '../vault/Vault';
@@ -84,7 +84,7 @@ export class Session {
       new Api(this.device).call(signIn, {body}),
       makeVerifier(this.device.ciphers, password),
     ]).catch(error => {
-      if (codeOf(error) === 'timeout') {
+      if (error instanceof Fault) {
         this.firstPageLimit = PAGE_FOR_SLOW_LINK;
       }
       throw error;

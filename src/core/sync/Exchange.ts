@@ -1,5 +1,6 @@
 import {parentsFirst} from '@vereda/domain/sync/entities';
 import {CLOCK_TOLERANCE_MS, correctStamps} from '@vereda/domain/sync/stamps';
+import {SECOND_MS} from '@vereda/domain/time/units';
 import {
   MAX_PAGE_SIZE,
   pullChanges,
@@ -16,10 +17,11 @@ import {backOff, settle} from './settle';
 
 const LARGEST_BATCH = 250;
 const SMALLEST_SHARE = 1 / LARGEST_BATCH;
+const SLOW_CALL_MS = 5 * SECOND_MS;
 
 /** One round trip: sends what is due, and reads what changed. */
 export class Exchange {
-  /** How much of a full batch and page to try. Time-outs shrink it to fit a slow link. */
+  /** How much of a full batch and page to try. It shrinks to fit a slow link. */
   private share = 1;
   private hurried = new Set<string>();
 
@@ -39,9 +41,12 @@ export class Exchange {
     const sent = this.due()
       .sort(parentsFirst)
       .slice(0, Math.ceil(LARGEST_BATCH * this.share));
+    const {clock} = this.context.device;
+    const startedAt = clock.now();
+    const wasSlow = () => clock.now() - startedAt > SLOW_CALL_MS;
     const {results, page} = await this.call(sent).catch(error => {
       const code = codeOf(error);
-      if (code === 'timeout' || code === 'too_large' || code === 'bad_reply') {
+      if (wasSlow() || code === 'too_large' || code === 'bad_reply') {
         this.share = Math.max(this.share / 8, SMALLEST_SHARE);
       }
       if (hasSignal && costsAnAttempt(code)) {
@@ -52,7 +57,7 @@ export class Exchange {
       }
       throw error;
     });
-    this.share = Math.min(this.share * 1.25, 1);
+    this.share = Math.min(this.share * (wasSlow() ? 1 : 2), 1);
 
     const resultOf = new Map(results.map(result => [result.id, result]));
     this.context.records.batch(() => {

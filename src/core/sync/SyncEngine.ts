@@ -76,6 +76,9 @@ export class SyncEngine {
       records.changes.subscribe(
         (now, before) => now.urgent !== before.urgent && this.runSoon(),
       ),
+      this.attachments.uploads.subscribe(
+        () => (this.eagerSince = device.clock.now()),
+      ),
       device.lifecycle.watch(
         isInForeground => isInForeground && this.runSoon(),
       ),
@@ -140,6 +143,7 @@ export class SyncEngine {
     this.status.setState({isSyncing: true});
     try {
       while (this.watchers && (await this.exchange.run(this.hasSignal))) {
+        this.eagerSince = device.clock.now();
         this.status.setState(this.progress());
       }
       await this.attachments.purge();
@@ -168,7 +172,6 @@ export class SyncEngine {
   private async sendAttachments() {
     let confirming: Promise<void> | undefined;
     await this.attachments.sendDue(() => {
-      this.eagerSince = this.context.device.clock.now();
       confirming = this.run();
     });
     // Until the server's record confirms a file, the next pass would send it again.
