@@ -4,7 +4,7 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time/units';
 
 export const PING_EVERY_MS = 2 * MINUTE_MS;
 const PING_EVERY_M = 100;
-const FRESH_FIX_MS = 2 * MINUTE_MS;
+export const FRESH_FIX_MS = 2 * MINUTE_MS;
 
 /** Fixes come some seconds apart, and waiting for the next would let the pin go stale. */
 const PING_LEEWAY_MS = 10 * SECOND_MS;
