@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import {createWebhookPoster} from '@vereda/server/integrations/webhooks/post';
 import {createLog} from '@vereda/server/platform/log';
 import {createSmtpMailer} from '@vereda/server/platform/mailer';
 import {readSettings, type Settings} from '@vereda/server/platform/settings';
@@ -25,6 +26,7 @@ export const devEnvironment = (databaseUrl: string, smtpUrl: string) => ({
   SMTP_URL: smtpUrl,
   MAIL_FROM: 'Vereda <no-reply@vereda.example>',
   REQUESTS_PER_MINUTE: '1000000',
+  WEBHOOK_ALLOWED_NETWORKS: '127.0.0.1',
   LOG_LEVEL: 'error',
 });
 
@@ -48,6 +50,8 @@ export async function startBackend(options: BackendOptions) {
     log: createLog(settings.logLevel),
     mailer: createSmtpMailer(settings, {ca: certificate.cert}),
     fetch,
+    resolveHost: async name => (name === 'localhost' ? ['127.0.0.1'] : []),
+    postWebhook: createWebhookPoster({ca: certificate.cert}),
     planRoute: (...request) =>
       controls.isRoutingDown
         ? Promise.reject(new Error('Routing is down'))

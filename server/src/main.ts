@@ -5,6 +5,8 @@ import {endSignIns} from './commands/endSignIns';
 import {listErasures, replayErasures} from './commands/erasures';
 import {rotateKey} from './commands/rotateKey';
 import {serve} from './commands/serve';
+import {resolveHost} from './integrations/webhooks/addressGuard';
+import {createWebhookPoster} from './integrations/webhooks/post';
 import {createLog} from './platform/log';
 import {createSmtpMailer} from './platform/mailer';
 import {readSettings, SetupError} from './platform/settings';
@@ -41,6 +43,8 @@ async function main([name = 'serve', ...args]: string[]) {
     mailer: createSmtpMailer(settings),
     fetch,
     planRoute: createPlanner(),
+    resolveHost,
+    postWebhook: createWebhookPoster(),
   };
   await command.run(settings, ports, args);
 }

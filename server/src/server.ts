@@ -1,9 +1,11 @@
 import type {AddressInfo} from 'node:net';
 import {identify} from './accounts/sessions';
+import {identifyKey} from './integrations/readApi/keys';
 import {connect, createPool} from './platform/database/connect';
 import {migrate} from './platform/database/migrate';
-import {Api, type Access} from './platform/http/Api';
+import {Api, bearerOf, type Access} from './platform/http/Api';
 import {createHttp} from './platform/http/createHttp';
+import {serveOpenApi} from './platform/http/openApi';
 import {migrateJobs, startJobs} from './platform/jobs';
 import {openKeyring} from './platform/sealing/keyring';
 import type {Settings} from './platform/settings';
@@ -69,9 +71,10 @@ export async function startServer(
   ports: Ports,
 ): Promise<Server> {
   const services = await openServices(settings, ports);
-  const http = await createHttp(services, request =>
-    identify(services, request),
-  );
+  const http = await createHttp(services, {
+    user: request => identify(services, request),
+    apiKey: request => identifyKey(services, bearerOf(request)),
+  });
   const routes: Server['routes'] = [];
   http.addHook('onRoute', ({method: methods, url, config}) => {
     routes.push(
@@ -80,6 +83,7 @@ export async function startServer(
         .map(method => ({method, url, access: config?.access})),
     );
   });
+  await serveOpenApi(http);
   const api = new Api(http);
   SUBJECTS.forEach(subject => subject.routes?.(api, services));
   await http.listen({host: settings.host, port: settings.port});

@@ -14,6 +14,9 @@ import {imageTypeOf} from './files';
 import {receivePiece} from './receivePiece';
 import {viewAttachment} from './viewAttachment';
 
+const IMAGE_TYPES = ['image/jpeg', 'image/png'];
+const PIECE_TYPES = ['application/octet-stream', ...IMAGE_TYPES];
+
 const byteCount = z.coerce.number().int().min(0);
 
 const headersSchema = z.looseObject({
@@ -28,7 +31,7 @@ export const attachments: Subject = {
   routes(api, {write}) {
     const fastify = api.fastify.withTypeProvider<ZodTypeProvider>();
     fastify.addContentTypeParser(
-      ['application/octet-stream', 'image/jpeg', 'image/png'],
+      PIECE_TYPES,
       {parseAs: 'buffer'},
       (_request, bytes, done) => done(null, bytes),
     );
@@ -38,6 +41,7 @@ export const attachments: Subject = {
       bodyLimit: MAX_ATTACHMENT_BYTES,
       schema: {
         summary: 'Send a piece of a photo or signature, as raw bytes',
+        consumes: PIECE_TYPES,
         headers: headersSchema,
         response: {200: pieceReplySchema},
       },
@@ -62,7 +66,11 @@ export const attachments: Subject = {
 
     fastify.get(`${ATTACHMENTS_PATH}/:id`, {
       config: {access: ['agent', 'supervisor']},
-      schema: {summary: 'Read a photo or signature', params: z.object({id})},
+      schema: {
+        summary: 'Read a photo or signature',
+        params: z.object({id}),
+        produces: IMAGE_TYPES,
+      },
       async handler(request, reply) {
         const file = await write(tx =>
           viewAttachment(tx, viewerOf(request), request.params.id),

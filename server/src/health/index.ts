@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {z} from 'zod';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Subject} from '../platform/subject';
 
@@ -11,6 +12,7 @@ export const health: Subject = {
       config: {access: 'public', rateLimit: false},
       schema: {
         summary: 'Answer 204 when the server and its database are ready',
+        response: {204: z.undefined()},
       },
       logLevel: 'warn',
       async handler(_request, reply) {

@@ -17,6 +17,23 @@ const pemFile = z
 const count = (fallback: number) =>
   z.coerce.number().int().min(1).default(fallback);
 
+const networks = z
+  .string()
+  .transform(list => list.split(/[\s,]+/).filter(Boolean))
+  .pipe(
+    z.array(
+      z.union(
+        [
+          z.cidrv4(),
+          z.cidrv6(),
+          z.ipv4().transform(address => `${address}/32`),
+          z.ipv6().transform(address => `${address}/128`),
+        ],
+        'must be an IP address, or a network such as 10.20.0.0/16',
+      ),
+    ),
+  );
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.string('must be the address of a PostgreSQL database'),
@@ -35,6 +52,8 @@ const environmentSchema = z
     MAIL_FROM: z.string('must be the sender of invitations'),
     JOB_CONCURRENCY: count(8),
     REQUESTS_PER_MINUTE: count(3000),
+    API_KEY_REQUESTS_PER_MINUTE: count(120),
+    WEBHOOK_ALLOWED_NETWORKS: networks.default([]),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])
       .default('info'),
@@ -58,6 +77,9 @@ export interface Settings {
   mailFrom: string;
   jobConcurrency: number;
   requestsPerMinute: number;
+  apiKeyRequestsPerMinute: number;
+  /** Internal networks, as CIDRs, that webhooks may reach. */
+  webhookAllowedNetworks: string[];
   logLevel: string;
 }
 
@@ -87,6 +109,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     mailFrom: env.MAIL_FROM,
     jobConcurrency: env.JOB_CONCURRENCY,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    apiKeyRequestsPerMinute: env.API_KEY_REQUESTS_PER_MINUTE,
+    webhookAllowedNetworks: env.WEBHOOK_ALLOWED_NETWORKS,
     logLevel: env.LOG_LEVEL,
   };
 }

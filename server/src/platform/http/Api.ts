@@ -5,15 +5,17 @@ import {Refusal} from '@vereda/domain/wire/errors';
 import type {Viewer} from '../viewer';
 
 /** Who may call a route. A route that states nothing stops the server from starting. */
-export type Access = readonly Role[] | 'public';
+export type Access = readonly Role[] | 'apiKey' | 'public';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
   }
   interface FastifyRequest {
-    /** Who the token belongs to, or why it is no good. Null on a public route. */
+    /** Who the token belongs to, or why it is no good. Null on a route that takes none. */
     caller: Viewer | Refusal | null;
+    /** Null unless the route takes an API key, and was sent an active one. */
+    apiKeyId: string | null;
   }
 }
 
@@ -23,6 +25,9 @@ export function viewerOf({caller}: FastifyRequest): Viewer {
   }
   return caller;
 }
+
+export const bearerOf = ({headers}: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
 type Handler<E extends Endpoint, Extra> = (
   input: InputOf<E> & Extra,
@@ -48,6 +53,13 @@ export class Api {
     handle: Handler<E, {request: FastifyRequest}>,
   ) {
     this.add(endpoint, 'public', handle);
+  }
+
+  keyRoute<E extends Endpoint & {method: 'GET'}>(
+    endpoint: E,
+    handle: Handler<E, unknown>,
+  ) {
+    this.add(endpoint, 'apiKey', handle);
   }
 
   private add<E extends Endpoint>(

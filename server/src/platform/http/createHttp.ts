@@ -12,7 +12,10 @@ import type {Viewer} from '../viewer';
 import {viewerOf} from './Api';
 import {invalidRequest, sendRefusal} from './refusals';
 
-type Identify = (request: FastifyRequest) => Promise<Viewer | Refusal>;
+interface Identify {
+  user(request: FastifyRequest): Promise<Viewer | Refusal>;
+  apiKey(request: FastifyRequest): Promise<string | null>;
+}
 
 function checkWithSchemas(fastify: FastifyInstance) {
   fastify.setValidatorCompiler<z.ZodType>(({schema}) => input => {
@@ -33,6 +36,7 @@ async function guard(
   identify: Identify,
 ) {
   fastify.decorateRequest('caller', null);
+  fastify.decorateRequest('apiKeyId', null);
   fastify.addHook('onRoute', ({method, url, config}) => {
     if (!config?.access) {
       throw new Error(`${method} ${url} does not say who may call it`);
@@ -44,21 +48,33 @@ async function guard(
       throw new Refusal('https_required');
     }
     const {access = 'public'} = request.routeOptions.config;
-    if (access !== 'public') {
-      request.caller = await identify(request);
+    if (access === 'apiKey') {
+      request.apiKeyId = await identify.apiKey(request);
+    } else if (access !== 'public') {
+      request.caller = await identify.user(request);
     }
   });
   // Counted by user, so that a branch behind one address is not counted as one.
   await fastify.register(rateLimit, {
-    max: settings.requestsPerMinute,
+    max: ({apiKeyId}) =>
+      apiKeyId ? settings.apiKeyRequestsPerMinute : settings.requestsPerMinute,
     timeWindow: MINUTE_MS,
-    keyGenerator: ({caller, ip}) =>
-      !caller || caller instanceof Refusal ? ip : caller.id,
+    keyGenerator: ({apiKeyId, caller, ip}) =>
+      apiKeyId ?? (!caller || caller instanceof Refusal ? ip : caller.id),
     errorResponseBuilder: () => new Refusal('rate_limited'),
   });
   fastify.addHook('preParsing', async request => {
     const {access = 'public'} = request.routeOptions.config;
-    if (access !== 'public' && !access.includes(viewerOf(request).role)) {
+    if (access === 'apiKey' && !request.apiKeyId) {
+      throw new Refusal(
+        'unauthenticated',
+        'Send an active API key as a bearer token.',
+      );
+    }
+    if (
+      typeof access !== 'string' &&
+      !access.includes(viewerOf(request).role)
+    ) {
       throw new Refusal('forbidden');
     }
   });
@@ -79,6 +95,7 @@ export async function createHttp(
     trustProxy: trustedProxies,
     loggerInstance: services.log,
     exposeHeadRoutes: false,
+    return503OnClosing: false,
     requestTimeout: MINUTE_MS,
     frameworkErrors: sendRefusal,
   });
