@@ -1,0 +1,78 @@
+import {useTranslation} from 'react-i18next';
+import {useNow, useRecord, useServerCommand} from '@core/hooks';
+import {
+  AppText,
+  Button,
+  FieldError,
+  ListCard,
+  Pill,
+  Row,
+  useConfirm,
+  useToast,
+} from '@shared/components';
+import {useFormat} from '@shared/format';
+import {useErrorText} from '@shared/hooks/useErrorText';
+import {revokeApiKey, type ApiKey} from '@vereda/domain/integrations/apiKeys';
+import {MINUTE_MS} from '@vereda/domain/time/units';
+
+export function ApiKeyRow({apiKey}: {apiKey: ApiKey}) {
+  const {t} = useTranslation('integrations');
+  const {id, name, ending, status, createdAt, lastUsedAt} = apiKey;
+  const format = useFormat();
+  const now = useNow(MINUTE_MS);
+  const maker = useRecord('user', apiKey.createdBy);
+  const {run, error} = useServerCommand(revokeApiKey);
+  const errorText = useErrorText();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  async function revoke() {
+    const isSure = await confirm({
+      title: t('keys.revokeTitle', {name}),
+      message: t('keys.revokeMessage'),
+      confirmLabel: t('keys.revoke'),
+      danger: true,
+    });
+    if (isSure && (await run({params: {id}}))) {
+      toast(t('keys.revoked'));
+    }
+  }
+
+  const use = lastUsedAt
+    ? t('keys.used', {when: format.relative(lastUsedAt, now)})
+    : t('keys.unused');
+  const pills = {
+    active: <Pill tone={lastUsedAt ? 'success' : 'neutral'} label={use} />,
+    suspended: <Pill tone="warning" icon="pause" label={t('keys.suspended')} />,
+  };
+  return (
+    <ListCard
+      icon="key"
+      tone={status === 'active' ? 'accent' : 'neutral'}
+      title={name}
+      meta={t('keys.origin', {
+        ending,
+        day: format.day(createdAt),
+        maker: maker?.name ?? '',
+      })}>
+      {status === 'suspended' && (
+        <AppText variant="meta" tone="warning">
+          {t('keys.suspendedHint')}
+        </AppText>
+      )}
+      {status !== 'revoked' && (
+        <Row wrap justify="space-between">
+          {pills[status]}
+          <Button
+            compact
+            variant="quiet"
+            label={t('keys.revoke')}
+            aria-label={t('keys.revokeNamed', {name})}
+            onPress={revoke}
+          />
+        </Row>
+      )}
+      <FieldError error={error ? errorText(error) : undefined} />
+    </ListCard>
+  );
+}

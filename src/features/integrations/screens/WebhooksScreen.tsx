@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {AppText, EmptyState, ListCard, ListPage} from '@shared/components';
+import type {ScreenProps} from '@shared/types/navigation';
+import {MAX_WEBHOOKS} from '@vereda/domain/integrations/webhooks';
+import {Awaiting} from '../components/Awaiting';
+import {HealthPill} from '../components/HealthPill';
+import {StaleNotice} from '../components/StaleNotice';
+import {useWebhooks} from '../hooks/useWebhooks';
+import {shortAddress} from '../services/webhooks';
+
+export function WebhooksScreen({navigation}: ScreenProps<'Webhooks'>) {
+  const {t} = useTranslation('integrations');
+  const query = useWebhooks();
+  const webhooks = query.data?.webhooks ?? [];
+  const isFull = webhooks.length >= MAX_WEBHOOKS;
+  const add = {
+    icon: 'plus',
+    label: t('webhooks.add'),
+    onPress: () => navigation.navigate('WebhookForm', {}),
+  } as const;
+
+  return (
+    <ListPage
+      title={t('webhooks.title')}
+      action={webhooks.length > 0 && !isFull ? add : undefined}
+      before={query.error && <StaleNotice query={query} />}
+      items={webhooks}
+      keyOf={({id}) => id}
+      renderItem={webhook => (
+        <ListCard
+          icon="bolt"
+          tone="accent"
+          title={webhook.name}
+          meta={shortAddress(webhook.url).split('/')[0]}
+          pill={<HealthPill webhook={webhook} />}
+          onPress={() => navigation.navigate('Webhook', {id: webhook.id})}
+        />
+      )}
+      onRefresh={query.refetch}
+      empty={
+        <Awaiting query={query}>
+          <EmptyState
+            icon="bolt"
+            tone="accent"
+            title={t('webhooks.none')}
+            message={t('webhooks.noneHint')}
+            action={add}
+          />
+        </Awaiting>
+      }
+      after={
+        isFull && (
+          <AppText variant="meta" tone="secondary" align="center">
+            {t('webhooks.full', {most: MAX_WEBHOOKS})}
+          </AppText>
+        )
+      }
+    />
+  );
+}
