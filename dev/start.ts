@@ -6,6 +6,7 @@ import {startBackend} from './backend';
 import {createDatabaseIfMissing, devDatabaseUrl} from './database';
 import {servePreview} from './preview/host';
 import {isEmpty, runSample, seedHistory} from './sample';
+import {runSampleReceiver} from './sample/webhook';
 
 async function readPort(name: string, usual: number) {
   const port = Number(process.env[name] || usual);
@@ -51,6 +52,7 @@ async function start() {
   await seedIfEmpty(databaseUrl);
 
   const backend = await startBackend({databaseUrl, settings: {port}});
+  const receiver = await runSampleReceiver(backend);
   const stopSample = await runSample(backend);
   const preview = await servePreview(backend, previewPort);
 
@@ -59,6 +61,7 @@ async function start() {
 
   Preview  ${preview.resolvedUrls?.local[0]?.replace('127.0.0.1', 'localhost')}
   Server   https://localhost:${backend.server.port}
+  Webhooks ${receiver.url}
 
   Test logins:`);
   for (const {email, password, role, team} of accounts) {
@@ -75,6 +78,7 @@ async function start() {
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await Promise.all([stopSample(), preview.close()]);
   await backend.stop();
+  await receiver.close();
 }
 
 start().then(
