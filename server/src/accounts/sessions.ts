@@ -4,6 +4,7 @@ import {sql} from 'kysely';
 import {DAY_MS, HOUR_MS, MINUTE_MS, toInstant} from '@vereda/domain/time/units';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {pullChanges, pushItems} from '@vereda/domain/wire/sync';
+import {bearerOf} from '../platform/http/Api';
 import type {Services} from '../platform/subject';
 import type {Reader, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
@@ -80,8 +81,7 @@ export async function identify(
   request: FastifyRequest,
 ): Promise<Viewer | Refusal> {
   const {db, clock} = services;
-  const [, token] =
-    /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+  const token = bearerOf(request);
   const found =
     token &&
     (await db
