@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {PIECE_BYTES} from '@vereda/domain/wire/attachments';
 import {standingOf} from '@features/applicants/services/standing';
+import {reassignVisits} from '@features/supervision/services/reassignment';
 import {
   aJpeg,
   anApplicant,
@@ -126,12 +127,10 @@ const confirmVisit = onVisit((_world, {phone}, visit) =>
 
 const reassignVisit = onVisit((world, {phone}, {id}) => {
   const agentId = world.pick(world.agents).user.id;
-  save(
-    phone,
-    'reassignment',
-    {id: randomUUID(), appointmentId: id, agentId},
-    () => world.visits.set(id, agentId),
-  );
+  reassignVisits(phone.workspace, [id], agentId);
+  if (phone.isRunning) {
+    world.visits.set(id, agentId);
+  }
 });
 
 const noteOn = subjectType =>

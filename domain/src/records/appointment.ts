@@ -84,6 +84,6 @@ export const reassignmentSchema = z.object({
   id,
   appointmentId: id,
   agentId: id,
-  updatedAt: optional(instant),
+  ...editStamps,
 });
 export type Reassignment = z.infer<typeof reassignmentSchema>;

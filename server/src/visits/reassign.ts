@@ -1,4 +1,5 @@
 import type {Reassignment} from '@vereda/domain/records/appointment';
+import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {isUpcoming} from '@vereda/domain/visits/steps';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {moveNotes} from '../notes/holders';
@@ -70,7 +71,7 @@ async function move(
 async function carryOut(
   tx: Transaction,
   viewer: Viewer,
-  {id, appointmentId, agentId, updatedAt: at = tx.now}: Reassignment,
+  {id, appointmentId, agentId, edit, updatedAt: at = tx.now}: Reassignment,
 ) {
   const visit = await lockVisit(tx, appointmentId);
   if (!visit) {
@@ -78,7 +79,7 @@ async function carryOut(
   }
   const orders = await tx.db
     .selectFrom('reassignments')
-    .select(['id', 'at'])
+    .select(['id', 'at', 'edit'])
     .where(eb => eb.or({id, appointmentId}))
     .execute();
   if (orders.some(order => order.id === id)) {
@@ -90,7 +91,12 @@ async function carryOut(
   if (!visit.sealedDetails) {
     return new Refusal('erased');
   }
-  const isOvertaken = orders.some(order => order.at > at);
+  const isOvertaken = orders.some(order =>
+    isOlderEdit(
+      {updatedAt: at, edit},
+      {updatedAt: order.at, edit: order.edit ?? undefined},
+    ),
+  );
   if (!isOvertaken && agentId !== visit.agentId) {
     const refusal = isUpcoming(visit.status)
       ? (await readAssignees(tx, viewer))(agentId)
@@ -102,7 +108,7 @@ async function carryOut(
   }
   await tx.db
     .insertInto('reassignments')
-    .values({id, appointmentId, supervisorId: viewer.id, at})
+    .values({id, appointmentId, supervisorId: viewer.id, at, edit})
     .execute();
 }
 

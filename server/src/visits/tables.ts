@@ -43,6 +43,7 @@ declare module '../platform/database/connect' {
       id: string;
       appointmentId: string;
       supervisorId: string;
+      edit: NonNullable<Appointment['edit']> | null;
       at: string;
     };
   }
@@ -77,6 +78,7 @@ export const migrations = {
       id uuid primary key,
       appointment_id uuid not null references appointments,
       supervisor_id uuid not null,
+      edit jsonb,
       at timestamptz not null
     );
     create index on reassignments (appointment_id);

@@ -65,7 +65,9 @@ export class Records {
     const record = {
       ...edited,
       ...this.stampsAfter(
-        this.get(entity, edited.id) as EditStamps | undefined,
+        (this.get(entity, edited.id) ?? {
+          edit: (edited as EditStamps).edit,
+        }) as EditStamps,
       ),
     };
     this.enqueue(entity, edited.id, record);

@@ -8,12 +8,16 @@ export type TeamVisit = Appointment & {
 };
 
 export function reassignVisits(
-  {records, newId}: Workspace,
+  {records, vault, newId}: Workspace,
   appointmentIds: string[],
   agentId: string,
 ) {
+  // Orders leave the phone once taken, so their count is kept apart from them.
+  const given = vault.slot<number>('reassignmentCount');
+  const edit = {phone: vault.id, count: (given.get() ?? 0) + 1};
+  given.set(edit.count);
   for (const appointmentId of appointmentIds) {
-    records.save('reassignment', {id: newId(), appointmentId, agentId});
+    records.save('reassignment', {id: newId(), appointmentId, agentId, edit});
   }
 }
 
@@ -26,9 +30,7 @@ export function withUnsentOrders(
     .flatMap(({record, item}) =>
       record && 'appointmentId' in record && !item.isRefused ? record : [],
     )
-    .sort(
-      (a, b) => Date.parse(a.updatedAt ?? '') - Date.parse(b.updatedAt ?? ''),
-    );
+    .sort((a, b) => (a.edit?.count ?? 0) - (b.edit?.count ?? 0));
   if (orders.length === 0) {
     return visits;
   }
