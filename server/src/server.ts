@@ -93,14 +93,15 @@ export async function startServer(
     JOB_QUEUE_CONNECTIONS,
     ports.log,
   );
-  const jobs = await startJobs(jobPool, services);
+  const jobs =
+ settings.jobConcurrency > 0 ? await startJobs(jobPool, services) : undefined;
 
   return {
     port: (http.server.address() as AddressInfo).port,
     services,
     routes,
     async stop() {
-      await Promise.all([http.close(), jobs.stop()]);
+      await Promise.all([http.close(), jobs?.stop()]);
       await Promise.all([services.db.destroy(), jobPool.end()]);
     },
   };

@@ -1,10 +1,14 @@
 import {EventEmitter} from 'node:events';
 import {setImmediate as nextTurn} from 'node:timers/promises';
+import type {Device} from '@core/device';
 import type {HttpReply, HttpRequest} from '@core/device/system';
 import {Session} from '@core/session/Session';
 import {unsentWork} from '@core/sync/unsentWork';
+import type {Fix} from '@vereda/domain/records/values';
 import type {ServerAddress} from '../../dev/apiClient';
 import {emptyDisk, memoryDevice} from './memoryDevice';
+
+type Login = {email: string; password: string};
 
 /** The app's real core with no screens, on a phone whose every fault a test can cause. */
 export class TestPhone {
@@ -16,8 +20,8 @@ export class TestPhone {
   isDiskFull = false;
   isKeychainBroken = false;
   locationPermission = 'granted';
-  fix;
-  ciphers;
+  fix?: Fix;
+  ciphers?: Device['ciphers'];
   /** Setting it makes the clock wrong, and fires no timer. */
   clockErrorMs = 0;
   /** Called before every write to storage. It may kill the app. */
@@ -25,7 +29,7 @@ export class TestPhone {
   /** Stands between the app and the server. `deliver` makes the real call. */
   link = (_request: HttpRequest, deliver: () => Promise<HttpReply>) =>
     deliver();
-  session: Session;
+  session!: Session;
   server: ServerAddress & {isSilent?: boolean};
 
   private run = {isDead: true};
@@ -37,7 +41,7 @@ export class TestPhone {
     this.server = server;
   }
 
-  static async signedIn(server: ServerAddress, user) {
+  static async signedIn(server: ServerAddress, user: Login) {
     const phone = new TestPhone(server);
     await phone.launch();
     await phone.signIn(user);
@@ -49,7 +53,7 @@ export class TestPhone {
   }
 
   get workspace() {
-    return this.session.workspace;
+    return this.session.workspace!;
   }
 
   get records() {
@@ -78,7 +82,7 @@ export class TestPhone {
     this.timers.clear();
   }
 
-  async signIn({email, password}) {
+  async signIn({email, password}: Login) {
     await this.session.signIn(email, password);
     await this.settle();
   }

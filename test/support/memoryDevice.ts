@@ -10,13 +10,13 @@ export const emptyDisk = () => ({
   keychain: new Map<string, string>(),
 });
 
-const within = (maps, name) =>
-  maps.get(name) ?? maps.set(name, new Map()).get(name);
+const within = (maps: Map<string, Map<string, Uint8Array>>, name: string) =>
+  maps.get(name) ?? maps.set(name, new Map()).get(name)!;
 
 /** One run of the app on a test phone. Once it is dead, nothing that it does has any effect. */
 export function memoryDevice(phone: TestPhone, run: {isDead: boolean}): Device {
   const {disk} = phone;
-  const erase = change => {
+  const erase = (change: () => void) => {
     if (!run.isDead) {
       phone.beforeWrite();
     }
@@ -24,15 +24,15 @@ export function memoryDevice(phone: TestPhone, run: {isDead: boolean}): Device {
       change();
     }
   };
-  const write = change =>
+  const write = (change: () => void) =>
     erase(() => {
       if (phone.isDiskFull) {
         throw new Error('No space left on device');
       }
       change();
     });
-  const listen = (event, listener) => {
-    const whileAlive = value => run.isDead || listener(value);
+  const listen = <Value>(event: string, listener: (value: Value) => void) => {
+    const whileAlive = (value: Value) => run.isDead || listener(value);
     phone.events.on(event, whileAlive);
     return () => phone.events.off(event, whileAlive);
   };

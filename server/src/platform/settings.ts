@@ -14,8 +14,8 @@ const pemFile = z
   .refine(existsSync, 'names no file')
   .transform(path => readFileSync(path, 'utf8'));
 
-const count = (fallback: number) =>
-  z.coerce.number().int().min(1).default(fallback);
+const count = (fallback: number, least = 1) =>
+  z.coerce.number().int().min(least).default(fallback);
 
 const networks = z
   .string()
@@ -50,7 +50,7 @@ const environmentSchema = z
       error: 'must be an smtp:// or smtps:// address',
     }),
     MAIL_FROM: z.string('must be the sender of invitations'),
-    JOB_CONCURRENCY: count(8),
+    JOB_CONCURRENCY: count(8, 0),
     REQUESTS_PER_MINUTE: count(3000),
     API_KEY_REQUESTS_PER_MINUTE: count(120),
     WEBHOOK_ALLOWED_NETWORKS: networks.default([]),
@@ -75,6 +75,7 @@ export interface Settings {
   trustedProxies?: string;
   smtpUrl: string;
   mailFrom: string;
+  /** With 0, the process leaves every job to the others. */
   jobConcurrency: number;
   requestsPerMinute: number;
   apiKeyRequestsPerMinute: number;

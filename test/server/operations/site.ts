@@ -1,11 +1,8 @@
-import {execFileSync, spawn} from 'node:child_process';
 import {randomBytes, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import pg from 'pg';
-import {createCertificate, fetchTrusting} from '../../../dev/certificate';
+import {buildServer} from '../../../dev/builtServer';
+import {fetchTrusting} from '../../../dev/certificate';
 import {devEnvironment} from '../../../dev/backend';
 import {
   createDatabaseIfMissing,
@@ -16,17 +13,12 @@ import {startHttpCore} from '../../../dev/standIns/core/httpCore';
 import {startMailStandIn} from '../../../dev/standIns/mail';
 import {eventually} from '../../support/eventually';
 
-const ROOT = join(__dirname, '../../..');
-
 export const aMasterKey = () => randomBytes(32).toString('base64');
 
 /** The built server in a folder of its own, with an empty database, run as real processes. */
 export async function openSite() {
-  const folder = mkdtempSync(join(tmpdir(), 'vereda-site-'));
-  execFileSync(process.execPath, [join(ROOT, 'server/build.js'), folder]);
-  const certificate = await createCertificate();
-  writeFileSync(join(folder, 'key.pem'), certificate.key);
-  writeFileSync(join(folder, 'cert.pem'), certificate.cert);
+  const built = await buildServer();
+  const {folder, certificate} = built;
   const databaseUrl = siblingDatabaseUrl(
     `vereda_test_${randomUUID().slice(0, 8)}`,
   );
@@ -37,18 +29,12 @@ export async function openSite() {
 
   const environment = {
     ...devEnvironment(databaseUrl, mail.url),
-    TLS_KEY_FILE: 'key.pem',
-    TLS_CERT_FILE: 'cert.pem',
+    ...built.environment,
     LOG_LEVEL: 'info',
-    NODE_EXTRA_CA_CERTS: 'cert.pem',
-    NODE_PATH: join(ROOT, 'node_modules'),
   };
 
   function launch(args, changes = {}, input = '') {
-    const child = spawn(process.execPath, ['main.js', ...args], {
-      cwd: folder,
-      env: {...process.env, ...environment, ...changes},
-    });
+    const child = built.spawn(args, {...environment, ...changes});
     let output = '';
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', text => (output += text));
@@ -98,7 +84,7 @@ export async function openSite() {
         mail.close(),
         dropDatabase(databaseUrl),
       ]);
-      rmSync(folder, {recursive: true});
+      built.remove();
     },
   };
 }
