@@ -3,7 +3,7 @@ import type {Applicant} from '@vereda/domain/records/applicant';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
-import {anyOf, byId} from '../platform/database/rows';
+import {anyOf} from '../platform/database/rows';
 import {streamsOf} from '../platform/feed/streams';
 import type {Keyring} from '../platform/sealing/keyring';
 import type {Reader, Transaction} from '../platform/transaction';
@@ -59,33 +59,23 @@ export async function lockApplicants(
   viewer: Viewer,
   ids: string[],
 ) {
-  const rows = byId(
-    await tx.db
-      .selectFrom('applicants')
-      .select([
-        'id',
-        'createdBy',
-        'wrappedKey',
-        isKnownTo(viewer).as('isKnown'),
-      ])
-      .where('id', '=', anyOf(ids))
-      .orderBy('id')
-      .forShare()
-      .execute(),
-  );
-  return (id: string): ApplicantKey | Refusal => {
-    const row = rows.get(id);
-    if (!row) {
-      return new Refusal(
-        'missing_parent',
-        'The applicant has not arrived yet.',
-      );
-    }
-    if (!row.isKnown) {
-      return new Refusal('forbidden');
-    }
-    return row.wrappedKey
-      ? {key: tx.keyring.unwrap(row.wrappedKey, id), createdBy: row.createdBy}
-      : new Refusal('erased');
-  };
+  const rows = await tx.db
+    .selectFrom('applicants')
+    .select(['id', 'createdBy', 'wrappedKey', isKnownTo(viewer).as('isKnown')])
+    .where('id', '=', anyOf(ids))
+    .orderBy('id')
+    .forShare()
+    .execute();
+  const found = new Map<string, ApplicantKey | Refusal>();
+  for (const {id, createdBy, wrappedKey, isKnown} of rows) {
+    found.set(
+      id,
+      isKnown && wrappedKey
+        ? {key: tx.keyring.unwrap(wrappedKey, id), createdBy}
+        : new Refusal(isKnown ? 'erased' : 'forbidden'),
+    );
+  }
+  return (id: string) =>
+    found.get(id) ??
+    new Refusal('missing_parent', 'The applicant has not arrived yet.');
 }

@@ -4,19 +4,21 @@ import {anyOf, byId, saveRows} from '../platform/database/rows';
 import type {Transaction} from '../platform/transaction';
 import type {Captured} from './capture';
 
-/** Keeps the rows of expected attachments in step with a batch of applications. */
-export async function openAttachmentList(tx: Transaction, sent: Application[]) {
-  const stored = await tx.db
+async function readStored(tx: Transaction, sent: Application[], storedIds: string[]) {
+  const ids = sent.flatMap(({attachments}) => attachments.map(({id}) => id));
+  if (ids.length === 0 && storedIds.length === 0) {
+    return [];
+  }
+  return tx.db
     .selectFrom('attachments')
     .selectAll()
-    .where(eb =>
-      eb('applicationId', '=', anyOf(sent.map(({id}) => id))).or(
-        'id',
-        '=',
-        anyOf(sent.flatMap(({attachments}) => attachments.map(({id}) => id))),
-      ),
-    )
+    .where(eb => eb('applicationId', '=', anyOf(storedIds)).or('id', '=', anyOf(ids)))
     .execute();
+}
+
+/** Keeps the rows of expected attachments in step with a batch of applications. */
+export async function openAttachmentList(tx: Transaction, sent: Application[], storedIds: string[]) {
+  const stored = await readStored(tx, sent, storedIds);
   const storedById = byId(stored);
   const owners = new Map(
     stored.map(({id, applicationId}) => [id, applicationId]),

@@ -26,6 +26,41 @@ export interface Captured {
   attachments: Attachment[];
 }
 
+/** What goes into a row that depends on whether it is a draft. */
+interface Contents {
+  form: Parameters<typeof sealedForm.seal>[2];
+  attachments: Attachment[];
+  figures?: ReturnType<typeof figuresOf>;
+}
+
+const draftContents = ({answers, typed, step, attachments}: Application): Contents => ({
+  form: {answers, typed, step},
+  attachments,
+});
+
+function checkedContents(
+  sent: Application,
+  submittedAt: string,
+  {template, institution}: Circumstances,
+): Contents | Refusal {
+  const {answers, attachments, problems} = checkAnswers(template, sent, {
+    today: dayOf(submittedAt, institution.timeZone),
+    currencyDecimals: institution.currencyDecimals,
+  });
+  if (problems.length > 0) {
+    return new Refusal(
+      'invalid_answers',
+      problems.map(problem => `${problem.key}: ${problem.code}`).join('; '),
+    );
+  }
+  const {submitLat, submitLng} = sent;
+  return {
+    form: {answers, submitLat, submitLng},
+    attachments,
+    figures: figuresOf(template, answers),
+  };
+}
+
 /** Checks what an agent sent against its own template version, and seals it as a row. */
 export function capture(
   sent: Application,
@@ -47,60 +82,41 @@ export function capture(
     submittedAt = updatedAt,
     createdAt = submittedAt,
   } = sent;
-  const row = {
-    id,
-    applicantId: sent.applicantId,
-    productId: template.productId,
-    templateId: template.id,
-    templateVersion: template.version,
-    agentId,
-    attempt: sent.attempt,
-    replaces: sent.replaces ?? null,
-    createdAt,
-    syncedAt: now,
-  };
-
-  if (sent.status === 'draft') {
-    const {answers, typed, step, attachments} = sent;
-    return {
-      attachments,
-      row: {
-        ...row,
-        status: 'draft',
-        timeline: JSON.stringify([{step: 'draft', at: createdAt}]),
-        sealedForm: sealedForm.seal(key, id, {answers, typed, step}),
-        updatedAt,
-        edit: sent.edit,
-      },
-    };
+  const isDraft = sent.status === 'draft';
+  const contents = isDraft
+    ? draftContents(sent)
+    : checkedContents(sent, submittedAt, circumstances);
+  if (contents instanceof Refusal) {
+    return contents;
   }
-
-  const {answers, attachments, problems} = checkAnswers(template, sent, {
-    today: dayOf(submittedAt, institution.timeZone),
-    currencyDecimals: institution.currencyDecimals,
-  });
-  if (problems.length > 0) {
-    return new Refusal(
-      'invalid_answers',
-      problems.map(problem => `${problem.key}: ${problem.code}`).join('; '),
-    );
+  const {form, attachments, figures} = contents;
+  const timeline: TimelineEntry[] = [{step: 'draft', at: createdAt}];
+  if (!isDraft) {
+    timeline.push({step: 'queued', at: submittedAt}, {step: 'submitted', at: now});
   }
-  const timeline: TimelineEntry[] = [
-    {step: 'draft', at: createdAt},
-    {step: 'queued', at: submittedAt},
-    {step: 'submitted', at: now},
-  ];
-  const {submitLat, submitLng} = sent;
   return {
     attachments,
     row: {
-      ...row,
-      ...figuresOf(template, answers),
-      status: 'submitted',
+      id,
+      applicantId: sent.applicantId,
+      productId: template.productId,
+      templateId: template.id,
+      templateVersion: template.version,
+      agentId,
+      status: isDraft ? 'draft' : 'submitted',
+      attempt: sent.attempt,
+      replaces: sent.replaces ?? null,
       timeline: JSON.stringify(timeline),
-      sealedForm: sealedForm.seal(key, id, {answers, submitLat, submitLng}),
-      submittedAt,
-      updatedAt: now,
+      sealedForm: sealedForm.seal(key, id, form),
+      amount: figures?.amount ?? null,
+      term: figures?.term ?? null,
+      numbers: figures?.numbers ?? null,
+      choices: figures?.choices ?? null,
+      createdAt,
+      submittedAt: isDraft ? null : submittedAt,
+      syncedAt: now,
+      updatedAt: isDraft ? updatedAt : now,
+      edit: (isDraft && sent.edit) || null,
     },
   };
 }

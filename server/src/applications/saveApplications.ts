@@ -2,6 +2,7 @@ import {judgeArrival} from '@vereda/domain/applications/arrival';
 import type {Application} from '@vereda/domain/records/application';
 import {Refusal, type ErrorCode} from '@vereda/domain/wire/errors';
 import {lockApplicants} from '../applicants/store';
+import {lineUp} from '../coreBanking/lineUp';
 import {readInstitution} from '../institution/settings';
 import {anyOf, byId, saveRows} from '../platform/database/rows';
 import type {Apply, Refusals} from '../platform/subject';
@@ -56,7 +57,7 @@ async function openBatch(tx: Transaction, viewer: Viewer, sent: Application[]) {
     replaced: new Set(
       rows.filter(row => row.status !== 'draft').map(row => row.replaces),
     ),
-    attachments: await openAttachmentList(tx, sent),
+    attachments: await openAttachmentList(tx, sent, rows.map(({id}) => id)),
     deleted: await findDeletedDrafts(tx, viewer, sent),
   };
 }
@@ -135,9 +136,10 @@ function judge(sent: Application, batch: Batch): Verdict {
       'The form’s version has not been published here.',
     );
   }
+  const {agentId, institution, now} = batch;
   const captured =
     checkReplacing(sent, batch) ??
-    capture(sent, {...batch, template, key: applicant.key});
+    capture(sent, {agentId, institution, now, template, key: applicant.key});
   return captured instanceof Refusal
     ? captured
     : (batch.attachments.claim(captured) ?? captured);
@@ -151,6 +153,7 @@ async function store(tx: Transaction, batch: Batch, captured: Captured[]) {
     batch.stored,
   );
   await batch.attachments.save(captured);
+  const complete: Captured['row'][] = [];
   for (const application of captured) {
     const {id, agentId, applicantId, status, replaces} = application.row;
     const applicant = batch.applicantOf(applicantId);
@@ -171,9 +174,10 @@ async function store(tx: Transaction, batch: Batch, captured: Captured[]) {
       await markReplaced(tx, original, id);
     }
     if (batch.attachments.hasAllOf(application)) {
-      tx.enqueue('qualify', {applicationId: id});
+      complete.push(application.row);
     }
   }
+  await lineUp(tx, complete);
 }
 
 const saveSet: Apply<Application> = async (tx, viewer, sent) => {

@@ -17,8 +17,9 @@ declare module '../platform/database/connect' {
     /** An application's dealings with the core. */
     coreCases: {
       applicationId: string;
-      /** These two say where it was last sent, and so where its account may be. */
+      /** Whose line it stands in, or last stood in. */
       connectionId: string | null;
+      /** Set before it is first sent. With the connection, says where its account may be. */
       productType: ProductType | null;
       /** Names the worker that has it, until `dueAt`. */
       lease: string | null;

@@ -1,6 +1,7 @@
 import {
   ENTITIES,
   parentsFirst,
+  type AnyRecord,
   type Entity,
 } from '@vereda/domain/sync/entities';
 import {correctStamps, type ClockReadings} from '@vereda/domain/sync/stamps';
@@ -11,6 +12,7 @@ import {
   type SyncResult,
 } from '@vereda/domain/wire/sync';
 import {sql} from 'kysely';
+import {z} from 'zod';
 import {invalidRequest} from '../platform/http/refusals';
 import type {Apply, Services} from '../platform/subject';
 import type {Viewer} from '../platform/viewer';
@@ -21,24 +23,28 @@ interface Edit {
   record: {id: string};
 }
 
+const itemSchema = z.compile(syncItemSchema);
+const recordSchemas: {[E in Entity]?: z.ZodType<AnyRecord>} = {};
+const recordSchema = (entity: Entity) =>
+  (recordSchemas[entity] ??= z.compile(ENTITIES[entity].schema));
+
 function readEdit(
   sent: unknown,
   viewer: Viewer,
   clocks: ClockReadings,
 ): Edit | Refusal {
-  const item = syncItemSchema.safeParse(sent);
+  const item = itemSchema.safeParse(sent);
   if (item.error) {
     return invalidRequest(item.error);
   }
   const {entity, entityId, op, data} = item.data;
-  const {schema, writers} = ENTITIES[entity];
-  if (!writers.includes(viewer.role)) {
+  if (!ENTITIES[entity].writers.includes(viewer.role)) {
     return new Refusal('forbidden');
   }
   if (op === 'delete') {
     return {entity, op, record: {id: entityId}};
   }
-  const record = schema.safeParse(data);
+  const record = recordSchema(entity).safeParse(data);
   if (record.error) {
     return invalidRequest(record.error);
   }
