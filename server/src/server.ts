@@ -94,7 +94,9 @@ export async function startServer(
     ports.log,
   );
   const jobs =
- settings.jobConcurrency > 0 ? await startJobs(jobPool, services) : undefined;
+    settings.jobConcurrency > 0
+      ? await startJobs(jobPool, services)
+      : undefined;
 
   return {
     port: (http.server.address() as AddressInfo).port,

@@ -161,7 +161,7 @@ export class TestPhone {
       return new Promise<HttpReply>(() => {});
     }
     const delivery = this.server
-      .fetch(url, {method, headers, body})
+      .fetch(url, {method, headers, body: body as BodyInit})
       .then(async reply => ({
         status: reply.status,
         redirected: reply.redirected,

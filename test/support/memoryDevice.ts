@@ -105,5 +105,5 @@ export function memoryDevice(phone: TestPhone, run: {isDead: boolean}): Device {
       track: async (_notice, onFix) => listen('fix', onFix),
       batteryPercent: async () => 80,
     },
-  } as Device;
+  } as Partial<Device> as Device;
 }

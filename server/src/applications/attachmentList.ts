@@ -4,7 +4,11 @@ import {anyOf, byId, saveRows} from '../platform/database/rows';
 import type {Transaction} from '../platform/transaction';
 import type {Captured} from './capture';
 
-async function readStored(tx: Transaction, sent: Application[], storedIds: string[]) {
+async function readStored(
+  tx: Transaction,
+  sent: Application[],
+  storedIds: string[],
+) {
   const ids = sent.flatMap(({attachments}) => attachments.map(({id}) => id));
   if (ids.length === 0 && storedIds.length === 0) {
     return [];
@@ -12,12 +16,18 @@ async function readStored(tx: Transaction, sent: Application[], storedIds: strin
   return tx.db
     .selectFrom('attachments')
     .selectAll()
-    .where(eb => eb('applicationId', '=', anyOf(storedIds)).or('id', '=', anyOf(ids)))
+    .where(eb =>
+      eb('applicationId', '=', anyOf(storedIds)).or('id', '=', anyOf(ids)),
+    )
     .execute();
 }
 
 /** Keeps the rows of expected attachments in step with a batch of applications. */
-export async function openAttachmentList(tx: Transaction, sent: Application[], storedIds: string[]) {
+export async function openAttachmentList(
+  tx: Transaction,
+  sent: Application[],
+  storedIds: string[],
+) {
   const stored = await readStored(tx, sent, storedIds);
   const storedById = byId(stored);
   const owners = new Map(

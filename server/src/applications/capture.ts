@@ -33,7 +33,12 @@ interface Contents {
   figures?: ReturnType<typeof figuresOf>;
 }
 
-const draftContents = ({answers, typed, step, attachments}: Application): Contents => ({
+const draftContents = ({
+  answers,
+  typed,
+  step,
+  attachments,
+}: Application): Contents => ({
   form: {answers, typed, step},
   attachments,
 });
@@ -66,7 +71,7 @@ export function capture(
   sent: Application,
   circumstances: Circumstances,
 ): Captured | Refusal {
-  const {agentId, key, template, institution, now} = circumstances;
+  const {agentId, key, template, now} = circumstances;
   if (
     template.productId !== sent.productId ||
     template.version !== sent.templateVersion
@@ -92,7 +97,10 @@ export function capture(
   const {form, attachments, figures} = contents;
   const timeline: TimelineEntry[] = [{step: 'draft', at: createdAt}];
   if (!isDraft) {
-    timeline.push({step: 'queued', at: submittedAt}, {step: 'submitted', at: now});
+    timeline.push(
+      {step: 'queued', at: submittedAt},
+      {step: 'submitted', at: now},
+    );
   }
   return {
     attachments,

@@ -57,7 +57,11 @@ async function openBatch(tx: Transaction, viewer: Viewer, sent: Application[]) {
     replaced: new Set(
       rows.filter(row => row.status !== 'draft').map(row => row.replaces),
     ),
-    attachments: await openAttachmentList(tx, sent, rows.map(({id}) => id)),
+    attachments: await openAttachmentList(
+      tx,
+      sent,
+      rows.map(({id}) => id),
+    ),
     deleted: await findDeletedDrafts(tx, viewer, sent),
   };
 }
