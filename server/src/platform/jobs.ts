@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {
   Logger,
   parseCronItems,
@@ -8,6 +9,8 @@ import {
 import type pg from 'pg';
 import {describeError, type Log} from './log';
 import type {Services} from './subject';
+
+const RESTART_AFTER_MS = 1000;
 
 const workerOptions = (pgPool: pg.Pool, log: Log) => ({
   pgPool,
@@ -21,7 +24,7 @@ const workerOptions = (pgPool: pg.Pool, log: Log) => ({
 export const migrateJobs = (pool: pg.Pool, log: Log) =>
   runMigrations(workerOptions(pool, log));
 
-export function startJobs(pool: pg.Pool, services: Services) {
+function startRunner(pool: pg.Pool, services: Services) {
   const {subjects} = services;
   const taskList: TaskList = {};
   for (const [name, job] of subjects.flatMap(subject =>
@@ -50,4 +53,34 @@ export function startJobs(pool: pg.Pool, services: Services) {
       })),
     ),
   });
+}
+
+/** A runner ends itself when it loses the database in mid-job, so another takes its place. */
+export async function startJobs(pool: pg.Pool, services: Services) {
+  let isWanted = true;
+  let runner = await startRunner(pool, services);
+  // It refuses when it has stopped already.
+  const stopRunner = () => runner.stop().catch(() => {});
+
+  async function keepRunning() {
+    await runner.promise;
+    while (isWanted) {
+      services.log.warn('restarting jobs');
+      await sleep(RESTART_AFTER_MS);
+      try {
+        runner = await startRunner(pool, services);
+        await (isWanted ? runner.promise : stopRunner());
+      } catch (err) {
+        services.log.error({err}, 'jobs did not restart');
+      }
+    }
+  }
+  const ended = keepRunning();
+
+  return {
+    async stop() {
+      isWanted = false;
+      await Promise.all([stopRunner(), ended]);
+    },
+  };
 }

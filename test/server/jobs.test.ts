@@ -1,0 +1,26 @@
+import {sql} from 'kysely';
+import {createLog} from '@vereda/server/platform/log';
+import {eventually} from '../support/eventually';
+import {startLender} from '../support/lender';
+
+let lender;
+afterEach(() => lender.stop());
+
+test('jobs go on after the database fails just as one is finishing', async () => {
+  let logged = '';
+  const log = createLog('warn', {write: line => (logged += line)});
+  lender = await startLender({ports: {log}});
+  const run = statements =>
+    sql.raw(statements).execute(lender.server.services.db);
+  await lender.connectCore();
+  const template = await lender.publishForm();
+
+  await run(`create trigger failing before delete on graphile_worker._private_jobs
+    execute function refuse_change()`);
+  await lender.submit(template);
+  await eventually(() => logged.includes('Failed to complete jobs'));
+  await run('drop trigger failing on graphile_worker._private_jobs');
+
+  await lender.untilStatus(await lender.submit(template), 'approved');
+  expect(lender.core.accounts).toHaveLength(2);
+});
