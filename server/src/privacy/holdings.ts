@@ -30,9 +30,11 @@ export async function idHashOf({db}: Reader, applicantId: string) {
 async function holdingsOf(
   reader: Reader,
   idHash: Buffer,
+  leadingId?: string,
 ): Promise<Holdings | undefined> {
   const {db, keyring} = reader;
   const rows = await applicantsWith(reader, idHash).execute();
+  rows.sort((a, b) => Number(b.id === leadingId) - Number(a.id === leadingId));
   const applicants = rows.map(row => toApplicant(keyring, row));
   if (!applicants[0]) {
     return undefined;
@@ -88,7 +90,7 @@ export async function review(tx: Transaction, viewer: Viewer, id: string) {
   const holdings =
     status === 'open' &&
     subjectType === 'applicant' &&
-    (await holdingsOf(tx, await idHashOf(tx, subjectId)));
+    (await holdingsOf(tx, await idHashOf(tx, subjectId), subjectId));
   if (!holdings) {
     throw new Refusal('wrong_state');
   }
