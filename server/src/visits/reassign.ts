@@ -79,11 +79,14 @@ async function carryOut(
   }
   const orders = await tx.db
     .selectFrom('reassignments')
-    .select(['id', 'at', 'edit'])
+    .select(['id', 'at', 'edit', 'supervisorId'])
     .where(eb => eb.or({id, appointmentId}))
     .execute();
-  if (orders.some(order => order.id === id)) {
-    return;
+  const taken = orders.find(order => order.id === id);
+  if (taken) {
+    return taken.supervisorId === viewer.id
+      ? undefined
+      : new Refusal('forbidden');
   }
   if (!viewer.agentIds.includes(visit.agentId)) {
     return outOfScope(viewer, visit);
