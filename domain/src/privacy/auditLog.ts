@@ -58,7 +58,7 @@ export const isAuditAction = (action: string): action is AuditAction =>
 const auditEntrySchema = z.object({
   seq: z.int(),
   at: instant,
-  /** A user or an API key. Absent for a stranger, or the server's operator. */
+  /** Absent for a stranger, or the server's operator. */
   actorId: optional(id),
   // Any text, so that a phone can list an action that is newer than it is.
   action: z.string(),

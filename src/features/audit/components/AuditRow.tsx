@@ -39,7 +39,7 @@ export function AuditRow({entry}: {entry: AuditEntry}) {
   const isFailure = action === 'signInFailed';
   const topic = isKnown ? TOPIC_OF[action] : 'setup';
   const who = actorId
-    ? (actor?.name ?? t('actors.apiKey', {id: shortId(actorId)}))
+    ? (actor?.name ?? shortId(actorId))
     : t(isFailure ? 'actors.stranger' : 'actors.operator');
 
   return (

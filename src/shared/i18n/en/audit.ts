@@ -10,7 +10,6 @@ export const audit = {
   },
   byLine: '{{time}} · by {{who}}',
   actors: {
-    apiKey: 'API key {{id}}',
     stranger: 'someone unknown',
     operator: 'the server’s operator',
   },

@@ -13,7 +13,6 @@ export const audit: Translation<typeof english> = {
   },
   byLine: '{{time}} · por {{who}}',
   actors: {
-    apiKey: 'la clave de API {{id}}',
     stranger: 'un desconocido',
     operator: 'el operador del servidor',
   },
