@@ -12,6 +12,7 @@ export const MARKS = {
   visitAddress: 'Behind the Yaguarundi mill',
   cancelReason: 'In hospital at Zarzalito',
   decisionReason: 'Arrears with Cooperativa Uxmal',
+  rejectionReason: 'She guarantees Eustaquio’s loan',
   place: '2.19876543',
 };
 
@@ -28,7 +29,7 @@ export const MARKED_PERSON = {
 export const MARKED_FORM = {
   fields: [
     AMOUNT_FIELD,
-    {key: 'trade', label: 'Trade', type: 'text'},
+    {key: 'trade', label: 'Trade', type: 'text', coreField: 'trade'},
     {key: 'card', label: 'ID card', type: 'photo'},
   ],
 };

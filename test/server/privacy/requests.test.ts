@@ -114,11 +114,17 @@ test('a look-up takes the whole ID number however it is typed, and every try is 
 test('an administrator sees whom a request is about only while it is open', async () => {
   const {agent, admin} = lender;
   const applicant = await newApplicant();
-  await newApplicant({id: '00000000-0000-4000-8000-0000000000aa', idNumber: applicant.idNumber, fullName: 'Another'});
+  await newApplicant({
+    id: '00000000-0000-4000-8000-0000000000aa',
+    idNumber: applicant.idNumber,
+    fullName: 'Another',
+  });
   const {id} = await ask(agent, applicant);
   const review = () => admin.call(reviewDeletionRequest, {params: {id}});
 
-  expect(await review()).toMatchObject({names: [applicant.fullName, 'Another']});
+  expect(await review()).toMatchObject({
+    names: [applicant.fullName, 'Another'],
+  });
   await close(admin, {id}, REJECTION);
   await expect(review()).rejects.toMatchObject({code: 'wrong_state'});
 });
