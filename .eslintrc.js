@@ -56,7 +56,61 @@ const importDirections = [
   })),
 ];
 
-const missingInHermes = 'Hermes does not have it.';
+// These work in Chromium or Node, so no test would catch them.
+const NOT_ON_PHONES = {
+  globals: [
+    'Buffer',
+    'FinalizationRegistry',
+    'Iterator',
+    'TextDecoder',
+    'URL',
+    'crypto',
+    'structuredClone',
+  ],
+  statics: {
+    AbortSignal: ['abort', 'any', 'timeout'],
+    Error: ['isError'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Math: ['sumPrecise'],
+    Object: ['groupBy'],
+    Promise: ['withResolvers'],
+  },
+  methods: [
+    'formatToParts',
+    'isDisjointFrom',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isWellFormed',
+    'symmetricDifference',
+    'throwIfAborted',
+    'toSorted',
+    'toWellFormed',
+  ],
+  syntax: [
+    // The methods of sets whose names zod also uses.
+    'MemberExpression.callee[property.name=/^(union|intersection|difference)$/][object.name!="z"]',
+    // Iterator helpers, as in `map.values().filter()`.
+    'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(values|entries)$/]',
+    'Literal[regex.flags=/v/]',
+    // Flags within a pattern, as in `(?i:a)`.
+    'Literal[regex.pattern=/[(][?][ims-]+:/]',
+  ],
+};
+
+const notOnPhones = use => ({
+  ...use,
+  message: 'On a phone, it is missing or incomplete.',
+});
 
 module.exports = {
   root: true,
@@ -85,23 +139,20 @@ module.exports = {
         'no-restricted-globals': [
           'error',
           {name: '__DEV__', message: 'An entry point hands in what differs.'},
-          ...['Buffer', 'TextDecoder', 'crypto', 'structuredClone'].map(
-            name => ({name, message: missingInHermes}),
-          ),
+          ...NOT_ON_PHONES.globals.map(name => notOnPhones({name})),
         ],
         'no-restricted-properties': [
           'error',
           ...[
-            {object: 'AbortSignal', property: 'timeout'},
-            {object: 'Intl', property: 'DisplayNames'},
-            {object: 'Intl', property: 'ListFormat'},
-            {object: 'Intl', property: 'PluralRules'},
-            {object: 'Intl', property: 'RelativeTimeFormat'},
-            {object: 'Intl', property: 'Segmenter'},
-            {object: 'Intl', property: 'supportedValuesOf'},
-            {property: 'formatToParts'},
-            {property: 'toSorted'},
-          ].map(use => ({...use, message: missingInHermes})),
+            ...Object.entries(NOT_ON_PHONES.statics).flatMap(
+              ([object, names]) => names.map(property => ({object, property})),
+            ),
+            ...NOT_ON_PHONES.methods.map(property => ({property})),
+          ].map(notOnPhones),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          ...NOT_ON_PHONES.syntax.map(selector => notOnPhones({selector})),
         ],
       },
     },
@@ -114,7 +165,7 @@ module.exports = {
           {
             patterns: [
               {group: DEVICE_LIBRARIES, message: 'Go through the Device.'},
-              {group: ['node:*'], message: missingInHermes},
+              notOnPhones({group: ['node:*']}),
             ],
           },
         ],
