@@ -36,7 +36,9 @@ function follow(client) {
     if (reset) {
       held.clear();
     }
-    changes.forEach(({entityId, data}) => held.set(entityId, data));
+    changes
+      .filter(({entity}) => entity === 'user' || entity === 'team')
+      .forEach(({entityId, data}) => held.set(entityId, data));
     return inIdOrder([...held.values()].filter(Boolean));
   };
 }

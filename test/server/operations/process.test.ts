@@ -216,7 +216,7 @@ it('finishes the request in hand when it is told to stop', async () => {
 });
 
 it('limits each user’s requests a minute, but not health checks', async () => {
-  const {admin} = await serveWithAdmin({REQUESTS_PER_MINUTE: '10'});
+  const {server, admin} = await serveWithAdmin({REQUESTS_PER_MINUTE: '10'});
   expect(await tally(times(15, () => tryToken(admin)))).toEqual({
     ok: 10,
     rate_limited: 5,
