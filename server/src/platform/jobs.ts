@@ -4,6 +4,7 @@ import {
   parseCronItems,
   run,
   runMigrations,
+  type Runner,
   type TaskList,
 } from 'graphile-worker';
 import type pg from 'pg';
@@ -55,32 +56,41 @@ function startRunner(pool: pg.Pool, services: Services) {
   });
 }
 
-/** A runner ends itself when it loses the database in mid-job, so another takes its place. */
+/** A runner shuts itself down when it loses the database in mid-job, so another takes its place. */
 export async function startJobs(pool: pg.Pool, services: Services) {
+  const {log} = services;
   let isWanted = true;
-  let runner = await startRunner(pool, services);
-  // It refuses when it has stopped already.
-  const stopRunner = () => runner.stop().catch(() => {});
+  let runner: Runner | undefined;
+  let replacing: Promise<void> | undefined;
 
-  async function keepRunning() {
-    await runner.promise;
-    while (isWanted) {
-      services.log.warn('restarting jobs');
-      await sleep(RESTART_AFTER_MS);
-      try {
-        runner = await startRunner(pool, services);
-        await (isWanted ? runner.promise : stopRunner());
-      } catch (err) {
-        services.log.error({err}, 'jobs did not restart');
-      }
+  async function start() {
+    const started = await startRunner(pool, services);
+    runner = started;
+    started.events.once('pool:gracefulShutdown', () => {
+      replacing = isWanted ? replace(started) : undefined;
+    });
+  }
+
+  async function replace(broken: Runner) {
+    runner = undefined;
+    log.warn('restarting jobs');
+    await sleep(RESTART_AFTER_MS);
+    // This ends its schedules. It may never settle, or refuse because it has stopped.
+    broken.stop().catch(() => {});
+    while (isWanted && !runner) {
+      await start().catch(err => {
+        log.error({err}, 'jobs did not restart');
+        return sleep(RESTART_AFTER_MS);
+      });
     }
   }
-  const ended = keepRunning();
 
+  await start();
   return {
     async stop() {
       isWanted = false;
-      await Promise.all([stopRunner(), ended]);
+      await replacing;
+      await runner?.stop();
     },
   };
 }
