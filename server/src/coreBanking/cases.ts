@@ -86,16 +86,18 @@ export async function wake(
   ids.forEach(applicationId => tx.enqueue('qualify', {applicationId}));
 }
 
-/** An open application with nothing due lost its job to a killed worker, or lacks files. */
+/**
+ * An open application with nothing due lost its job to a killed worker, or lacks files.
+ * `not exists` would let the planner compare every pair after a burst outdates its statistics.
+ */
 const adoptStrays = (tx: Transaction) =>
   sql`
     insert into core_cases (application_id, due_at)
     select id, updated_at from applications
     where status in ('submitted', 'qualifying', 'referred')
       and updated_at <= ${toInstant(Date.parse(tx.now) - LEASE_MS)}
-      and not exists (
-        select from core_cases where application_id = id and due_at is not null
-      )
+      and (select due_at from core_cases where application_id = id) is null
+    limit ${UNASSIGNED_AT_ONCE}
     on conflict (application_id) do update
       set due_at = coalesce(core_cases.due_at, excluded.due_at)
   `.execute(tx.db);
