@@ -219,3 +219,33 @@ test('a draft can be deleted, and its product renamed and withdrawn', async ({
     ]);
   expect(await storedForm(lender)).toBeUndefined();
 });
+
+test('a long form is drawn as it is scrolled, and its last field can be edited', async ({
+  lender,
+  openPhone,
+}) => {
+  const sections = Array.from({length: 8}, (_, part) => ({
+    key: `part${part}`,
+    title: `Part ${part}`,
+    fields: Array.from({length: 20}, (__, place) => ({
+      key: `question${part * 20 + place}`,
+      label: `Question ${part * 20 + place}`,
+      type: 'text',
+      required: false,
+    })),
+  }));
+  await aSavedDraft(lender, {sections});
+  const phone = await openDraft(await openPhone(lender.admin));
+  await phone.see('Question 0');
+  await phone.seeNo('Question 159');
+
+  await phone.text('Question 0').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 1500);
+    expect(await phone.text('Question 159').count()).toBe(1);
+  }).toPass({intervals: [100]});
+  await phone.press(/^Question 159/);
+  await phone.fill('Label', 'Last question');
+  await saveSheet(phone, 'Save field');
+  await expect(phone.text('Last question')).toBeInViewport();
+});

@@ -7,8 +7,6 @@ import type {FormTemplate} from '@vereda/domain/records/formTemplate';
 import {retireTemplate} from '@vereda/domain/wire/templates';
 import {useStartDraft} from '../hooks/useStartDraft';
 import {standingOf} from '../services/drafts';
-import {RuleList} from './editor/RuleList';
-import {SectionList} from './editor/SectionList';
 import {Workbench} from './Workbench';
 
 interface VersionViewProps {
@@ -57,8 +55,6 @@ export function VersionView({title, template, onMoved}: VersionViewProps) {
       title={title}
       subtitle={`${t('version.name', {version})} · ${t(`version.${standingOf(template, templates)}`)}`}
       content={template}
-      fields={<SectionList content={template} />}
-      rules={<RuleList content={template} />}
       footer={
         <>
           {retiring.error && (

@@ -5,6 +5,9 @@ import {GroupLabel, Page, SegmentedControl} from '@shared/components';
 import {colors, radius, spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import type {FormContent} from '@vereda/domain/forms/fields';
+import type {Editor} from '../services/editor';
+import {RuleList} from './editor/RuleList';
+import {SectionList} from './editor/SectionList';
 import {FormPreview} from './FormPreview';
 
 const PANES = ['fields', 'rules', 'preview'] as const;
@@ -14,16 +17,15 @@ interface WorkbenchProps {
   subtitle: string;
   right?: ReactNode;
   content: FormContent;
-  fields: ReactNode;
-  rules: ReactNode;
+  /** With no editor, it only shows. */
+  editor?: Editor;
   footer: ReactNode;
 }
 
 /** A form's fields, rules and preview: in turn on a phone, side by side on a tablet. */
 export function Workbench({
   content,
-  fields,
-  rules,
+  editor,
   footer,
   ...header
 }: WorkbenchProps) {
@@ -52,12 +54,17 @@ export function Workbench({
             <FormPreview content={content} />
           ) : (
             <>
-              <ScrollView
-                key={pane}
-                tabIndex={0}
-                contentContainerStyle={styles.list}>
-                {pane === 'fields' ? fields : rules}
-              </ScrollView>
+              {pane === 'fields' ? (
+                <SectionList
+                  content={content}
+                  editor={editor}
+                  style={styles.list}
+                />
+              ) : (
+                <ScrollView tabIndex={0} contentContainerStyle={styles.list}>
+                  <RuleList content={content} editor={editor} />
+                </ScrollView>
+              )}
               <View style={styles.footer}>{footer}</View>
             </>
           )}

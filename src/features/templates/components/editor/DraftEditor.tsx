@@ -6,8 +6,6 @@ import {useDraftCommands} from '../../hooks/useDraftCommands';
 import type {Editor} from '../../services/editor';
 import {Workbench} from '../Workbench';
 import {DraftFooter} from './DraftFooter';
-import {RuleList} from './RuleList';
-import {SectionList} from './SectionList';
 
 interface DraftEditorProps {
   title: string;
@@ -36,8 +34,7 @@ export function DraftEditor({
         <IconButton icon="trash-o" label={t('draft.delete')} onPress={remove} />
       }
       content={template}
-      fields={<SectionList content={template} editor={editor} />}
-      rules={<RuleList content={template} editor={editor} />}
+      editor={editor}
       footer={
         <DraftFooter
           template={template}

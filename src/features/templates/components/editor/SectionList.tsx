@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FlatList, type ViewStyle} from 'react-native';
 import {useInstitution} from '@core/hooks';
 import {useConditionText} from '@features/conditions';
 import {Button, GroupLabel} from '@shared/components';
@@ -14,13 +15,18 @@ import {namesOf, writeFormula} from '../../services/formulaText';
 import {subjectsOf} from '../../services/subjects';
 import {SectionCard} from './SectionCard';
 
+/** A longer form is drawn a section at a time, as it is scrolled. */
+const SHORT_FORM_FIELDS = 30;
+
 /** With no editor, it only shows. */
 export function SectionList({
   content,
   editor,
+  style,
 }: {
   content: FormContent;
   editor?: Editor;
+  style: ViewStyle;
 }) {
   const {numberFormat} = useInstitution();
   const {t} = useTranslation('templates');
@@ -45,32 +51,43 @@ export function SectionList({
   } as const;
 
   return (
-    <>
-      <GroupLabel
-        title={t('fieldCount', {count: fields.length})}
-        action={
-          editor && (reordering || fields.length > 1 || sections.length > 1)
-            ? toggleReordering
-            : undefined
-        }
-      />
-      {sections.map(section => (
+    <FlatList
+      tabIndex={0}
+      contentContainerStyle={style}
+      data={sections}
+      renderItem={({item}) => (
         <SectionCard
-          key={section.key}
           editor={editor}
-          section={section}
+          section={item}
           reordering={reordering}
           logicOf={logicOf}
         />
-      ))}
-      {editor && (
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t('section.add')}
-          onPress={() => editor.open({kind: 'section'})}
-        />
       )}
-    </>
+      ListHeaderComponent={
+        <GroupLabel
+          title={t('fieldCount', {count: fields.length})}
+          action={
+            editor && (reordering || fields.length > 1 || sections.length > 1)
+              ? toggleReordering
+              : undefined
+          }
+        />
+      }
+      ListFooterComponent={
+        editor && (
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t('section.add')}
+            onPress={() => editor.open({kind: 'section'})}
+          />
+        )
+      }
+      initialNumToRender={
+        fields.length > SHORT_FORM_FIELDS ? 1 : Math.max(sections.length, 1)
+      }
+      maxToRenderPerBatch={1}
+      windowSize={7}
+    />
   );
 }
