@@ -56,6 +56,24 @@ export function createFormat(
     moment.utc(wallTime, 'HH:mm').locale(language).format('LT');
   const time = (at: Instant) => clock(timeOf(at, timeZone));
 
+  // A list asks for every row's, and its rows share a few days.
+  const dayLabels = new Map<string, string>();
+  function labelOf(target: string, today: string) {
+    switch (target) {
+      case today:
+        return t('calendar.today');
+      case addDays(today, -1):
+        return t('calendar.yesterday');
+      case addDays(today, 1):
+        return t('calendar.tomorrow');
+      default:
+        return day(
+          target,
+          target.slice(0, 4) === today.slice(0, 4) ? 'long' : 'medium',
+        );
+    }
+  }
+
   return {
     number,
     day,
@@ -94,21 +112,10 @@ export function createFormat(
 
     /** Heads a day in a list: Today, Yesterday, Tomorrow or the date. */
     dayLabel(when: When, now: Instant) {
-      const today = dayOf(now, timeZone);
-      const target = toDay(when);
-      switch (target) {
-        case today:
-          return t('calendar.today');
-        case addDays(today, -1):
-          return t('calendar.yesterday');
-        case addDays(today, 1):
-          return t('calendar.tomorrow');
-        default:
-          return day(
-            target,
-            target.slice(0, 4) === today.slice(0, 4) ? 'long' : 'medium',
-          );
-      }
+      const [target, today] = [toDay(when), dayOf(now, timeZone)];
+      const label = dayLabels.get(target + today) ?? labelOf(target, today);
+      dayLabels.set(target + today, label);
+      return label;
     },
   };
 }

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {figuresOf} from '@vereda/domain/forms/figures';
 import type {Application} from '@vereda/domain/records/application';
@@ -22,7 +22,7 @@ interface ApplicationRowProps {
   actions?: ReactNode;
 }
 
-export function ApplicationRow({
+function ApplicationCard({
   application,
   inHistory,
   showAgent,
@@ -66,3 +66,6 @@ export function ApplicationRow({
     />
   );
 }
+
+/** Each key typed in a search renders its list again. */
+export const ApplicationRow = memo(ApplicationCard);

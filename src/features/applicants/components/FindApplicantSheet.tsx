@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Applicant} from '@vereda/domain/records/applicant';
 import {
@@ -35,14 +35,13 @@ export function FindApplicantSheet({
   const historyOf = useHistory();
   const applicants = useDirectory();
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
 
   const recent = useMemo(
     () => newestFirst(applicants, ({updatedAt}) => updatedAt ?? ''),
     [applicants],
   );
-  const found = useMemo(() => findApplicants(recent, sought), [recent, sought]);
-  const nobody = sought.trim() ? 'noMatch' : 'nobody';
+  const found = useMemo(() => findApplicants(recent, query), [recent, query]);
+  const nobody = query.trim() ? 'noMatch' : 'nobody';
 
   function renderApplicant(applicant: Applicant) {
     const history = historyOf(applicant.id);

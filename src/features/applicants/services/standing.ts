@@ -38,8 +38,15 @@ function isReplaceable(records: Records, application: Application) {
   return hasStopped && !replacedBy && !wasNeedless(application);
 }
 
-const copiesOf = (records: Records, id: string) =>
-  records.all('application').filter(({replaces}) => replaces === id);
+// Today asks about every failed application, and few applications are copies.
+const copiesAmong = new WeakMap<readonly Application[], Application[]>();
+
+function copiesOf(records: Records, id: string) {
+  const all = records.all('application');
+  const copies = copiesAmong.get(all) ?? all.filter(({replaces}) => replaces);
+  copiesAmong.set(all, copies);
+  return copies.filter(({replaces}) => replaces === id);
+}
 
 const sentCopyOf = (records: Records, id: string) =>
   copiesOf(records, id).find(

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {searchMatcher} from '@vereda/domain/text/search';
 import {useRecords} from '@core/hooks';
 import {
@@ -15,7 +15,7 @@ export function useApplicationSearch(query: string) {
   const applications = useRecords('application');
   const applicants = useDirectory();
   const products = useRecords('product');
-  const sought = useDeferredValue(query).trim();
+  const sought = query.trim();
   const sorted = useMemo(
     () => newestFirst(applications, filedAt),
     [applications],

@@ -1,7 +1,7 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {useInstitution, useNow, useRecords} from '@core/hooks';
-import {applicantMatcher} from '@features/applicants';
+import {applicantMatcher, useDirectory} from '@features/applicants';
 import {useToday} from '@features/visits';
 import {
   applicationQueue,
@@ -27,11 +27,11 @@ export function useQueue() {
     query: '',
   });
   const {kind, tag, agentId, day} = filter;
-  const query = useDeferredValue(filter.query.trim());
+  const query = filter.query.trim();
   const now = useNow(MINUTE_MS);
   const today = useToday();
   const {timeZone} = useInstitution();
-  const applicants = useRecords('applicant');
+  const applicants = useDirectory();
   const applications = useRecords('application');
   const visits = useTeamVisits();
 

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {startTransition, useOptimistic, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, spacing} from '@shared/constants/theme';
@@ -14,9 +14,17 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
+/** A key shows at once, and the screen around it follows when it can. */
 export function SearchField({label, value, onChangeText}: SearchFieldProps) {
   const {t} = useTranslation();
   const [focused, setFocused] = useState(false);
+  const [text, showText] = useOptimistic(value);
+  const change = (typed: string) =>
+    startTransition(() => {
+      showText(typed);
+      onChangeText(typed);
+    });
+
   return (
     <View
       style={[
@@ -30,19 +38,19 @@ export function SearchField({label, value, onChangeText}: SearchFieldProps) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={change}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon="times-circle"
           label={t('inputs.clearSearch')}
-          onPress={() => onChangeText('')}
+          onPress={() => change('')}
         />
       )}
     </View>
