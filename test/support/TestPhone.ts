@@ -29,6 +29,7 @@ export class TestPhone {
   /** Stands between the app and the server. `deliver` makes the real call. */
   link = (_request: HttpRequest, deliver: () => Promise<HttpReply>) =>
     deliver();
+  device!: Device;
   session!: Session;
   server: ServerAddress & {isSilent?: boolean};
 
@@ -72,7 +73,8 @@ export class TestPhone {
   async launch() {
     this.kill();
     this.run = {isDead: false};
-    this.session = new Session(memoryDevice(this, this.run));
+    this.device = memoryDevice(this, this.run);
+    this.session = new Session(this.device);
     await this.session.start();
     await this.settle();
   }

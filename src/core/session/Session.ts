@@ -30,6 +30,7 @@ export class Session {
 
   private readonly vaults: Vaults;
   private firstPageLimit?: number;
+  private lastChange = Promise.resolve();
 
   constructor(private readonly device: Device) {
     this.vaults = new Vaults(device);
@@ -61,21 +62,8 @@ export class Session {
   }
 
   /** Opens the last user's vault, locked. After a failure it can be tried again. */
-  async resume() {
-    try {
-      await this.vaults.load();
-      const userId = this.vaults.currentUserId;
-      const vault = userId ? await this.vaults.open(userId) : undefined;
-      const credentials = vault && Credentials.load(this.device, vault);
-      if (credentials) {
-        await this.enter('locked', vault, credentials);
-      } else {
-        this.show({phase: 'signedOut', reason: userId ? 'keyLost' : undefined});
-      }
-    } catch (error) {
-      this.report(error);
-      this.show({phase: 'failed', problem: codeOf(error)});
-    }
+  resume() {
+    return this.inTurn(() => this.openLastVault());
   }
 
   async signIn(email: string, password: string) {
@@ -90,16 +78,19 @@ export class Session {
       throw error;
     });
 
-    const vault =
-      (await this.vaults.open(user.id)) ?? (await this.vaults.create(user.id));
-    await this.vaults.makeCurrent(user.id);
-    const credentials = Credentials.afterSignIn(this.device, vault, {
-      user,
-      token,
-      password: verifier,
+    await this.inTurn(async () => {
+      const vault =
+        (await this.vaults.open(user.id)) ??
+        (await this.vaults.create(user.id));
+      await this.vaults.makeCurrent(user.id);
+      const credentials = Credentials.afterSignIn(this.device, vault, {
+        user,
+        token,
+        password: verifier,
+      });
+      this.idle.restart();
+      await this.enter('open', vault, credentials, page);
     });
-    this.idle.restart();
-    await this.enter('open', vault, credentials, page);
   }
 
   async unlock(kind: SecretKind, secret: string) {
@@ -122,7 +113,29 @@ export class Session {
   async signOut() {
     // With no signal the token cannot be revoked, but its only copy is destroyed.
     this.workspace?.api.call(signOut, {}).catch(() => undefined);
-    await this.wipe();
+    await this.inTurn(() => this.wipe());
+  }
+
+  /** Opening and wiping never overlap, or two workspaces could write to one vault. */
+  private inTurn(change: () => Promise<void>) {
+    this.lastChange = this.lastChange.then(change, change);
+    return this.lastChange;
+  }
+
+  private async openLastVault() {
+    try {
+      await this.vaults.load();
+      const userId = this.vaults.currentUserId;
+      const vault = userId ? await this.vaults.open(userId) : undefined;
+      const credentials = vault && Credentials.load(this.device, vault);
+      if (credentials) {
+        await this.enter('locked', vault, credentials);
+      } else {
+        this.show({phase: 'signedOut', reason: userId ? 'keyLost' : undefined});
+      }
+    } catch (error) {
+      this.fail(error);
+    }
   }
 
   private async enter(
@@ -143,21 +156,31 @@ export class Session {
           }
         },
       );
-      workspace.sync.start(firstPage);
       this.show({phase, workspace});
+      workspace.sync.start(firstPage);
       this.checkpoint();
     } catch (error) {
-      this.report(error);
-      this.show({phase: 'failed', problem: codeOf(error)});
+      this.fail(error);
     }
   }
 
-  private async obey({code}: Refusal, {credentials}: Workspace) {
+  private fail(error: unknown) {
+    this.workspace?.close();
+    this.report(error);
+    this.show({phase: 'failed', problem: codeOf(error)});
+  }
+
+  private async obey({code}: Refusal, workspace: Workspace) {
     if (code === 'user_deactivated') {
-      await this.wipe('deactivated');
+      // If someone else has signed in meanwhile, the check on absent users does it.
+      await this.inTurn(async () => {
+        if (workspace === this.workspace) {
+          await this.wipe('deactivated');
+        }
+      });
     } else if (code === 'unauthenticated') {
       this.lock();
-      credentials.expire();
+      workspace.credentials.expire();
     }
   }
 

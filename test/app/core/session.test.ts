@@ -164,6 +164,24 @@ describe('the wipe', () => {
     expect(vaultCounts()).toEqual([0, 0, 0]);
   });
 
+  it('does not throw out a colleague who signs in meanwhile', async () => {
+    const colleague = await lender.addUser('agent');
+    phone.device.files.removeFolder = () =>
+      new Promise(removed => phone.addTimer(MINUTE_MS, removed));
+    phone.device.ciphers = {
+      ...phone.device.ciphers,
+      argon2id: async () => new Uint8Array(32),
+    };
+    await deactivate(agent);
+    await phone.setSignal(true);
+
+    await Promise.all([
+      phone.session.signIn(colleague.email, colleague.password),
+      phone.wait(MINUTE_MS),
+    ]);
+    expect(phone.workspace?.user().id).toBe(colleague.id);
+  });
+
   it('is not stopped by a full disk', async () => {
     await deactivate(agent);
     phone.isDiskFull = true;
@@ -248,6 +266,19 @@ describe('recovery', () => {
         .sort(),
     ).toEqual([sent.id, unsent.id].sort());
   });
+
+  it.each(['credentials', 'header', 'download'])(
+    'keeps unsent work when the %s value is damaged',
+    async name => {
+      await phone.setSignal(false);
+      const {id} = await capture(phone, template);
+      store().get(name)[20] += 1;
+      await phone.launch();
+      await phone.setSignal(true);
+      await phone.signIn(agent);
+      expect(await agent.find('application', id)).toBeDefined();
+    },
+  );
 
   it('notices a store that has silently rolled back', async () => {
     const earlier = new Map(store());
