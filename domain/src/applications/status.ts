@@ -27,6 +27,10 @@ export const awaitsDecision = (status: ApplicationStatus) =>
 export const isDecided = (status: ApplicationStatus) =>
   status === 'referred' || isFinal(status);
 
+/** A copy that the server stopped, since the core had booked its original after all. */
+export const wasNeedless = ({failure}: Application) =>
+  failure?.code === 'original_has_account';
+
 export const canRetry = ({
   status,
   replacedBy,

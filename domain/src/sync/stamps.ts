@@ -23,18 +23,20 @@ export interface ClockReadings {
   serverMs: number;
 }
 
+/** Whether one moment can come after another within a single spell offline. */
+export const couldFollow = (laterMs: number, earlierMs: number) =>
+  laterMs - earlierMs >= -CLOCK_TOLERANCE_MS &&
+  laterMs - earlierMs <= LONGEST_OFFLINE_MS;
+
 export function correctStamp(
   stamp: string,
   {phoneMs, serverMs}: ClockReadings,
 ) {
   const stampMs = Date.parse(stamp);
   const skew = serverMs - phoneMs;
-  const age = phoneMs - stampMs;
   // A stamp from before the clock went wrong is already right.
   const isFromWrongClock =
-    Math.abs(skew) > CLOCK_TOLERANCE_MS &&
-    age >= -CLOCK_TOLERANCE_MS &&
-    age <= LONGEST_OFFLINE_MS;
+    Math.abs(skew) > CLOCK_TOLERANCE_MS && couldFollow(phoneMs, stampMs);
   const corrected = Math.min(stampMs + (isFromWrongClock ? skew : 0), serverMs);
   return corrected === stampMs ? stamp : toInstant(corrected);
 }

@@ -16,7 +16,7 @@ import type {Device} from '../device';
 import type {HttpReply, HttpRequest} from '../device/system';
 import {Fault} from '../Fault';
 
-const TIMEOUT_MS = 20 * SECOND_MS;
+export const TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface Caller {
   token(): string;
@@ -25,6 +25,8 @@ export interface Caller {
 
 /** Throws a Refusal only for our own server's well-formed reply, and a Fault for all else. */
 export class Api {
+  isClosed = false;
+
   constructor(
     private readonly device: Pick<Device, 'network' | 'clock' | 'ciphers'>,
     private readonly caller?: Caller,
@@ -71,12 +73,20 @@ export class Api {
     return body;
   }
 
+  /** Work that is still in flight can then start no further call. */
+  close() {
+    this.isClosed = true;
+  }
+
   private async send(
     method: string,
     path: string,
     {headers, body}: Partial<HttpRequest>,
   ) {
     const {network, clock} = this.device;
+    if (this.isClosed) {
+      throw new Fault('unreachable');
+    }
     if (!network.serverUrl.startsWith('https://')) {
       throw new Fault('insecure_address');
     }

@@ -26,3 +26,9 @@ export function keepReply(
     vault.set(nameOf(path), dated);
   } catch {}
 }
+
+/** For when they may show people whom the user no longer follows. */
+export function forgetKeptReplies(vault: Vault) {
+  vault.get<string[]>(INDEX)?.forEach(path => vault.remove(nameOf(path)));
+  vault.remove(INDEX);
+}

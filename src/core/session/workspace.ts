@@ -34,7 +34,7 @@ export async function openWorkspace(
   const newId = () => device.ciphers.randomUuid();
   const {user} = credentials.state.getState();
   const files = await SealedFiles.open(device, vault);
-  const clock = new CorrectedClock(device.clock, vault.slot('clockOffset'));
+  const clock = new CorrectedClock(device.clock, vault.slot('clockCorrection'));
   const records = new Records(vault, clock, newId);
   const context: SyncContext = {
     device,
@@ -61,6 +61,7 @@ export async function openWorkspace(
     close() {
       tracker.stop();
       sync.stop();
+      context.api.close();
       vault.close();
     },
   };

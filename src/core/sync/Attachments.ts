@@ -14,6 +14,8 @@ import {afterFailure, costsAnAttempt, isDefinite, isDue} from './delivery';
 
 // A link that carries a piece this quickly has room for larger ones.
 const QUICK_PIECE_MS = SECOND_MS;
+// A file counts as unsent until the server's record confirms it, so it is not sent again at once.
+const CONFIRMED_WITHIN_MS = 25 * SECOND_MS;
 
 export type Upload = Delivery & {sentBytes: number};
 const NOT_STARTED: Upload = {attempts: 0, sentBytes: 0};
@@ -69,17 +71,23 @@ export class Attachments {
   }
 
   skipBackoff() {
-    Object.keys(this.uploads.getState()).forEach(id =>
-      this.update(id, {nextAt: 0}),
-    );
+    for (const id of Object.keys(this.uploads.getState())) {
+      // What was forbidden is allowed once the user is an agent again.
+      const {isRefused, lastError} = this.uploadOf(id);
+      this.update(id, {
+        nextAt: 0,
+        isRefused: isRefused && lastError !== 'forbidden',
+      });
+    }
   }
 
   /** Sends the files of applications that the server has acknowledged. */
   async sendDue(onSent: () => void) {
-    const {records, clock, device} = this.context;
+    const {records, clock, device, api} = this.context;
     for (const attachment of this.unsent()) {
       const {id, applicationId} = attachment;
       if (
+        api.isClosed ||
         records.entry('application', applicationId)?.item ||
         !isDue(this.uploadOf(id), clock.now())
       ) {
@@ -87,6 +95,11 @@ export class Attachments {
       }
       try {
         await this.send(attachment);
+        this.update(id, {
+          attempts: 0,
+          lastError: undefined,
+          nextAt: clock.now() + CONFIRMED_WITHIN_MS,
+        });
         onSent();
       } catch (error) {
         this.pieceBytes = PIECE_BYTES;
@@ -144,10 +157,7 @@ export class Attachments {
       // The server takes nothing at its own offset only when it already holds a whole file.
       isWhole = received >= size || received === offset;
       offset = received;
-      this.update(id, {
-        sentBytes: received,
-        ...(isWhole && {attempts: 0, lastError: undefined}),
-      });
+      this.update(id, {sentBytes: received});
     }
   }
 

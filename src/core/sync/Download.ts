@@ -4,6 +4,7 @@ import {
   type AnyRecord,
 } from '@vereda/domain/sync/entities';
 import type {Change, Page} from '@vereda/domain/wire/sync';
+import {forgetKeptReplies} from '../api/keptReplies';
 import type {Slot} from '../vault/Vault';
 import type {SyncContext} from './context';
 import {forgetApplicant, forgetWithdrawn} from './forget';
@@ -50,16 +51,16 @@ export class Download {
 
   apply({changes, cursor, more, reset}: Page) {
     if (reset) {
+      forgetKeptReplies(this.context.vault);
       this.startAfresh(reset);
     }
     changes.forEach(change => this.applyChange(change));
-    if (this.position.reset && !more) {
+    if (!more) {
       this.withdrawWhatNeverArrived();
+      forgetWithdrawn(this.context);
     }
-    if (!(this.position.reset && more) && cursor !== this.position.cursor) {
-      if (!more) {
-        forgetWithdrawn(this.context);
-      }
+    const isHalfFresh = this.position.reset && more;
+    if (!isHalfFresh && cursor !== this.position.cursor) {
       this.save({cursor, hasCompleted: true});
       this.arrived.clear();
     }
@@ -96,11 +97,15 @@ export class Download {
   }
 
   private withdrawWhatNeverArrived() {
+    const {reset} = this.position;
+    if (!reset) {
+      return;
+    }
     // Children first, so that an applicant stays for any that are sent again.
     for (const entity of [...ENTITY_NAMES].reverse()) {
       for (const entry of this.context.records.entries(entity)) {
         if (!this.arrived.has(entity + entry.id)) {
-          withdraw(this.context, entry, this.position.reset === 'restored');
+          withdraw(this.context, entry, reset === 'restored');
         }
       }
     }

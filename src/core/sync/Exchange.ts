@@ -8,12 +8,13 @@ import {
   type Page,
   type SyncResult,
 } from '@vereda/domain/wire/sync';
+import {TIMEOUT_MS} from '../api/Api';
 import {codeOf, Fault} from '../Fault';
 import type {QueuedEntry} from '../records/Records';
 import type {SyncContext} from './context';
 import {costsAnAttempt, isDue} from './delivery';
 import type {Download} from './Download';
-import {backOff, settle} from './settle';
+import {backOff, retryForbidden, settle} from './settle';
 
 const LARGEST_BATCH = 250;
 const SMALLEST_SHARE = 1 / LARGEST_BATCH;
@@ -65,7 +66,12 @@ export class Exchange {
         this.hurried.delete(item.id);
         settle(this.context, item, resultOf.get(item.id));
       }
-      this.receive(page);
+      // A reply can wait for hours while the app is out of view, and then tells the wrong time.
+      if (Math.abs(clock.now() - startedAt) <= TIMEOUT_MS) {
+        this.correctClock(page);
+      }
+      retryForbidden(this.context, page);
+      this.download.apply(page);
     });
     if (page.reset) {
       this.skipBackoff();
@@ -73,8 +79,8 @@ export class Exchange {
     return page.more || this.due().length > 0;
   }
 
-  receive(page: Page) {
-    this.correctClock(Date.parse(page.serverTime));
+  receiveFirst(page: Page) {
+    this.correctClock(page);
     this.download.apply(page);
   }
 
@@ -115,8 +121,9 @@ export class Exchange {
   }
 
   /** Work still in the queue was stamped by the same wrong clock, so it moves too. */
-  private correctClock(serverMs: number) {
+  private correctClock({serverTime}: Page) {
     const {records, clock} = this.context;
+    const serverMs = Date.parse(serverTime);
     const clocks = {serverMs, phoneMs: clock.now()};
     clock.setTo(serverMs);
     if (Math.abs(serverMs - clocks.phoneMs) > CLOCK_TOLERANCE_MS) {

@@ -33,7 +33,9 @@ export class SyncEngine {
   /** Syncs what is due. It never rejects: `status` tells how it went. */
   readonly run = oneAtATime(() => this.syncRecords());
 
-  private readonly upload = oneAtATime(() => this.sendAttachments());
+  private readonly upload = oneAtATime(() =>
+    this.attachments.sendDue(this.run),
+  );
   private readonly download: Download;
   private readonly exchange: Exchange;
   private watchers?: Stop[];
@@ -68,7 +70,7 @@ export class SyncEngine {
       vault.isDamaged = false;
     }
     if (firstPage && !this.download.cursor) {
-      records.batch(() => this.exchange.receive(firstPage));
+      records.batch(() => this.exchange.receiveFirst(firstPage));
       this.status.setState(this.progress());
     }
     this.watchers = [];
@@ -139,43 +141,43 @@ export class SyncEngine {
     if (!this.watchers) {
       return;
     }
-    const {vault, clock, device} = this.context;
     this.status.setState({isSyncing: true});
-    try {
-      while (this.watchers && (await this.exchange.run(this.hasSignal))) {
-        this.eagerSince = device.clock.now();
-        this.status.setState(this.progress());
-      }
-      await this.attachments.purge();
-      const lastSyncedAt = clock.stamp();
-      vault.set('lastSyncedAt', lastSyncedAt);
-      this.status.setState({isOnline: true, problem: undefined, lastSyncedAt});
-      void this.upload();
-    } catch (error) {
-      const problem = codeOf(error);
-      if (
-        this.watchers &&
-        costsAnAttempt(problem) &&
-        problem !== this.status.getState().problem
-      ) {
-        device.crashes.report(`sync.${problem}`);
-      }
-      this.status.setState({
-        isOnline: this.hasSignal && problem !== 'unreachable',
-        problem,
-      });
+    const problem = await this.exchangeAll().then(() => undefined, codeOf);
+    if (problem) {
+      this.reportIfNew(problem);
     }
-    this.status.setState({isSyncing: false, ...this.progress()});
+    this.status.setState({
+      isSyncing: false,
+      isOnline: !problem || (this.hasSignal && problem !== 'unreachable'),
+      problem,
+      ...this.progress(),
+    });
+    // Sending files takes no room, and is how a full phone gets some back.
+    if (!problem || problem === 'storage_full') {
+      void this.upload();
+    }
     this.scheduleNext();
   }
 
-  private async sendAttachments() {
-    let confirming: Promise<void> | undefined;
-    await this.attachments.sendDue(() => {
-      confirming = this.run();
-    });
-    // Until the server's record confirms a file, the next pass would send it again.
-    await confirming;
+  private async exchangeAll() {
+    const {vault, clock, device} = this.context;
+    while (await this.exchange.run(this.hasSignal)) {
+      this.eagerSince = device.clock.now();
+      this.status.setState(this.progress());
+    }
+    if (this.watchers) {
+      await this.attachments.purge();
+      const lastSyncedAt = clock.stamp();
+      vault.set('lastSyncedAt', lastSyncedAt);
+      this.status.setState({lastSyncedAt});
+    }
+  }
+
+  private reportIfNew(problem: ProblemCode) {
+    const isNew = problem !== this.status.getState().problem;
+    if (this.watchers && isNew && costsAnAttempt(problem)) {
+      this.context.device.crashes.report(`sync.${problem}`);
+    }
   }
 
   private scheduleNext() {

@@ -1,6 +1,14 @@
-import {ENTITY_NAMES} from '@vereda/domain/sync/entities';
+import {ENTITY_NAMES, type Entity} from '@vereda/domain/sync/entities';
 import {applicantIdOf} from '../records/entry';
 import type {SyncContext} from './context';
+import {parentIdsOf} from './parents';
+
+/** What unsent work cannot be shown without. */
+export const KEPT_FOR_UNSENT_WORK: Entity[] = [
+  'applicant',
+  'formTemplate',
+  'product',
+];
 
 /** Drops an erased person and all about them, sent or not. They go last, so a crash repeats it. */
 export function forgetApplicant(
@@ -21,12 +29,14 @@ export function forgetApplicant(
   }
 }
 
-/** Drops applicants who had stayed only for the sake of work that has now been sent. */
+/** Drops what had stayed only for the sake of work that has now been sent or discarded. */
 export function forgetWithdrawn({records}: SyncContext) {
-  const needed = new Set(records.queue().map(applicantIdOf));
-  for (const {id, isWithdrawn} of records.entries('applicant')) {
-    if (isWithdrawn && !needed.has(id)) {
-      records.adopt('applicant', id, undefined);
+  const needed = new Set(records.queue().flatMap(parentIdsOf));
+  for (const entity of KEPT_FOR_UNSENT_WORK) {
+    for (const {id, item, isWithdrawn} of records.entries(entity)) {
+      if (isWithdrawn && !item && !needed.has(id)) {
+        records.adopt(entity, id, undefined);
+      }
     }
   }
 }

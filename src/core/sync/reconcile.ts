@@ -1,30 +1,9 @@
-import {isAccepted} from '@vereda/domain/applications/status';
-import {isOlderEdit, type EditStamps} from '@vereda/domain/sync/edits';
-import {
-  ENTITIES,
-  type AnyRecord,
-  type Entity,
-} from '@vereda/domain/sync/entities';
-import {applicantIdOf, type Entry} from '../records/entry';
+import type {AnyRecord, Entity} from '@vereda/domain/sync/entities';
+import type {Entry} from '../records/entry';
 import type {SyncContext} from './context';
-
-const OWNER_FIELDS = ['agentId', 'createdBy', 'authorId', 'userId'] as const;
-
-function isOwnWork({user}: SyncContext, {entity, record}: Entry) {
-  const {id, role} = user();
-  const owners = record as Partial<
-    Record<(typeof OWNER_FIELDS)[number], string>
-  >;
-  const isOwner = OWNER_FIELDS.every(field => (owners[field] ?? id) === id);
-  // An agent's work needs its applicant, whoever created them.
-  return (
-    ENTITIES[entity].writers.includes(role) &&
-    (isOwner || (entity === 'applicant' && role === 'agent'))
-  );
-}
-
-const isSubmitted = (record?: AnyRecord) =>
-  Boolean(record && 'answers' in record && isAccepted(record.status));
+import {KEPT_FOR_UNSENT_WORK} from './forget';
+import {parentIdsOf} from './parents';
+import {sendBack} from './sendBack';
 
 const hasUnsentFiles = ({files}: SyncContext, {record}: Entry) =>
   Boolean(
@@ -33,17 +12,23 @@ const hasUnsentFiles = ({files}: SyncContext, {record}: Entry) =>
     record.attachments.some(({id, remoteKey}) => !remoteKey && files.has(id)),
   );
 
-function sendAgain({records}: SyncContext, {entity, id, record}: Entry) {
-  records.enqueue(
-    entity,
-    id,
-    isSubmitted(record) ? ({...record, status: 'queued'} as AnyRecord) : record,
-  );
-}
+// A form that the server lacks still opens drafts, but starts no new one.
+const outOfUse = (record?: AnyRecord) =>
+  record && 'sections' in record
+    ? {...record, status: 'retired' as const}
+    : record;
 
-const isAheadOf = (theirs: AnyRecord, ours?: AnyRecord) =>
-  !isSubmitted(theirs) &&
-  (isSubmitted(ours) || isOlderEdit(theirs as EditStamps, ours as EditStamps));
+function dropUnlessNeeded({records}: SyncContext, entry: Entry) {
+  const {entity, id, record} = entry;
+  if (
+    KEPT_FOR_UNSENT_WORK.includes(entity) &&
+    records.queue().some(queued => parentIdsOf(queued).includes(id))
+  ) {
+    records.put({...entry, record: outOfUse(record), isWithdrawn: true});
+  } else {
+    records.adopt(entity, id, undefined);
+  }
+}
 
 /** Takes the server's version of a record, but never over an unsent edit. */
 export function receive(
@@ -53,16 +38,13 @@ export function receive(
   wasRestored: boolean,
 ) {
   const {records} = context;
+  const before = records.entry(entity, theirs.id);
+  if (wasRestored && before && !before.item) {
+    sendBack(context, before, theirs);
+  }
   const entry = records.entry(entity, theirs.id);
   if (entry?.item) {
     records.put({...entry, theirs, isWithdrawn: undefined});
-  } else if (
-    entry &&
-    wasRestored &&
-    isOwnWork(context, entry) &&
-    isAheadOf(theirs, entry.record)
-  ) {
-    sendAgain(context, entry);
   } else {
     records.adopt(entity, theirs.id, theirs);
   }
@@ -71,28 +53,23 @@ export function receive(
 /** Acts on the server no longer giving this phone a record. */
 export function withdraw(
   context: SyncContext,
-  entry: Entry,
+  before: Entry,
   wasRestored: boolean,
 ) {
   const {records} = context;
-  const {entity, id, item} = entry;
-  if (item) {
-    records.put({
-      ...entry,
-      theirs: undefined,
-      isWithdrawn: !wasRestored && Boolean(entry.theirs ?? entry.isWithdrawn),
-    });
-  } else if (
-    (wasRestored && isOwnWork(context, entry)) ||
-    hasUnsentFiles(context, entry)
-  ) {
-    sendAgain(context, entry);
-  } else if (
-    entity === 'applicant' &&
-    records.queue().some(queued => applicantIdOf(queued) === id)
-  ) {
-    records.put({...entry, isWithdrawn: true});
-  } else {
-    records.adopt(entity, id, undefined);
+  const {entity, id} = before;
+  if (!before.item && (wasRestored || hasUnsentFiles(context, before))) {
+    sendBack(context, before);
+  }
+  const entry = records.entry(entity, id) ?? before;
+  if (entry.item && entity === 'applicant') {
+    // The server takes an edit from a former holder too, but gives back only the user's own.
+    records.put({...entry, theirs: undefined, isWithdrawn: true});
+  } else if (before.item) {
+    const wasOnServer = Boolean(entry.theirs ?? entry.isWithdrawn);
+    const isWithdrawn = wasOnServer && !wasRestored;
+    records.put({...entry, theirs: undefined, isWithdrawn});
+  } else if (!entry.item) {
+    dropUnlessNeeded(context, entry);
   }
 }

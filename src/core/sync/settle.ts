@@ -1,7 +1,7 @@
 import type {AnyRecord} from '@vereda/domain/sync/entities';
-import type {SyncResult} from '@vereda/domain/wire/sync';
+import type {Page, SyncResult} from '@vereda/domain/wire/sync';
 import type {ProblemCode} from '../Fault';
-import {applicantIdOf, type QueueItem} from '../records/entry';
+import {applicantIdOf, type Entry, type QueueItem} from '../records/entry';
 import type {SyncContext} from './context';
 import {afterFailure, isDefinite} from './delivery';
 import {forgetApplicant} from './forget';
@@ -26,6 +26,33 @@ export function backOff(
   }
 }
 
+/** A new role, team or applicant may allow what the server had forbidden. */
+export function retryForbidden({records}: SyncContext, {reset, changes}: Page) {
+  const arrived = new Set(changes.map(({entityId}) => entityId));
+  for (const entry of records.queue()) {
+    const {item} = entry;
+    if (
+      item.lastError === 'forbidden' &&
+      (reset || arrived.has(applicantIdOf(entry) ?? entry.id))
+    ) {
+      records.put({...entry, item: {...item, isRefused: false}});
+    }
+  }
+}
+
+const isDraft = ({record}: Entry) =>
+  record && 'answers' in record && record.status === 'draft';
+
+/** An applicant who has left the user's scope stays for now, since other work may name them. */
+function dequeue({records}: SyncContext, entry: Entry, agreed?: AnyRecord) {
+  const {entity, id, isWithdrawn} = entry;
+  if (isWithdrawn && entity === 'applicant') {
+    records.put({...entry, item: undefined});
+  } else {
+    records.adopt(entity, id, isWithdrawn ? undefined : agreed);
+  }
+}
+
 /** Acts on the server's answer to one item. */
 export function settle(
   context: SyncContext,
@@ -42,19 +69,15 @@ export function settle(
   const theirs = result?.data as AnyRecord | undefined;
 
   if (result && result.status < 300) {
-    if (entry.isWithdrawn && entity === 'applicant') {
-      records.put({...entry, item: undefined});
-    } else {
-      records.adopt(entity, id, entry.isWithdrawn ? undefined : entry.record);
-    }
+    dequeue(context, entry, entry.record);
   } else if (
     theirs &&
     (code === 'already_submitted' || code === 'superseded')
   ) {
-    if (code === 'superseded' && entry.theirs) {
+    if (code === 'superseded' ? entry.theirs : isDraft(entry)) {
       notices.add('editSuperseded');
     }
-    records.adopt(entity, id, theirs);
+    dequeue(context, entry, theirs);
   } else if (code === 'erased') {
     forgetApplicant(context, applicantIdOf(entry) ?? id);
     records.adopt(entity, id, undefined);

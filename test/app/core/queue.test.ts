@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {DAY_MS, MINUTE_MS, SECOND_MS} from '@vereda/domain/time/units';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '@vereda/domain/time/units';
 import {needsAttention} from '@core/sync/delivery';
+import {discardWithDependents} from '@core/sync/parents';
 import {capture} from '../../support/fieldWork';
 import {createMemoryServer} from '../../support/memoryServer';
-import {anApplicant, anApplication} from '../../support/records';
+import {aJpeg, anApplicant, anApplication} from '../../support/records';
 import {TestPhone} from '../../support/TestPhone';
 
 const template = {id: randomUUID(), productId: randomUUID(), version: 1};
@@ -123,6 +124,25 @@ it('returns to the server’s version when a refused edit is discarded', async (
   ]).toEqual([2, []]);
 });
 
+it.each([
+  ['with the work that names them, if the server never had them', false, 0],
+  ['alone, if the server has them', true, 1],
+])('discards a refused applicant %s', async (_, wasSent, left) => {
+  const applicant = saveApplicant();
+  if (wasSent) {
+    await phone.settle();
+  }
+  phone.records.save('applicant', {...applicant, lat: 200});
+  await phone.settle();
+  await phone.setSignal(false);
+  phone.records.save(
+    'application',
+    anApplication(server.agent, applicant, template),
+  );
+  discardWithDependents(phone.records, phone.unsent[0]);
+  expect(phone.unsent).toHaveLength(left);
+});
+
 it('keeps an edit that is made while its record is in flight', async () => {
   const applicant = saveApplicant();
   phone.link = (_request, deliver) => {
@@ -169,6 +189,19 @@ describe('when storage is full', () => {
     expect(phone.records.get('application', draft.id)).toEqual(draft);
   });
 
+  it('photos still go out, and not over and over', async () => {
+    const isUpload = ({url}) => url.endsWith('/attachments');
+    phone.link = (request, deliver) =>
+      isUpload(request) ? Promise.reject() : deliver();
+    await capture(phone, template, {}, {id: aJpeg()});
+    await phone.settle();
+
+    phone.link = (_request, deliver) => deliver();
+    Object.assign(phone, {isDiskFull: true, requests: []});
+    await phone.wait(20 * SECOND_MS);
+    expect(phone.requests.filter(isUpload)).toHaveLength(1);
+  });
+
   it('a pull fails aloud, and the cursor stays', async () => {
     const otherPhone = await TestPhone.signedIn(server, server.agent);
     const applicant = saveApplicant();
@@ -182,6 +215,46 @@ describe('when storage is full', () => {
     await otherPhone.syncNow();
     expect(otherPhone.records.get('applicant', applicant.id)).toBeDefined();
   });
+});
+
+describe('the corrected clock', () => {
+  const errorMs = () => Math.abs(phone.workspace.clock.now() - Date.now());
+
+  it('is not set by a reply that waited while the app was out of view', async () => {
+    phone.link = async (_request, deliver) => {
+      const reply = await deliver();
+      Object.assign(phone, {clockErrorMs: 3 * HOUR_MS, isOnline: false});
+      return reply;
+    };
+    await phone.syncNow();
+    expect(phone.workspace.clock.isPhoneWrong).toBe(false);
+  });
+
+  it.each([365 * DAY_MS, 5 * HOUR_MS, DAY_MS - Date.now()])(
+    'drops its correction when the phone’s own is put right offline (case %#)',
+    async clockErrorMs => {
+      phone.clockErrorMs = clockErrorMs;
+      await phone.syncNow();
+      await phone.setSignal(false);
+      expect(errorMs()).toBeLessThan(MINUTE_MS);
+      phone.clockErrorMs = 0;
+      await phone.launch();
+      expect(errorMs()).toBeLessThan(MINUTE_MS);
+    },
+  );
+});
+
+it('sends no more of a photo once its agent has signed out', async () => {
+  phone.link = async ({url}, deliver) => {
+    if (url.endsWith('/attachments') && phone.workspace) {
+      await phone.session.signOut();
+      phone.requests = [];
+    }
+    return deliver();
+  };
+  await capture(phone, template, {}, {front: aJpeg(500_000), back: aJpeg()});
+  await phone.wait(MINUTE_MS);
+  expect([phone.requests.length, phone.crashReports]).toEqual([0, []]);
 });
 
 it('saves a draft with one write and no walk over the others, among 200 or 20,000', () => {

@@ -1,4 +1,8 @@
-import {canRetry, isAccepted} from '@vereda/domain/applications/status';
+import {
+  canRetry,
+  isAccepted,
+  wasNeedless,
+} from '@vereda/domain/applications/status';
 import {currentVersion} from '@vereda/domain/forms/versions';
 import type {Application} from '@vereda/domain/records/application';
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
@@ -23,10 +27,6 @@ export function refusalOf(records: Records, {id, status}: Application) {
 /** A refused copy never took its original's place, so its own copy has to. */
 export const idToReplace = (records: Records, application: Application) =>
   (refusalOf(records, application) && application.replaces) || application.id;
-
-/** A copy that the server stopped, since the core had booked its original after all. */
-const wasNeedless = ({failure}: Application) =>
-  failure?.code === 'original_has_account';
 
 /** Whether another application can still take this one's place without a second account. */
 function isReplaceable(records: Records, application: Application) {

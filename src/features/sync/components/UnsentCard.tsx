@@ -4,6 +4,7 @@ import type {Entity} from '@vereda/domain/sync/entities';
 import {useRecord, useWorkspace} from '@core/hooks';
 import {applicantIdOf} from '@core/records/entry';
 import {needsAttention} from '@core/sync/delivery';
+import {dependentsOf, discardWithDependents} from '@core/sync/parents';
 import type {UnsentWork} from '@core/sync/unsentWork';
 import {
   AppText,
@@ -95,28 +96,30 @@ export function UnsentCard({work}: {work: UnsentWork}) {
           </AppText>
         ) : null}
       </ListCard>
-      {work.item && needsAttention(delivery) && (
-        <WaysOut entity={entity} id={id} />
-      )}
+      {work.item && needsAttention(delivery) && <WaysOut work={work} />}
     </Stack>
   );
 }
 
-function WaysOut({entity, id}: Pick<UnsentWork, 'entity' | 'id'>) {
+function WaysOut({work}: {work: UnsentWork}) {
   const {t} = useTranslation('sync');
   const {records, sync} = useWorkspace();
   const confirm = useConfirm();
   const trySaving = useTrySaving();
 
   async function discard() {
+    const count = dependentsOf(records, work).length;
     const isSure = await confirm({
       title: t('item.discardTitle'),
-      message: t('item.discardMessage'),
+      message:
+        count > 0
+          ? t('item.discardWithDependents', {count})
+          : t('item.discardMessage'),
       confirmLabel: t('actions.discard'),
       danger: true,
     });
     if (isSure) {
-      trySaving(() => records.discard(entity, id));
+      trySaving(() => discardWithDependents(records, work));
     }
   }
 
@@ -132,7 +135,7 @@ function WaysOut({entity, id}: Pick<UnsentWork, 'entity' | 'id'>) {
         compact
         variant="secondary"
         label={t('item.sendAgain')}
-        onPress={() => trySaving(() => sync.sendAgain(entity, id))}
+        onPress={() => trySaving(() => sync.sendAgain(work.entity, work.id))}
       />
     </Row>
   );

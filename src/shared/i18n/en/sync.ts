@@ -57,6 +57,10 @@ export const sync = {
     open: 'Open',
     sendAgain: 'Send again',
     discardTitle: 'Discard this unsent work?',
+    discardWithDependents_one:
+      'One more unsent item needs it and goes with it. Neither can be brought back.',
+    discardWithDependents_other:
+      '{{count}} more unsent items need it and go with it. None can be brought back.',
     discardMessage: 'It exists only on this phone, and cannot be brought back.',
   },
   clockWrong:

@@ -61,6 +61,10 @@ export const sync: Translation<typeof english> = {
     open: 'Abrir',
     sendAgain: 'Reenviar',
     discardTitle: '¿Descartar este trabajo sin enviar?',
+    discardWithDependents_one:
+      'También se descartará otro registro sin enviar que depende de este. No se podrán recuperar.',
+    discardWithDependents_other:
+      'También se descartarán {{count}} registros sin enviar que dependen de este. No se podrán recuperar.',
     discardMessage: 'Solo existe en este teléfono y no se podrá recuperar.',
   },
   clockWrong:

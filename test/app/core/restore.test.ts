@@ -1,0 +1,166 @@
+import {MINUTE_MS} from '@vereda/domain/time/units';
+import {publishTemplate} from '@vereda/domain/wire/templates';
+import {isOnOffer} from '@features/applicants/services/standing';
+import {reassignVisits} from '@features/supervision/services/reassignment';
+import {dump, restore} from '../../support/backup';
+import {capture} from '../../support/fieldWork';
+import {startLender, type Lender} from '../../support/lender';
+import {
+  aJpeg,
+  AMOUNT_FIELD,
+  anApplicant,
+  anApplication,
+  anAppointment,
+} from '../../support/records';
+import {TestPhone} from '../../support/TestPhone';
+
+let lender: Lender;
+let template, agent;
+let phone: TestPhone;
+beforeAll(async () => {
+  lender = await startLender();
+  await lender.connectCore();
+  template = await lender.publishForm({
+    fields: [AMOUNT_FIELD, {key: 'id', label: 'ID', type: 'photo'}],
+  });
+});
+beforeEach(async () => {
+  agent = await lender.addUser('agent');
+  phone = await TestPhone.signedIn(lender, agent);
+});
+afterAll(() => lender.stop());
+
+/** Gives a function that takes the server back to this moment. */
+async function backUp() {
+  await phone.settle();
+  const backup = await dump(lender.databaseUrl);
+  return () => lender.restartServer(() => restore(lender.databaseUrl, backup));
+}
+
+async function until(status, application) {
+  await phone.syncNow();
+  await lender.untilStatus(application, status, agent);
+  await phone.syncNow();
+  return phone.records.get('application', application.id);
+}
+
+async function aFailure() {
+  void lender.core.failAt(/./, '500');
+  return until('error', await capture(phone, template));
+}
+
+const accountsOf = (...applications) =>
+  lender.core.accounts.filter(({applicationId}) =>
+    applications.some(({id}) => id === applicationId),
+  );
+
+describe('after the server is restored from a backup', () => {
+  it('a failed application is not booked beside the copy that replaced it', async () => {
+    const goBack = await backUp();
+    const original = await aFailure();
+    const copy = phone.records.save(
+      'application',
+      anApplication(agent, {id: original.applicantId}, template, {
+        replaces: original.id,
+      }),
+    );
+    await until('approved', copy);
+
+    await goBack();
+    await phone.syncNow();
+    expect(await agent.download('application')).toMatchObject([{id: copy.id}]);
+    await until('approved', copy);
+    expect([accountsOf(original, copy).length, phone.unsent]).toEqual([1, []]);
+  });
+
+  it('a retry that the backup lacks is made again', async () => {
+    const failed = await aFailure();
+    const goBack = await backUp();
+    const retried = {...failed, status: 'queued', attempt: 1};
+    await until('approved', phone.records.save('application', retried));
+
+    await goBack();
+    await phone.syncNow();
+    expect((await agent.find('application', failed.id)).attempt).toBe(1);
+    await until('approved', failed);
+    expect(accountsOf(failed)).toHaveLength(1);
+  });
+
+  it('a photo that had left the phone is asked for again, for the same account', async () => {
+    const goBack = await backUp();
+    const booked = await until(
+      'approved',
+      await capture(phone, template, {}, {id: aJpeg()}),
+    );
+
+    await goBack();
+    await phone.syncNow();
+    expect(phone.unsent).toMatchObject([{delivery: {lastError: 'file_lost'}}]);
+    await phone.workspace.attachments.retake(booked.attachments[0], aJpeg());
+    expect((await until('approved', booked)).coreRef).toBe(booked.coreRef);
+  });
+
+  it('a draft keeps a form that the backup lacks, and arrives once that is published again', async () => {
+    const office = await TestPhone.signedIn(lender, lender.admin);
+    const goBack = await backUp();
+    const newer = await lender.publishForm();
+    await office.syncNow();
+    const draft = await capture(phone, newer, {status: 'draft'});
+    await phone.settle();
+    const isOffered = () =>
+      isOnOffer(
+        phone.records.get('product', newer.productId),
+        phone.records.all('formTemplate'),
+      );
+
+    await goBack();
+    await phone.syncNow();
+    expect(phone.records.get('formTemplate', newer.id)?.sections).toEqual(
+      newer.sections,
+    );
+    expect(isOffered()).toBe(false);
+
+    await office.syncNow();
+    await lender.admin.call(publishTemplate, {params: {id: newer.id}});
+    await phone.syncNow();
+    expect(await agent.find('application', draft.id)).toBeDefined();
+    expect([isOffered(), phone.unsent]).toEqual([true, []]);
+  });
+
+  it.each(['before', 'after'])(
+    'a visit made %s the backup is reassigned again, and its new agent’s work arrives',
+    async made => {
+      const former = await lender.addUser('agent');
+      const office = await TestPhone.signedIn(lender, lender.supervisor);
+      const formerPhone = await TestPhone.signedIn(lender, former);
+      const goBackFurther = made === 'after' && (await backUp());
+      const applicant = await former.save('applicant', anApplicant(former));
+      const {id} = await former.save(
+        'appointment',
+        anAppointment(former, applicant),
+      );
+      const goBack = goBackFurther || (await backUp());
+      reassignVisits(office.workspace, [id], agent.id);
+      await office.settle();
+      await phone.syncNow();
+      const visit = phone.records.get('appointment', id);
+      phone.records.save('appointment', {...visit, status: 'completed'});
+      const application = anApplication(agent, applicant, template);
+      await until('approved', phone.records.save('application', application));
+
+      await formerPhone.syncNow();
+
+      await goBack();
+      await formerPhone.syncNow();
+      await phone.syncNow();
+      await office.syncNow();
+      await phone.wait(MINUTE_MS);
+      expect(await agent.find('appointment', id)).toMatchObject({
+        status: 'completed',
+        checkIn: {flags: expect.any(Array)},
+      });
+      await until('approved', application);
+      expect([accountsOf(application).length, phone.unsent]).toEqual([1, []]);
+    },
+  );
+});
