@@ -1,4 +1,6 @@
+import {sql} from 'kysely';
 import {judgeArrival} from '@vereda/domain/applications/arrival';
+import {canRetry} from '@vereda/domain/applications/status';
 import type {Application} from '@vereda/domain/records/application';
 import {Refusal, type ErrorCode} from '@vereda/domain/wire/errors';
 import {lockApplicants} from '../applicants/store';
@@ -86,6 +88,9 @@ function checkReplacing(sent: Application, {stored, replaced, agentId}: Batch) {
   const original = originalId && stored.get(originalId);
   if (original && original.agentId !== agentId) {
     return new Refusal('forbidden');
+  }
+  if (original && original.replacedBy) {
+    return new Refusal('already_replaced');
   }
   if (original && !['draft', 'declined', 'error'].includes(original.status)) {
     return new Refusal(
@@ -184,6 +189,11 @@ async function store(tx: Transaction, batch: Batch, captured: Captured[]) {
   await lineUp(tx, complete);
 }
 
+const howToRetry = (held?: Application) =>
+  held && canRetry(held)
+    ? `This application is in error. To retry it, send it as queued with attempt ${held.attempt + 1}.`
+    : undefined;
+
 const saveSet: Apply<Application> = async (tx, viewer, sent) => {
   const batch = await openBatch(tx, viewer, sent);
   const refusals: Refusals = new Map();
@@ -209,10 +219,25 @@ const saveSet: Apply<Application> = async (tx, viewer, sent) => {
       : [],
   );
   serverWins.forEach((code, id) =>
-    refusals.set(id, new Refusal(code, undefined, held.get(id))),
+    refusals.set(id, new Refusal(code, howToRetry(held.get(id)), held.get(id))),
   );
   return refusals;
 };
+
+/** A copy of a draft replaces what that draft would have, so that all of one line are rivals. */
+async function pastDrafts(tx: Transaction, viewer: Viewer, copy: Application) {
+  const {rows} = await sql<{id: string}>`
+    with recursive drafts as not materialized (
+      select id, replaces from applications
+      where agent_id = ${viewer.id} and status = 'draft' and replaces is not null
+    ), line as (
+      select ${copy.replaces}::uuid as id
+      union select replaces from line join drafts using (id)
+    )
+    select id from line where not exists (select from drafts where drafts.id = line.id)
+  `.execute(tx.db);
+  return {...copy, replaces: rows[0]?.id ?? copy.replaces};
+}
 
 /** A copy goes alone and after the rest, so that it sees what became of its original. */
 export const saveApplications: Apply<Application> = async (
@@ -220,13 +245,13 @@ export const saveApplications: Apply<Application> = async (
   viewer,
   sent,
 ) => {
-  const sets = [
-    sent.filter(application => !originalOf(application)),
-    ...sent.filter(originalOf).map(copy => [copy]),
-  ];
-  const refusals: [string, Refusal][] = [];
-  for (const set of sets.filter(({length}) => length > 0)) {
-    refusals.push(...(await saveSet(tx, viewer, set)));
+  const rest = sent.filter(application => !originalOf(application));
+  const refusals =
+    rest.length > 0 ? [...(await saveSet(tx, viewer, rest))] : [];
+  for (const copy of sent.filter(originalOf)) {
+    refusals.push(
+      ...(await saveSet(tx, viewer, [await pastDrafts(tx, viewer, copy)])),
+    );
   }
   return new Map(refusals);
 };

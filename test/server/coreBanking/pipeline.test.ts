@@ -295,6 +295,38 @@ describe('a copy', () => {
     expect(core.accounts).toHaveLength(1);
   });
 
+  test('of a copy that stayed a draft leaves no room for another of the first original', async () => {
+    const original = await failed();
+    const draft = await work.sendFor(
+      {id: original.applicantId},
+      {status: 'draft', replaces: original.id},
+    );
+    await work.settled(await work.copy(draft));
+    await moveProductTo(startHttpCore);
+
+    const second = await work.copy(original).then(work.settled, error => error);
+
+    expect(otherCore.accounts).toEqual([]);
+    expect(second.code).toBe('already_replaced');
+  });
+
+  test('at the end of a line of drafts keeps each of them from being submitted', async () => {
+    const {agent} = lender;
+    const applicant = await agent.save('applicant', anApplicant(agent));
+    const first = await work.sendFor(applicant, {status: 'draft'});
+    const second = await work.sendFor(applicant, {
+      status: 'draft',
+      replaces: first.id,
+    });
+    await work.copy(second);
+
+    for (const draft of [first, second]) {
+      expect(
+        await agent.send('application', [{...draft, status: 'queued'}]),
+      ).toMatchObject([{code: 'already_replaced'}]);
+    }
+  });
+
   test('of a declined application, or of one that the server never took, goes through', async () => {
     core.setMode('decline');
     const declined = await work.settled(await work.submit());
