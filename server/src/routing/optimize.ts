@@ -21,6 +21,7 @@ async function saveOrder(
     .set({routeOrder: place})
     .where('id', '=', anyOf(ids))
     .where('agentId', '=', agentId)
+    .where('sealedDetails', 'is not', null)
     .where('routeOrder', 'is distinct from', place)
     .returning('id')
     .execute();

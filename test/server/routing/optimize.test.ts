@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {optimizeRoute} from '@vereda/domain/routes/wire';
+import {erase} from '../../security/support/requests';
 import {startLender, type Lender} from '../../support/lender';
 import {TOWN} from '../../support/records';
 import {book, minutesAgo} from '../visits/support';
@@ -54,6 +55,12 @@ it('says that it is unavailable when the planner fails, and goes back to start t
     code: 'unavailable',
   });
   expect(await placesOf(far, near)).toEqual([1, 2]);
+});
+
+it('does not send back a visit that was erased before the phone heard of it', async () => {
+  await erase(lender.admin, 'applicant', {id: far.applicantId});
+  await optimize([far, near]);
+  expect(await held(far)).toBeUndefined();
 });
 
 it('never orders another agent’s visits', async () => {
