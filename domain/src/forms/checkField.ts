@@ -1,3 +1,4 @@
+import {targetsOf} from '../coreBanking/coreFields';
 import {compareDecimals, isDecimal} from '../numbers/decimal';
 import type {NumberProblem} from '../numbers/parse';
 import type {Answer} from '../records/application';
@@ -90,7 +91,7 @@ function checkDate(
   if (!isDay(answer)) {
     return {code: 'not_a_date'};
   }
-  if (field.meaning !== 'dateOfBirth') {
+  if (!targetsOf(field).includes('dateOfBirth')) {
     return undefined;
   }
   if (answer > today) {

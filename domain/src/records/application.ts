@@ -9,6 +9,7 @@ import {
   optional,
   pointSchema,
   text,
+  withDefault,
 } from './values';
 
 export const APPLICATION_STATUSES = [
@@ -44,14 +45,26 @@ export type Attachment = z.infer<typeof attachmentSchema>;
  * Text for most fields: a number or amount is a decimal, a date is YYYY-MM-DD,
  * a photo or signature is its attachment's id. A multiselect is a list.
  */
-const answerSchema = z.union([
-  text(4000),
-  z.array(text(200)).max(200),
-  pointSchema,
-  z.number().pipe(z.coerce.string()),
-]);
+const answerSchema = z.union(
+  [
+    text(4000),
+    z.array(text(200)).max(200),
+    pointSchema,
+    z.number().pipe(z.coerce.string()),
+  ],
+  'Expected text, a number, a list of options or {lat, lng}',
+);
 export type Answer = z.infer<typeof answerSchema>;
 export type Answers = Record<string, Answer>;
+
+const withoutNulls = (answers: unknown) =>
+  answers &&
+  typeof answers === 'object' &&
+  Object.values(answers).includes(null)
+    ? Object.fromEntries(
+        Object.entries(answers).filter(([, answer]) => answer !== null),
+      )
+    : answers;
 
 export const TIMELINE_STEPS = [
   ...APPLICATION_STATUSES,
@@ -87,11 +100,11 @@ export const applicationSchema = z.object({
   templateId: id,
   templateVersion: z.int32().min(0),
   agentId: id,
-  answers: z.record(fieldKey, answerSchema),
-  attachments: z
-    .array(attachmentSchema)
-    .max(MAX_PHOTOS + MAX_SIGNATURES)
-    .default([]),
+  answers: z.preprocess(withoutNulls, z.record(fieldKey, answerSchema)),
+  attachments: withDefault(
+    z.array(attachmentSchema).max(MAX_PHOTOS + MAX_SIGNATURES),
+    [],
+  ),
   status: z.enum(APPLICATION_STATUSES),
   submitLat: optional(latitude),
   submitLng: optional(longitude),
@@ -101,7 +114,7 @@ export const applicationSchema = z.object({
   ...editStamps,
   updatedAt: instant,
   /** Retry raises it, which lets the server take the application from error. */
-  attempt: z.int32().min(0).default(0),
+  attempt: withDefault(z.int32().min(0), 0),
   /** The declined, refused or failed application that this one corrects. */
   replaces: optional(id),
 
@@ -112,11 +125,11 @@ export const applicationSchema = z.object({
 
   // The server owns the rest.
   coreRef: optional(text(200)),
-  decisionReasons: z.array(text(1000)).max(100).default([]),
+  decisionReasons: withDefault(z.array(text(1000)).max(100), []),
   failure: optional(
     z.object({code: z.enum(CORE_FAILURES), message: text(300)}),
   ),
-  timeline: z.array(timelineEntrySchema).default([]),
+  timeline: withDefault(z.array(timelineEntrySchema), []),
   replacedBy: optional(id),
   /** Another agent has captured the same ID number. */
   duplicateId: optional(z.boolean()),

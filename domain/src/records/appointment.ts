@@ -8,6 +8,7 @@ import {
   longitude,
   optional,
   text,
+  withDefault,
 } from './values';
 
 export const APPOINTMENT_STATUSES = [
@@ -36,7 +37,7 @@ const checkInSchema = z.object({
   fix: optional(fixSchema),
   // The phone shows these two at once; the server works them out again.
   distanceM: optional(z.number().min(0)),
-  flags: z.array(z.enum(CHECK_IN_FLAGS)).default([]),
+  flags: withDefault(z.array(z.enum(CHECK_IN_FLAGS)), []),
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
 
@@ -73,7 +74,7 @@ export const appointmentSchema = z.object({
   ...editStamps,
 
   // The server owns the rest.
-  history: z.array(historyEntrySchema).default([]),
+  history: withDefault(z.array(historyEntrySchema), []),
   /** An erased visit has no place: its coordinates are zero. */
   erased: optional(z.boolean()),
 });

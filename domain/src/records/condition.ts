@@ -21,9 +21,12 @@ export type Comparison = z.infer<typeof comparisonSchema>;
 const comparisons = z.array(comparisonSchema).max(20);
 
 /** Serves showIf, eligibility rules and metric filters alike. */
-export const conditionSchema = z.union([
-  comparisonSchema,
-  z.strictObject({all: comparisons}),
-  z.strictObject({any: comparisons}),
-]);
+export const conditionSchema = z.union(
+  [
+    comparisonSchema,
+    z.strictObject({all: comparisons}),
+    z.strictObject({any: comparisons}),
+  ],
+  'Expected a comparison such as {key, equals}, or a list of them under "all" or "any"',
+);
 export type Condition = z.infer<typeof conditionSchema>;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {conditionSchema} from './condition';
-import {id, instant, optional, text} from './values';
+import {id, instant, optional, text, withDefault} from './values';
 
 export const FIELD_TYPES = [
   'text',
@@ -34,7 +34,7 @@ export const fieldSchema = z.object({
   key: fieldKey,
   label: text(200),
   type: z.enum(FIELD_TYPES),
-  required: z.boolean().default(false),
+  required: withDefault(z.boolean(), false),
   min: optional(z.number()),
   max: optional(z.number()),
   regex: optional(text(500)),
@@ -68,13 +68,13 @@ export const formTemplateSchema = z.object({
   id,
   productId: id,
   /** The server numbers a version when it is published. */
-  version: z.int32().min(0).default(0),
-  status: z.enum(['draft', 'published', 'retired']).default('draft'),
+  version: withDefault(z.int32().min(0), 0),
+  status: withDefault(z.enum(['draft', 'published', 'retired']), 'draft'),
   sections: z.array(sectionSchema).max(50),
-  rules: z.array(eligibilityRuleSchema).max(100).default([]),
+  rules: withDefault(z.array(eligibilityRuleSchema).max(100), []),
   publishedAt: optional(instant),
   /** The server's count of saves. An edit carries the one that it started from. */
-  revision: z.int32().min(0).default(0),
+  revision: withDefault(z.int32().min(0), 0),
   updatedAt: optional(instant),
 });
 export type FormTemplate = z.infer<typeof formTemplateSchema>;

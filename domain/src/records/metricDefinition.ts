@@ -19,11 +19,15 @@ export const DIRECTIONS = ['higher', 'lower', 'neither'] as const;
 export const MAX_METRICS = 30;
 export const MAX_METRIC_NAME = 80;
 
+const noFilter = z.strictObject({});
+const unlessEmpty = (filter: unknown) =>
+  noFilter.safeParse(filter).success ? undefined : filter;
+
 export const metricDefinitionSchema = z.object({
   id,
   name: requiredText(MAX_METRIC_NAME),
   source: z.enum(METRIC_SOURCES),
-  filter: optional(conditionSchema),
+  filter: z.preprocess(unlessEmpty, optional(conditionSchema)).optional(),
   aggregate: z.enum(AGGREGATES),
   /** For a rate: which of the filtered rows count toward it. */
   numerator: optional(conditionSchema),

@@ -16,6 +16,12 @@ export const requiredText = (maxLength: number) =>
 export const optional = <Schema extends z.ZodType>(schema: Schema) =>
   z.preprocess(value => value ?? undefined, schema.optional()).optional();
 
+/** As `optional`, for a value that then takes a default. */
+export const withDefault = <Schema extends z.ZodType>(
+  schema: Schema,
+  fallback: z.util.NoUndefined<z.output<Schema>>,
+) => z.preprocess(value => value ?? fallback, schema).default(fallback);
+
 export const id = z.guid().toLowerCase();
 
 /** An instant, in UTC with milliseconds, so that two compare as text. */

@@ -18,7 +18,8 @@ export const sendPings = endpoint({
   reply: z.object({
     /** New pings. One that is sent again is not counted. */
     stored: z.int(),
-    /** Pings outside every shift, too old to keep, or on a day that already has 10,000. */
     discarded: z.int(),
+    /** Why, when any were discarded. */
+    message: z.string().optional(),
   }),
 });

@@ -31,8 +31,11 @@ export interface Services extends Ports, Reader {
   subjects: Subject[];
 }
 
-/** Why records were not taken, by their ids. All others were written and published. */
-export type Refusals = Map<string, Refusal>;
+/** Says which part of a record that was taken had no effect. */
+export const remark = (message: string) => ({status: 200, message});
+
+/** Why records were not taken, or not in whole, by their ids. All others were written and published. */
+export type Refusals = Map<string, Refusal | ReturnType<typeof remark>>;
 
 export type Apply<Input> = (
   tx: Transaction,

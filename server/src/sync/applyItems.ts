@@ -23,6 +23,8 @@ interface Edit {
   record: {id: string};
 }
 
+type Verdict = Omit<SyncResult, 'id'>;
+
 const itemSchema = z.compile(syncItemSchema);
 const recordSchemas: {[E in Entity]?: z.ZodType<AnyRecord>} = {};
 const recordSchema = (entity: Entity) =>
@@ -38,8 +40,14 @@ function readEdit(
     return invalidRequest(item.error);
   }
   const {entity, entityId, op, data} = item.data;
-  if (!ENTITIES[entity].writers.includes(viewer.role)) {
-    return new Refusal('forbidden');
+  const {writers} = ENTITIES[entity];
+  if (!writers.includes(viewer.role)) {
+    return new Refusal(
+      'forbidden',
+      writers.length > 0
+        ? undefined
+        : 'This entity changes only through its own routes, which /openapi.json lists.',
+    );
   }
   if (op === 'delete') {
     return {entity, op, record: {id: entityId}};
@@ -75,7 +83,7 @@ function toSets(edits: Edit[]) {
 
 const applyTogether = (services: Services, viewer: Viewer, batch: Edit[]) =>
   services.write(async tx => {
-    const refused: [Edit, Refusal][] = [];
+    const refused: [Edit, Verdict][] = [];
     for (const {entity, op, edits} of toSets(batch)) {
       const apply = services.entities[entity]?.[op] as
         Apply<Edit['record']> | undefined;
@@ -101,7 +109,7 @@ async function applyEdits(
   services: Services,
   viewer: Viewer,
   edits: Edit[],
-): Promise<[Edit, Refusal][]> {
+): Promise<[Edit, Verdict][]> {
   try {
     return edits.length > 0 ? await applyTogether(services, viewer, edits) : [];
   } catch (err) {

@@ -17,7 +17,15 @@ import {lockTrail, retotal} from './totals';
 /** More than a phone can make. Every ping has its whole day totalled again. */
 const MAX_PINGS_IN_A_DAY = 10_000;
 
-async function worthKeeping(
+const CAUSES = {
+  old: 'Pings older than the retention period are not kept.',
+  offShift:
+    'Pings outside every shift are not kept. Send the shift, {id, agentId, startedAt}, in "shifts" or through /sync.',
+  fullDay: `A day holds ${MAX_PINGS_IN_A_DAY} pings at most.`,
+};
+
+/** For each ping, why it is not kept, if it is not. */
+async function causesToDiscard(
   tx: Transaction,
   agentId: string,
   pings: LocationPing[],
@@ -38,11 +46,15 @@ async function worthKeeping(
   const full = fullDays.map(({day}) =>
     spanOf(day, 'day', institution.timeZone),
   );
-  return recent.filter(
-    ({at}) =>
-      shifts.some(({span}) => isWithin(at, span)) &&
-      !full.some(span => isWithin(at, span)),
-  );
+  return pings.map(({at}) => {
+    if (at < oldest) {
+      return CAUSES.old;
+    }
+    if (!shifts.some(({span}) => isWithin(at, span))) {
+      return CAUSES.offShift;
+    }
+    return full.some(span => isWithin(at, span)) ? CAUSES.fullDay : undefined;
+  });
 }
 
 const insertNew = (agentId: string, pings: LocationPing[]) => sql<{at: string}>`
@@ -68,8 +80,13 @@ export async function savePings(
   }
   const institution = await readInstitution(tx);
   const corrected = pings.map(ping => correctStamps(ping, clocks));
-  const kept = await worthKeeping(tx, viewer.id, corrected, institution);
+  const causes = await causesToDiscard(tx, viewer.id, corrected, institution);
+  const kept = corrected.filter((_, place) => !causes[place]);
   const {rows} = await insertNew(viewer.id, kept).execute(tx.db);
   await retotal(tx, viewer.id, rows, institution);
-  return {stored: rows.length, discarded: pings.length - kept.length};
+  return {
+    stored: rows.length,
+    discarded: pings.length - kept.length,
+    message: [...new Set(causes.filter(Boolean))].join(' ') || undefined,
+  };
 }

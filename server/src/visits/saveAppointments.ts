@@ -1,11 +1,17 @@
 import type {Appointment} from '@vereda/domain/records/appointment';
 import {isOlderEdit} from '@vereda/domain/sync/edits';
+import {CLOCK_TOLERANCE_MS} from '@vereda/domain/sync/stamps';
 import {assessCheckIn} from '@vereda/domain/visits/checkIn';
-import {isClosed, isUpcoming} from '@vereda/domain/visits/steps';
+import {
+  GRACE_MIN,
+  isClosed,
+  isUpcoming,
+  noShowFrom,
+} from '@vereda/domain/visits/steps';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {lockApplicants} from '../applicants/store';
 import {anyOf, byId, saveRows} from '../platform/database/rows';
-import type {Apply, Refusals} from '../platform/subject';
+import {remark, type Apply, type Refusals} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
 import {noteFormerAgent, outOfScope, readAssignees} from './assignment';
@@ -13,6 +19,10 @@ import {toAppointment} from './read';
 import {sealedDetails, sealedFix} from './tables';
 
 type Visit = Appointment & {updatedAt: string};
+
+const AGENT_KEPT = remark(
+  'agentId: Ignored. A supervisor moves a visit by sending a reassignment, {id, appointmentId, agentId}.',
+);
 
 /** Only the agent checks in, and no later edit changes the evidence or its flags. */
 function checkInOf(viewer: Viewer, sent: Visit, before?: Appointment) {
@@ -31,9 +41,19 @@ function routeOrderOf(viewer: Viewer, sent: Visit, before?: Appointment) {
   return (isChosen || sent.start !== before?.start ? sent : before).routeOrder;
 }
 
-function judge(viewer: Viewer, sent: Visit, before?: Appointment) {
+const isEarlyNoShow = (sent: Visit, now: string) =>
+  sent.status === 'noShow' &&
+  Date.parse(now) + CLOCK_TOLERANCE_MS < noShowFrom(sent);
+
+function judge(viewer: Viewer, sent: Visit, now: string, before?: Appointment) {
   if (before && isOlderEdit(sent, before)) {
     return new Refusal('superseded', undefined, before);
+  }
+  if (isEarlyNoShow(sent, now)) {
+    return new Refusal(
+      'wrong_state',
+      `A no-show can be marked only from ${GRACE_MIN} minutes after the start.`,
+    );
   }
   const isCancelled = sent.status === 'cancelled';
   const cancelReason = isCancelled ? sent.cancelReason?.trim() : undefined;
@@ -119,7 +139,7 @@ async function take(
   }
   const before = stored && toAppointment(stored, applicant.key);
   const stamped = {...sent, updatedAt: sent.updatedAt ?? tx.now};
-  const visit = judge(viewer, stamped, before);
+  const visit = judge(viewer, stamped, tx.now, before);
   if (visit instanceof Refusal) {
     return visit;
   }
@@ -151,8 +171,11 @@ export const saveAppointments: Apply<Appointment> = async (
     const row = await take(tx, viewer, visit, batch);
     if (row instanceof Refusal) {
       refusals.set(visit.id, row);
-    } else {
-      rows.push(row);
+      continue;
+    }
+    rows.push(row);
+    if (row.agentId !== visit.agentId) {
+      refusals.set(visit.id, AGENT_KEPT);
     }
   }
   await saveRows(tx.db, 'appointments', rows, batch.stored);

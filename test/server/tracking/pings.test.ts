@@ -60,6 +60,7 @@ describe('a ping', () => {
     expect(await send(times.map(time => aPing(time)))).toEqual({
       stored: 3,
       discarded: 3,
+      message: expect.stringContaining('outside every shift'),
     });
     expect((await rowsOf('pings')).map(ping => ping.at).sort()).toEqual(
       ['08:00', '11:59', '19:59'].map(at),
@@ -94,6 +95,7 @@ describe('a ping', () => {
     expect(await lender.agent.call(sendPings, {body})).toEqual({
       stored: 0,
       discarded: 1,
+      message: expect.stringContaining('outside every shift'),
     });
     expect(await rowsOf('shifts')).toMatchObject([{endedAt: null}]);
     expect(await lender.agent.download('shift')).toEqual([]);
@@ -193,7 +195,7 @@ describe('a day', () => {
     }
     expect(replies.slice(-2)).toEqual([
       {stored: 2000, discarded: 0},
-      {stored: 0, discarded: 2000},
+      {stored: 0, discarded: 2000, message: expect.stringContaining('at most')},
     ]);
   });
 
@@ -220,7 +222,11 @@ describe('a day', () => {
 
     lender.controls.clockOffsetMs = 6 * DAY_MS;
     await lender.runJob('pruneTrails');
-    expect(await send([aPing('09:04')])).toEqual({stored: 0, discarded: 1});
+    expect(await send([aPing('09:04')])).toEqual({
+      stored: 0,
+      discarded: 1,
+      message: expect.stringContaining('retention'),
+    });
     expect(await rowsOf('pings')).toEqual([]);
     expect(await rowsOf('agentPositions')).toEqual([]);
     expect(await rowsOf('pingDays')).toMatchObject([

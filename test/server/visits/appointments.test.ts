@@ -149,7 +149,7 @@ describe('conflicts', () => {
   });
 
   it('announces a closed visit once, however often it is sent', async () => {
-    const visit = {...(await book(lender.agent)), status: 'noShow'};
+    const visit = {...(await book(lender.agent)), status: 'completed'};
     const viewer = {...lender.agent, agentIds: [lender.agent.id]};
     const announce = jest.fn();
     for (let sent = 0; sent < 2; sent++) {
@@ -158,7 +158,7 @@ describe('conflicts', () => {
       );
     }
     expect(announce.mock.calls).toEqual([
-      [{type: 'appointment.closed', id: visit.id, status: 'noShow'}],
+      [{type: 'appointment.closed', id: visit.id, status: 'completed'}],
     ]);
   });
 });

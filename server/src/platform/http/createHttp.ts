@@ -17,6 +17,17 @@ interface Identify {
   apiKey(request: FastifyRequest): Promise<string | null>;
 }
 
+/** Many clients name JSON as the type of every request, with a body or without. */
+function allowEmptyJson(fastify: FastifyInstance) {
+  const parse = fastify.getDefaultJsonParser('error', 'error');
+  fastify.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) =>
+      body === '' ? done(null) : parse(request, body, done),
+  );
+}
+
 function checkWithSchemas(fastify: FastifyInstance) {
   fastify.setValidatorCompiler<z.ZodType>(({schema}) => input => {
     const {data, error} = schema.safeParse(input);
@@ -109,6 +120,7 @@ export async function createHttp(
       reply.header('connection', 'close');
     }
   });
+  allowEmptyJson(fastify);
   checkWithSchemas(fastify);
   await fastify.register(helmet);
   await guard(fastify, services, identify);
