@@ -11,3 +11,4 @@ export {useServerCommand, useServerQuery} from './server';
 export {useSession, useWorkspace} from './session';
 export {useIsOnline, useNotices, useSyncStatus, useUnsentWork} from './sync';
 export {useEvery, useNow} from './time';
+export {useTracking} from './tracking';

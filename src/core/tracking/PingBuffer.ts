@@ -27,8 +27,12 @@ export class PingBuffer {
   private batchSize = LARGEST_BATCH;
   private delivery = UNTRIED;
 
-  constructor(private readonly context: SyncContext) {
+  constructor(
+    private readonly context: SyncContext,
+    private readonly onCount: (waiting: number) => void,
+  ) {
     this.names = new Set(context.vault.names(PREFIX).sort());
+    onCount(this.names.size);
   }
 
   add(ping: LocationPing) {
@@ -37,6 +41,7 @@ export class PingBuffer {
     const offsetMs = clock.now() - device.clock.now();
     vault.set(name, {ping, offsetMs} satisfies BufferedPing);
     this.names.add(name);
+    this.onCount(this.names.size);
   }
 
   private async sendAll() {
@@ -71,6 +76,7 @@ export class PingBuffer {
       vault.remove(name);
       this.names.delete(name);
     }
+    this.onCount(this.names.size);
   }
 
   private read(name: string) {

@@ -30,13 +30,17 @@ export interface TrackingStatus {
   permission?: Permission;
   /** On shift, but the phone has given no position for minutes. */
   isSilent: boolean;
+  unsentPings: number;
   /** The last that was believable. It is held in memory only. */
   position?: Fix;
 }
 
 /** Follows the agent's position during a shift, and at no other time. */
 export class Tracker {
-  readonly status = createStore<TrackingStatus>(() => ({isSilent: false}));
+  readonly status = createStore<TrackingStatus>(() => ({
+    isSilent: false,
+    unsentPings: 0,
+  }));
   /** The shift's latest stretch with no position, until the agent has read of it. */
   readonly gap: KeptStore<Span>;
   /** Brings tracking in line with the shift and the permission. It never rejects. */
@@ -57,7 +61,9 @@ export class Tracker {
     private readonly sync: SyncEngine,
   ) {
     this.shifts = new Shifts(context);
-    this.buffer = new PingBuffer(context);
+    this.buffer = new PingBuffer(context, unsentPings =>
+      this.status.setState({unsentPings}),
+    );
     this.gap = keptStore(context.vault.slot('trackingGap'));
     this.lastPing = keptStore(context.vault.slot('lastPing'));
   }
@@ -103,6 +109,10 @@ export class Tracker {
     } finally {
       void this.review();
     }
+  }
+
+  sendPings() {
+    return this.buffer.send();
   }
 
   async askPermission() {

@@ -104,3 +104,50 @@ test('with location denied, the route works, warns and leads to the phone’s se
   await phone.seeNo('Location is not allowed');
   await pingsOn(lender).not.toHaveLength(0);
 });
+
+test('signing out ends the shift, and says so first when its end or its trail cannot be sent', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
+  beginAt(lender, '08:00');
+  const phone = await openPhone(lender.agent);
+  await startRoute(phone);
+  await pingsOn(lender).not.toHaveLength(0);
+  await phone.openTab('Settings');
+  await phone.press('Sign out');
+  await phone.see('Signing out ends your day');
+
+  await phone.goOffline();
+  await phone.moveTo(kmNorth(0.2));
+  await passTime(3 * MINUTE_MS);
+  await phone.see('The part of your trail that has not been sent');
+  await phone.goOnline();
+  await pingsOn(lender).toContainEqual(expect.objectContaining(kmNorth(0.2)));
+  await phone.see('All your work has been sent');
+
+  await phone.goOffline();
+  await phone.press('Sign out');
+  await phone.see('1 item exists only on this phone');
+  await phone.goOnline();
+  await phone.see('All your work has been sent');
+  await phone.press('Sign out');
+  await phone.see('Forgot password');
+  await shiftsOf(lender).toMatchObject([{endedAt: expect.any(String)}]);
+});
+
+test('with signal, one press ends the shift and signs out', async ({
+  lender,
+  openPhone,
+}) => {
+  beginAt(lender, '08:00');
+  const phone = await openPhone(lender.agent, {gps: 'silent'});
+  await startRoute(phone);
+  await phone.see('Today’s scheduled and confirmed visits');
+  await phone.openTab('Settings');
+  await phone.press('Sign out');
+  await phone.see('All your work has been sent');
+  await phone.press('Sign out');
+  await phone.see('Forgot password');
+  await shiftsOf(lender).toMatchObject([{endedAt: expect.any(String)}]);
+});

@@ -1,34 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useSession, useUnsentWork} from '@core/hooks';
-import {AppText, Banner, Button, Sheet, useConfirm} from '@shared/components';
+import {AppText, Banner, Button, Sheet} from '@shared/components';
+import {useSignOut} from '../hooks/useSignOut';
 
 /** Follows the queue, which may empty while the user is deciding. */
 export function SignOutSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation('settings');
   const navigation = useNavigation();
-  const session = useSession();
-  const confirm = useConfirm();
-  const count = useUnsentWork().length;
-  const state = count > 0 ? 'unsent' : 'sent';
+  const {loss, isOnShift, signOut} = useSignOut();
+  const state = loss ? 'unsent' : 'sent';
 
   function review() {
     onClose();
     navigation.navigate('Sync');
-  }
-
-  async function signOut() {
-    const isSure =
-      count === 0 ||
-      (await confirm({
-        title: t('signOut.discardTitle'),
-        message: t('signOut.loss', {count}),
-        confirmLabel: t('actions.discard'),
-        danger: true,
-      }));
-    if (isSure) {
-      await session.signOut();
-    }
   }
 
   return (
@@ -38,22 +22,23 @@ export function SignOutSheet({onClose}: {onClose: () => void}) {
       title={t(`signOut.${state}.title`)}
       footer={
         <>
-          {count > 0 && (
+          {loss ? (
             <Button
               icon="cloud-upload"
               label={t('signOut.review')}
               onPress={review}
             />
-          )}
+          ) : null}
           <Button
-            variant={count > 0 ? 'danger' : 'primary'}
+            variant={loss ? 'danger' : 'primary'}
             label={t(`signOut.${state}.action`)}
             onPress={signOut}
           />
         </>
       }>
-      {count > 0 && (
-        <Banner tone="warning" message={t('signOut.loss', {count})} />
+      {loss ? <Banner tone="warning" message={loss} /> : null}
+      {isOnShift && (
+        <Banner icon="location-arrow" message={t('signOut.endsShift')} />
       )}
       <AppText tone="secondary">{t(`signOut.${state}.message`)}</AppText>
     </Sheet>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {useNow, useWorkspace} from '@core/hooks';
+import {useNow, useTracking, useWorkspace} from '@core/hooks';
 import {needsAttention} from '@core/sync/delivery';
 import {
   AppText,
@@ -27,6 +27,7 @@ export function SyncScreen() {
   const now = useNow(MINUTE_MS);
   const {sync} = useWorkspace();
   const {status, work, state, look} = useSyncState();
+  const unsentPings = useTracking('unsentPings');
   const {isOnline, lastSyncedAt, problem} = status;
 
   const troubledFirst = [...work].sort(
@@ -73,6 +74,12 @@ export function SyncScreen() {
               label={t('nextTry')}
               value={t(isOnline ? 'withinAMinute' : 'whenSignalReturns')}
             />
+            {unsentPings > 0 && (
+              <DetailRow
+                label={t('unsentPings')}
+                value={format.number(unsentPings)}
+              />
+            )}
             {isOnline && problem && problem !== 'storage_full' && (
               <Banner tone="warning" message={errorText(problem)} />
             )}

@@ -1,8 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDevice, useIsInView, useWorkspace} from '@core/hooks';
+import {useDevice, useIsInView, useTracking, useWorkspace} from '@core/hooks';
 import {Banner} from '@shared/components';
-import {useTracking} from '../hooks/useTracking';
 
 /** Shown while the location is not allowed. The message says what that costs here. */
 export function LocationWarning({message}: {message: string}) {

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useTracking} from '@core/hooks';
 import {AppText, Button, Card, IconTile, Stack} from '@shared/components';
 import {spacing} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 import {useShift} from '../hooks/useShift';
-import {useTracking} from '../hooks/useTracking';
 
 /** Says, for as long as a shift runs, whether the location is shared, and ends the day. */
 export function TrackingSign() {

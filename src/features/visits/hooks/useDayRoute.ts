@@ -1,10 +1,9 @@
 import {useMemo} from 'react';
 import {followPlan, restOfDay} from '@vereda/domain/routes/day';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {useInstitution, useNow, useWorkspace} from '@core/hooks';
+import {useInstitution, useNow, useTracking, useWorkspace} from '@core/hooks';
 import {useWhileInView} from '@core/hooks/focus';
 import {useTodayVisits} from './useToday';
-import {useTracking} from './useTracking';
 
 const POSITION_LASTS_MS = 30 * MINUTE_MS;
 

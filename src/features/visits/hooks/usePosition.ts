@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {SECOND_MS} from '@vereda/domain/time/units';
-import {useIsInView, useWorkspace} from '@core/hooks';
-import {useTracking} from './useTracking';
+import {useIsInView, useTracking, useWorkspace} from '@core/hooks';
 
 const TIMEOUT_MS = 20 * SECOND_MS;
 

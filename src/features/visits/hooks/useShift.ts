@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {cutoffAfter} from '@vereda/domain/tracking/shifts';
 import {isClosed} from '@vereda/domain/visits/steps';
-import {useInstitution, useWorkspace} from '@core/hooks';
+import {useInstitution, useTracking, useWorkspace} from '@core/hooks';
 import {useConfirm, useToast} from '@shared/components';
 import {useFormat} from '@shared/format';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
 import {useTodayVisits} from './useToday';
-import {useTracking} from './useTracking';
 
 export function useShift() {
   const {t} = useTranslation('route');

@@ -25,6 +25,8 @@ export const settings = {
       '{{count}} item exists only on this phone. Signing out destroys it for good.',
     loss_other:
       '{{count}} items exist only on this phone. Signing out destroys them for good.',
+    trailLoss: 'The part of your trail that has not been sent will be lost.',
+    endsShift: 'Signing out ends your day and stops sharing your location.',
     discardTitle: 'Discard your unsent work?',
     review: 'See unsent work',
   },

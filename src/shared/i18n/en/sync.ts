@@ -24,6 +24,7 @@ export const sync = {
     attention: 'Nothing has been dropped. See the reason below.',
   },
   lastSync: 'Last sync',
+  unsentPings: 'Positions to send',
   nextTry: 'Next try',
   whenSignalReturns: 'When signal returns',
   withinAMinute: 'Within a minute',

@@ -28,6 +28,9 @@ export const settings: Translation<typeof english> = {
       '{{count}} elemento solo existe en este teléfono. Al cerrar sesión se pierde para siempre.',
     loss_other:
       '{{count}} elementos solo existen en este teléfono. Al cerrar sesión se pierden para siempre.',
+    trailLoss: 'Se perderá la parte de tu recorrido que no se ha enviado.',
+    endsShift:
+      'Al cerrar sesión termina tu jornada y dejas de compartir tu ubicación.',
     discardTitle: '¿Descartar el trabajo sin enviar?',
     review: 'Ver lo que falta enviar',
   },

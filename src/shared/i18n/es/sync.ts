@@ -28,6 +28,7 @@ export const sync: Translation<typeof english> = {
     attention: 'No se ha descartado nada. Mira el motivo abajo.',
   },
   lastSync: 'Última sincronización',
+  unsentPings: 'Ubicaciones por enviar',
   nextTry: 'Próximo intento',
   whenSignalReturns: 'Cuando vuelva la señal',
   withinAMinute: 'En menos de un minuto',

@@ -1,6 +1,6 @@
-import {useWorkspace} from '@core/hooks';
-import {useWhileInView} from '@core/hooks/focus';
-import type {TrackingStatus} from '@core/tracking/Tracker';
+import type {TrackingStatus} from '../tracking/Tracker';
+import {useWhileInView} from './focus';
+import {useWorkspace} from './session';
 
 export function useTracking<Key extends keyof TrackingStatus>(key: Key) {
   const {status} = useWorkspace().tracker;
