@@ -9,6 +9,7 @@ import {
   fit,
   fromPixel,
   project,
+  toDegrees,
   toPixel,
   unproject,
   type Viewport,
@@ -31,6 +32,7 @@ function FramedMap({
   frame,
   insets,
   onPress,
+  onZoom,
   size,
 }: MapProps & {size: Size}) {
   const element = useRef<HTMLDivElement>(null);
@@ -52,6 +54,9 @@ function FramedMap({
       drawMap(canvas.current, {x, y, scale}, size);
     }
   }, [x, y, scale, size]);
+  useLayoutEffect(() => {
+    onZoom?.(toDegrees(scale));
+  }, [onZoom, scale]);
 
   const place = (point: Point) => toPixel(project(point), view, size);
   const middle = {

@@ -30,11 +30,14 @@ export const project = ({lat, lng}: Point): Spot => ({
   y: (mercator(TOWN.center.lat) - mercator(lat)) * EARTH_RADIUS_M,
 });
 
+export const toDegrees = (metresEast: number) =>
+  metresEast / EARTH_RADIUS_M / RADIANS;
+
 export const unproject = ({x, y}: Spot): Point => ({
   lat:
     Math.atan(Math.sinh(mercator(TOWN.center.lat) - y / EARTH_RADIUS_M)) /
     RADIANS,
-  lng: clamp(TOWN.center.lng + x / EARTH_RADIUS_M / RADIANS, -180, 180),
+  lng: clamp(TOWN.center.lng + toDegrees(x), -180, 180),
 });
 
 export const toPixel = (spot: Spot, view: Viewport, size: Size): Spot => ({

@@ -40,6 +40,8 @@ export interface MapProps {
   /** What other views cover, to keep framed points clear of it. */
   insets?: {top: number; bottom: number};
   onPress?(point: Point): void;
+  /** Tells how many degrees of longitude a pixel spans, once the map has settled. */
+  onZoom?(degreesPerPixel: number): void;
 }
 
 /** The pad and the map fill their parent. */

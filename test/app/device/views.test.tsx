@@ -139,6 +139,16 @@ describe('the map', () => {
     ]);
   });
 
+  test('tells how much of the world a pixel spans, once it has a size', () => {
+    const onZoom = jest.fn();
+    showReady({onZoom});
+    const {props} = native('MapView');
+    props.onRegionChangeComplete({longitudeDelta: 2});
+    props.onLayout({nativeEvent: {layout: {width: 400}}});
+    props.onRegionChangeComplete({longitudeDelta: 2});
+    expect(onZoom.mock.calls).toEqual([[0.005]]);
+  });
+
   test('stops drawing a pin, until its label changes', () => {
     showReady({markers: [pin('Stop 1')]});
     act(() => jest.runAllTimers());

@@ -77,3 +77,25 @@ test('past 25 stops, the earliest are planned and the rest listed', async ({
   await phone.see('A route holds the earliest 25 stops');
   await phone.see('Neighbour 26');
 });
+
+test('a pin that covers another lists both, and zooming in parts them', async ({
+  lender,
+  openPhone,
+}) => {
+  beginAt(lender, '08:00');
+  await book(lender, 'Alba Rojas', '10:00', kmNorth(1));
+  await book(lender, 'Berta Cano', '11:00', kmNorth(1.15));
+  await book(lender, 'Ciro Lemus', '12:00', kmNorth(2));
+  const phone = await openPhone(lender.agent);
+  await phone.openTab('Route');
+  await phone.see(/3 stops · 2\skm/);
+  await phone.press('Stop 1: Alba Rojas, and 1 more here');
+  await phone.press('Stop 2: Berta Cano');
+  await phone.see('11:00 AM – 11:30 AM');
+
+  await phone.press('Back');
+  await phone.press('Zoom in');
+  await phone.press('Zoom in');
+  await expect(phone.field('Stop 1: Alba Rojas')).toBeVisible();
+  await expect(phone.field('Stop 2: Berta Cano')).toBeVisible();
+});

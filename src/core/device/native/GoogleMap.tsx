@@ -80,8 +80,10 @@ export function GoogleMap({
   frame,
   insets = {top: 0, bottom: 0},
   onPress,
+  onZoom,
 }: MapProps) {
   const map = useRef<MapView>(null);
+  const width = useRef(0);
   const framedKey = useRef<string>(undefined);
   const [initialRegion] = useState(() => regionAround(frame.points));
   const [isReady, setIsReady] = useState(false);
@@ -114,9 +116,13 @@ export function GoogleMap({
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
+      onLayout={({nativeEvent}) => (width.current = nativeEvent.layout.width)}
       onMapReady={() => setIsReady(true)}
       onPoiClick={press}
-      onPress={press}>
+      onPress={press}
+      onRegionChangeComplete={({longitudeDelta}) =>
+        width.current > 0 && onZoom?.(longitudeDelta / width.current)
+      }>
       {lines.map(({id, points, color, dashed}) => (
         <Polyline
           key={id}

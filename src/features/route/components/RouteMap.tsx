@@ -1,23 +1,22 @@
-import type {ComponentType} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Appointment} from '@vereda/domain/records/appointment';
 import {isUpcoming} from '@vereda/domain/visits/steps';
 import type {MapMarker, MapProps} from '@core/device/views';
 import {
+  type DayRoute,
+  PinMap,
   PositionDot,
   StopPin,
   useApplicantName,
-  type DayRoute,
 } from '@features/visits';
 import {colors} from '@shared/constants/theme';
 
 interface RouteMapProps extends Pick<MapProps, 'insets'> {
-  MapView: ComponentType<MapProps>;
   day: DayRoute;
 }
 
-export function RouteMap({MapView, day, insets}: RouteMapProps) {
+export function RouteMap({day, insets}: RouteMapProps) {
   const {t} = useTranslation('route');
   const navigation = useNavigation();
   const nameOf = useApplicantName();
@@ -47,9 +46,9 @@ export function RouteMap({MapView, day, insets}: RouteMapProps) {
   const framed = [...way, ...day.underWay];
 
   return (
-    <MapView
+    <PinMap
       label={t('map')}
-      markers={[...behind, ...way]}
+      markers={[...behind, ...[...way].reverse()]}
       lines={[{id: 'way', points: way, color: colors.primary}]}
       frame={{
         key: framed

@@ -1,26 +1,40 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDevice} from '@core/hooks';
-import {useDayRoute, usePosition} from '@features/visits';
-import {MapSheet, Page} from '@shared/components';
+import {
+  TrackingSign,
+  useDayRoute,
+  usePosition,
+  useShift,
+} from '@features/visits';
+import {Button, MapSheet, Page, Stack} from '@shared/components';
 import {sizes, spacing} from '@shared/constants/theme';
+import {useMeasure} from '@shared/hooks/useMeasure';
 import {RouteMap} from '../components/RouteMap';
-import {ShiftControl} from '../components/ShiftControl';
 import {StopList} from '../components/StopList';
 
 const SHEET_AT_REST = 230;
-const SHIFT_CONTROL_HEIGHT = 68;
 
 export function RouteScreen() {
   const {t} = useTranslation('route');
-  const {Map: MapView} = useDevice().views;
+  const {views} = useDevice();
+  const {endsAt, start} = useShift();
+  const [overlay, measureOverlay] = useMeasure();
   const day = useDayRoute();
   usePosition();
 
-  if (!MapView || day.stops.length + day.underWay.length === 0) {
+  const startRoute = {
+    icon: 'play',
+    label: t('shift.start'),
+    onPress: start,
+  } as const;
+
+  if (!views.Map || day.stops.length + day.underWay.length === 0) {
     return (
-      <Page title={t('tabs.route')}>
-        <ShiftControl />
+      <Page
+        title={t('tabs.route')}
+        footer={!endsAt && <Button {...startRoute} />}>
+        <TrackingSign />
         <StopList day={day} />
       </Page>
     );
@@ -31,13 +45,15 @@ export function RouteScreen() {
         peek={SHEET_AT_REST}
         renderMap={bottom => (
           <>
-            <RouteMap
-              MapView={MapView}
-              day={day}
-              insets={{top: SHIFT_CONTROL_HEIGHT, bottom}}
-            />
-            <View style={styles.shift}>
-              <ShiftControl />
+            <RouteMap day={day} insets={{top: overlay.height, bottom}} />
+            <View style={styles.shift} onLayout={measureOverlay}>
+              {endsAt ? (
+                <TrackingSign />
+              ) : (
+                <Stack align="center">
+                  <Button compact {...startRoute} />
+                </Stack>
+              )}
             </View>
           </>
         )}>

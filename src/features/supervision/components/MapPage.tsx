@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import type {MapProps} from '@core/device/views';
 import {useDevice} from '@core/hooks';
+import {PinMap} from '@features/visits';
 import {IconButton, MapSheet, Page} from '@shared/components';
 import {colors, radius, shadows, sizes, spacing} from '@shared/constants/theme';
 
@@ -14,7 +15,7 @@ interface MapPageProps extends ComponentProps<typeof Page> {
 /** A map under a sheet. With no map in the build, or nothing to put on it, the sheet's content alone. */
 export function MapPage({map, mapKey, children, ...page}: MapPageProps) {
   const {t} = useTranslation('supervision');
-  const {Map} = useDevice().views;
+  const {views} = useDevice();
   const [framings, setFramings] = useState(0);
 
   // With nothing left to frame, the map stays where it was.
@@ -24,7 +25,7 @@ export function MapPage({map, mapKey, children, ...page}: MapPageProps) {
     setFrame(map.frame);
   }
 
-  if (!Map || frame.points.length === 0) {
+  if (!views.Map || frame.points.length === 0) {
     return <Page {...page}>{children}</Page>;
   }
   return (
@@ -32,13 +33,13 @@ export function MapPage({map, mapKey, children, ...page}: MapPageProps) {
       <MapSheet
         renderMap={covered => (
           <>
-            <Map
+            <PinMap
               {...map}
               frame={{
                 key: `${frame.key} ${framings}`,
                 points: (hasPoints ? map.frame : frame).points,
               }}
-              insets={{top: mapKey ? sizes.touch : 0, bottom: covered}}
+              insets={{top: sizes.touch, bottom: covered}}
             />
             <View style={styles.reframe}>
               <IconButton

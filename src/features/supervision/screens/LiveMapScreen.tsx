@@ -27,14 +27,15 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
   const placed = only ? thatAre(only) : FRESHNESSES.flatMap(thatAre);
   const unplaced = only ? [] : thatAre(undefined);
   const [mostUrgent] = attention.insights;
-  const markers = placed
+  // The last is drawn on top: whoever needs attention, and then the freshest.
+  const markers = [...placed]
+    .reverse()
+    .sort((a, b) => a.insights.length - b.insights.length)
     .flatMap(markerOf)
     .map(marker => ({
       ...marker,
       onPress: () => navigation.navigate('AgentDay', {agentId: marker.id}),
-    }))
-    // The freshest are drawn last, on top.
-    .reverse();
+    }));
   const frame = {key: only ?? String(markers.length), points: markers};
   const renderCard = (member: Member) => (
     <MemberCard key={member.agent.id} member={member} now={now} />

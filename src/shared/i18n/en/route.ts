@@ -55,6 +55,7 @@ export const route = {
   },
   map: 'Map of today’s route',
   you: 'You are here',
+  pile: {label: '{{top}}, and {{count}} more here', title: 'At this spot'},
   stopLabel: 'Stop {{number}}: {{name}}',
   stops_one: '{{count}} stop · {{distance}}',
   stops_other: '{{count}} stops · {{distance}}',

@@ -59,6 +59,7 @@ export const route: Translation<typeof english> = {
   },
   map: 'Mapa de la ruta de hoy',
   you: 'Estás aquí',
+  pile: {label: '{{top}}, y {{count}} más aquí', title: 'En este punto'},
   stopLabel: 'Parada {{number}}: {{name}}',
   stops_one: '{{count}} parada · {{distance}}',
   stops_other: '{{count}} paradas · {{distance}}',
