@@ -2,7 +2,7 @@ import {Refusal} from '@vereda/domain/wire/errors';
 import type {Command} from './commands/command';
 import {createAdmin} from './commands/createAdmin';
 import {endSignIns} from './commands/endSignIns';
-import {listErasures, replayErasures} from './commands/erasures';
+import {printReceipts, replay} from './commands/receipts';
 import {rotateKey} from './commands/rotateKey';
 import {serve} from './commands/serve';
 import {resolveHost} from './integrations/webhooks/addressGuard';
@@ -18,8 +18,8 @@ const COMMANDS = new Map<string, Command>([
   ['create-admin', createAdmin],
   ['rotate-key', rotateKey],
   ['end-sign-ins', endSignIns],
-  ['list-erasures', listErasures],
-  ['replay-erasures', replayErasures],
+  ['list-receipts', printReceipts],
+  ['replay-receipts', replay],
 ]);
 
 const HELP = [

@@ -1,3 +1,4 @@
+import {changeUser} from '@vereda/domain/accounts/wire';
 import {getMetrics} from '@vereda/domain/metrics/wire';
 import {listReceipts} from '@vereda/server/privacy/receipts';
 import {replayReceipts} from '@vereda/server/privacy/replay';
@@ -80,7 +81,7 @@ test('with the live database lost, an old backup and the log bring back the work
 
   await lender.restartServer(async () => {
     await restore(lender.databaseUrl, backup);
-    const replayed = await command('replay-erasures', lender.logLines.join(''));
+    const replayed = await command('replay-receipts', lender.logLines.join(''));
     expect(replayed.output).toContain('Records erased again: 3.');
     await command('end-sign-ins');
   });
@@ -115,7 +116,7 @@ test('with the live database lost, an old backup and the log bring back the work
 });
 
 test.each([
-  ['the live database', async () => (await command('list-erasures')).output],
+  ['the live database', async () => (await command('list-receipts')).output],
   [
     'an administrator’s mail',
     () => eventually(() => lender.mail.inbox[0]?.text),
@@ -131,9 +132,9 @@ test.each([
     await lender.restartServer(() => restore(lender.databaseUrl, backup));
     expect(await lender.agent.download('applicant')).toHaveLength(1);
     for (const count of [1, 0]) {
-      expect(await command('replay-erasures', receipts)).toEqual({
+      expect(await command('replay-receipts', receipts)).toEqual({
         code: 0,
-        output: `Receipts read: 2. Records erased again: ${count}.\n`,
+        output: `Receipts read: 2. Records erased again: ${count}. Users deactivated again: 0.\n`,
       });
     }
     expect(await lender.agent.download('applicant')).toEqual([]);
@@ -158,14 +159,14 @@ test('a forged, cut or missing receipt stops the replay, and erases nobody', asy
   const {agent} = lender;
   const {applicant} = await erasedPerson();
   const bystander = await agent.save('applicant', anApplicant(agent));
-  const {output: receipts} = await command('list-erasures');
+  const {output: receipts} = await command('list-receipts');
 
   for (const [input, complaint] of [
     [receipts.replace(applicant.id, bystander.id), 'receipt on line 1'],
     [receipts.slice(0, -40), 'receipt on line 2'],
-    ['the wrong file', 'no erasure receipt'],
+    ['the wrong file', 'no receipt'],
   ]) {
-    expect(await command('replay-erasures', input)).toEqual({
+    expect(await command('replay-receipts', input)).toEqual({
       code: 1,
       output: expect.stringContaining(complaint),
     });
@@ -177,13 +178,48 @@ test('a backup’s only administrator is erased again, and another can be create
   const backup = await dump(lender.databaseUrl);
   const successor = await lender.addUser('admin');
   await erase(successor, 'user', lender.admin);
-  const {output: receipts} = await command('list-erasures');
+  const {output: receipts} = await command('list-receipts');
 
   await lender.restartServer(() => restore(lender.databaseUrl, backup));
-  const {output} = await command('replay-erasures', receipts);
+  const {output} = await command('replay-receipts', receipts);
   await command(['create-admin', successor.email, 'Luz'], successor.password);
 
   expect(output).toContain('Run create-admin');
   await expect(signInAgain(lender.admin)).rejects.toMatchObject({status: 401});
   expect(await signInAgain(successor)).toMatchObject({role: 'admin'});
 });
+
+test.each([
+  ['the live database', async () => (await command('list-receipts')).output],
+  [
+    'the log',
+    () =>
+      eventually(
+        () => lender.logLines.length === 3 && lender.logLines.join(''),
+      ),
+  ],
+])(
+  'with receipts from %s, a restore lets no former employee back in, and shuts out none who returned',
+  async (_, read) => {
+    const {admin, agent: leaver, supervisor: returner} = lender;
+    const backup = await dump(lender.databaseUrl);
+    const setActive = ({id}, active) =>
+      admin.call(changeUser, {params: {id}, body: {active}});
+    await setActive(returner, false);
+    await setActive(leaver, false);
+    await setActive(returner, true);
+    const receipts = await read();
+
+    await lender.restartServer(() => restore(lender.databaseUrl, backup));
+    const {output} = await command('replay-receipts', receipts);
+
+    expect(output).toContain('Users deactivated again: 1.');
+    for (const attempt of [
+      () => signInAgain(leaver),
+      () => leaver.download('applicant'),
+    ]) {
+      await expect(attempt()).rejects.toMatchObject({code: 'user_deactivated'});
+    }
+    expect(await signInAgain(returner)).toMatchObject({active: true});
+  },
+);

@@ -6,6 +6,7 @@ import {MAX_SUPERVISORS} from '@vereda/domain/records/user';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';
 import type {Reader, Transaction} from '../platform/transaction';
+import {issueReceipts} from '../privacy/receipts';
 import {dropCode} from './codes';
 import {followUser, publishUser} from './membership';
 import {endSessions} from './sessions';
@@ -110,7 +111,7 @@ async function rewrite(
 
 export async function reviseUser(
   tx: Transaction,
-  actorId: string,
+  actorId: string | null,
   id: string,
   changes: Partial<UserDetails & {active: boolean}>,
 ) {
@@ -129,6 +130,9 @@ export async function reviseUser(
       active ? 'userReactivated' : 'userDeactivated',
       id,
     );
+    issueReceipts(tx, {
+      [active ? 'reactivated:user' : 'deactivated:user']: [id],
+    });
   }
   return rewrite(tx, before, changes);
 }

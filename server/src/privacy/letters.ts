@@ -21,12 +21,12 @@ const FAREWELL: Wording = {
 
 const RECEIPT: Wording = {
   en: {
-    subject: 'Vereda erasure receipt',
-    text: 'A person’s data has been erased. Keep this message: if an earlier backup is ever restored, whoever runs the server needs the lines below to erase them again. They name nobody.',
+    subject: 'Vereda receipt',
+    text: 'A person’s data has been erased, or an account deactivated or reactivated. Keep this message: if an earlier backup is ever restored, whoever runs the server needs the lines below so that this is not undone. They name nobody.',
   },
   es: {
-    subject: 'Comprobante de eliminación de Vereda',
-    text: 'Se eliminaron los datos de una persona. Guarda este mensaje: si alguna vez se restaura una copia de seguridad anterior, quien opera el servidor necesitará estas líneas para eliminarlos de nuevo. No nombran a nadie.',
+    subject: 'Comprobante de Vereda',
+    text: 'Se eliminaron los datos de una persona, o se desactivó o reactivó una cuenta. Guarda este mensaje: si alguna vez se restaura una copia de seguridad anterior, quien opera el servidor necesitará estas líneas para que ese cambio no se pierda. No nombran a nadie.',
   },
 };
 

@@ -11,36 +11,46 @@ declare module '../platform/transaction' {
   }
 }
 
-const KINDS = ['applicant', 'user', 'number'] as const;
+const KINDS = [
+  'erased:applicant',
+  'erased:user',
+  'erased:number',
+  'deactivated:user',
+  'reactivated:user',
+] as const;
 type Kind = (typeof KINDS)[number];
 
 /** One fact that a restored backup must learn again. */
-export interface Erasure {
+export interface Fact {
   kind: Kind;
   /** A record's id, or the keyed hash of an ID number. */
   key: string;
   at: string;
 }
 
-const RECEIPT = new RegExp(`erased:(?:${KINDS.join('|')}):[\\w:-]*`, 'g');
+const RECEIPT = new RegExp(`(?:${KINDS.join('|')}):[\\w:-]*`, 'g');
 const SIGNATURE_LENGTH = 22;
 
 /** Signed, so that a forged or mangled receipt erases nobody. */
-function writeReceipt(keyring: Keyring, {kind, key, at}: Erasure) {
-  const claim = `erased:${kind}:${key}:${Date.parse(at)}`;
+function writeReceipt(keyring: Keyring, {kind, key, at}: Fact) {
+  const claim = `${kind}:${key}:${Date.parse(at)}`;
   const signature = keyring.fingerprint(claim).toString('base64url');
   return `${claim}:${signature.slice(0, SIGNATURE_LENGTH)}`;
 }
 
 /** The receipts anywhere in a text. One that this database did not issue is undefined. */
 export const findReceipts = (keyring: Keyring, text: string) =>
-  (text.match(RECEIPT) ?? []).map((receipt): Erasure | undefined => {
-    const [, kind, key = '', ms = ''] = receipt.split(':');
+  (text.match(RECEIPT) ?? []).map((receipt): Fact | undefined => {
+    const [verb, noun, key = '', ms = ''] = receipt.split(':');
     if (!/^\d{1,15}$/.test(ms)) {
       return undefined;
     }
-    const erasure = {kind: kind as Kind, key, at: toInstant(Number(ms))};
-    return writeReceipt(keyring, erasure) === receipt ? erasure : undefined;
+    const fact = {
+      kind: `${verb}:${noun}` as Kind,
+      key,
+      at: toInstant(Number(ms)),
+    };
+    return writeReceipt(keyring, fact) === receipt ? fact : undefined;
   });
 
 /** Once the transaction commits, its receipts leave the database by log and by mail. */
@@ -61,7 +71,7 @@ export async function logReceipts(
   {receipts}: Jobs['logReceipts'],
 ) {
   // With a level of its own, so that no LOG_LEVEL silences it.
-  log.child({}, {level: 'info'}).info({receipts}, 'erasure');
+  log.child({}, {level: 'info'}).info({receipts}, 'keep for a restore');
   await write(async tx => {
     const administrators = await tx.db
       .selectFrom('users')
@@ -89,7 +99,23 @@ export async function mailReceipts(
   }
 }
 
-/** A receipt for every erasure that this database knows of. */
+export async function readAccountChanges({db}: Reader): Promise<Fact[]> {
+  const entries = await db
+    .selectFrom('auditLog')
+    .select(['action', 'subjectId as key', 'at'])
+    .where('action', 'in', ['userDeactivated', 'userReactivated'])
+    .orderBy('seq')
+    .$narrowType<{key: string}>()
+    .execute();
+  return entries.map(({action, key, at}) => ({
+    kind:
+      action === 'userDeactivated' ? 'deactivated:user' : 'reactivated:user',
+    key,
+    at,
+  }));
+}
+
+/** A receipt for every such fact that this database knows of. */
 export async function listReceipts({db, keyring}: Reader, now: string) {
   const applicants = await db
     .selectFrom('applicants')
@@ -109,10 +135,13 @@ export async function listReceipts({db, keyring}: Reader, now: string) {
   const receipt = (kind: Kind, key: string, at = now) =>
     writeReceipt(keyring, {kind, key, at});
   return [
-    ...applicants.map(({id}) => receipt('applicant', id)),
-    ...users.map(({id}) => receipt('user', id)),
+    ...applicants.map(({id}) => receipt('erased:applicant', id)),
+    ...users.map(({id}) => receipt('erased:user', id)),
     ...numbers.map(({idHash, erasedAt}) =>
-      receipt('number', idHash.toString('base64url'), erasedAt),
+      receipt('erased:number', idHash.toString('base64url'), erasedAt),
+    ),
+    ...(await readAccountChanges({db, keyring})).map(fact =>
+      writeReceipt(keyring, fact),
     ),
   ];
 }

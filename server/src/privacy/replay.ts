@@ -1,4 +1,5 @@
 import {loadAdministrators} from '../accounts/store';
+import {reviseUser} from '../accounts/users';
 import {audit} from '../platform/audit';
 import {EVERYONE} from '../platform/feed/streams';
 import {SetupError} from '../platform/settings';
@@ -10,17 +11,30 @@ import {
   eraseUser,
   holdOffApplicants,
 } from './erase';
-import {findReceipts, type Erasure} from './receipts';
+import {findReceipts, readAccountChanges, type Fact} from './receipts';
 
-/** Gives whether there was anything left to erase. */
+/** Gives whether there was anything left to do. */
 type Replay = (
   services: Services,
   tx: Transaction,
-  erasure: Erasure,
+  fact: Fact,
 ) => Promise<boolean>;
 
-const REPLAYS: Record<Erasure['kind'], Replay> = {
-  async applicant(services, tx, {key: id}) {
+/** Goes before the usual steps, which would spare the backup's only administrator. */
+async function forceInactive(
+  {db}: Transaction,
+  user: {id: string; erased?: boolean; active?: boolean},
+) {
+  const {numUpdatedRows} = await db
+    .updateTable('users')
+    .set({active: false})
+    .where(eb => eb.and(user))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+const REPLAYS: Record<Fact['kind'], Replay> = {
+  async 'erased:applicant'(services, tx, {key: id}) {
     await holdOffApplicants(tx);
     const stored = await tx.db
       .selectFrom('applicants')
@@ -45,47 +59,53 @@ const REPLAYS: Record<Erasure['kind'], Replay> = {
     return true;
   },
 
-  async user(services, tx, {key: id}) {
-    // Deactivated first, or the backup's only administrator would be spared.
-    const stored = await tx.db
-      .updateTable('users')
-      .set({active: false})
-      .where(eb => eb.and({id, erased: false}))
-      .returning('id')
-      .executeTakeFirst();
-    if (stored) {
+  async 'erased:user'(services, tx, {key: id}) {
+    const isFound = await forceInactive(tx, {id, erased: false});
+    if (isFound) {
       await eraseUser(services, tx, null, id);
     }
-    return Boolean(stored);
+    return isFound;
   },
 
-  async number(_services, tx, {key, at}) {
+  async 'deactivated:user'(_services, tx, {key: id}) {
+    const isFound = await forceInactive(tx, {id, active: true});
+    if (isFound) {
+      await reviseUser(tx, null, id, {active: false});
+      await audit(tx, null, 'userDeactivated', id);
+    }
+    return isFound;
+  },
+
+  // It only overrules a deactivation. With a later receipt missing, it would let a leaver in.
+  'reactivated:user': async () => false,
+
+  async 'erased:number'(_services, tx, {key, at}) {
     await barIdNumber(tx, Buffer.from(key, 'base64url'), at);
     return false;
   },
 };
 
-async function readErasures(
+async function readFacts(
   {keyring}: Services,
   lines: AsyncIterable<string> | Iterable<string>,
 ) {
-  const erasures: Erasure[] = [];
+  const facts: Fact[] = [];
   let lineNumber = 0;
   for await (const line of lines) {
     lineNumber += 1;
-    for (const erasure of findReceipts(keyring, line)) {
-      if (!erasure) {
+    for (const fact of findReceipts(keyring, line)) {
+      if (!fact) {
         throw new SetupError(
-          `The receipt on line ${lineNumber} is cut short, altered or from another installation. Nothing was erased.`,
+          `The receipt on line ${lineNumber} is cut short, altered or from another installation. Nothing was changed.`,
         );
       }
-      erasures.push(erasure);
+      facts.push(fact);
     }
   }
-  if (erasures.length === 0) {
-    throw new SetupError('The input holds no erasure receipt.');
+  if (facts.length === 0) {
+    throw new SetupError('The input holds no receipt.');
   }
-  return erasures;
+  return facts;
 }
 
 /** Takes receipts in any order and any number of times, among any other text. */
@@ -93,19 +113,28 @@ export async function replayReceipts(
   services: Services,
   lines: AsyncIterable<string> | Iterable<string>,
 ) {
-  const erasures = await readErasures(services, lines);
+  const facts = await readFacts(services, lines);
   await services.write(tx => audit(tx, null, 'backupRestored'));
-  let erased = 0;
-  for (const erasure of erasures) {
-    const replay = REPLAYS[erasure.kind];
-    if (await services.write(tx => replay(services, tx, erasure))) {
-      erased += 1;
+  const returns = [...facts, ...(await readAccountChanges(services))].filter(
+    ({kind}) => kind === 'reactivated:user',
+  );
+  const done = {erased: 0, deactivated: 0};
+  for (const fact of facts) {
+    const isDeactivation = fact.kind === 'deactivated:user';
+    if (
+      isDeactivation &&
+      returns.some(({key, at}) => key === fact.key && at > fact.at)
+    ) {
+      continue;
+    }
+    if (await services.write(tx => REPLAYS[fact.kind](services, tx, fact))) {
+      done[isDeactivation ? 'deactivated' : 'erased'] += 1;
     }
   }
   const administrators = await loadAdministrators(services);
   return {
-    receipts: erasures.length,
-    erased,
+    receipts: facts.length,
+    ...done,
     hasAdministrator: administrators.some(({active}) => active),
   };
 }

@@ -4,8 +4,9 @@ import {listReceipts} from '../privacy/receipts';
 import {replayReceipts} from '../privacy/replay';
 import {withServices, type Command} from './command';
 
-export const listErasures: Command = {
-  summary: 'Print a receipt for every erasure so far. They name nobody',
+export const printReceipts: Command = {
+  summary:
+    'Print a receipt for every erasure and deactivation so far. They name nobody',
   run: withServices(async services => {
     const now = toInstant(services.clock.now());
     for (const receipt of await listReceipts(services, now)) {
@@ -14,15 +15,15 @@ export const listErasures: Command = {
   }),
 };
 
-export const replayErasures: Command = {
+export const replay: Command = {
   summary:
-    'After a restore, erase again by the receipts in any text on standard input',
+    'After a restore, erase and deactivate again by the receipts in any text on standard input',
   run: withServices(async services => {
-    const {receipts, erased, hasAdministrator} = await replayReceipts(
-      services,
-      createInterface({input: process.stdin}),
+    const {receipts, erased, deactivated, hasAdministrator} =
+      await replayReceipts(services, createInterface({input: process.stdin}));
+    console.log(
+      `Receipts read: ${receipts}. Records erased again: ${erased}. Users deactivated again: ${deactivated}.`,
     );
-    console.log(`Receipts read: ${receipts}. Records erased again: ${erased}.`);
     if (!hasAdministrator) {
       console.log('No administrator is left. Run create-admin.');
     }
