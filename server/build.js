@@ -44,8 +44,14 @@ function lockedPackages(root) {
 }
 
 buildSync({
-  entryPoints: [join(__dirname, 'src/main.ts')],
-  outfile: join(folder, 'main.js'),
+  entryPoints: {
+    main: join(__dirname, 'src/main.ts'),
+    workbookThread: join(
+      __dirname,
+      'src/integrations/exports/workbookThread.js',
+    ),
+  },
+  outdir: folder,
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -1,11 +1,12 @@
-import writeExcelFile, {
-  type Cell as SheetCell,
-} from 'write-excel-file/universal';
+import {once} from 'node:events';
+import {join} from 'node:path';
+import {Worker} from 'node:worker_threads';
+import type {Cell as SheetCell} from 'write-excel-file/node';
 import type {NumberFormat} from '@vereda/domain/records/institution';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {withDecimalMark, type Cell, type Table} from './table';
 
-/** A workbook is built in memory, while the process does little else. */
+/** A workbook is built in memory. */
 export const MAX_XLSX_ROWS = 10_000;
 const MAX_XLSX_CELLS = 250_000;
 
@@ -30,7 +31,7 @@ function sheetCellOf(cell: Cell, numberFormat: NumberFormat): SheetCell {
   }
   // The text format keeps it text when someone edits the cell, too.
   if (typeof cell === 'string') {
-    return {type: String, value: cell, format: '@'};
+    return {value: cell, format: '@'};
   }
   const {type, value} = cell;
   switch (type) {
@@ -66,27 +67,42 @@ function widthOf(cells: Cell[]) {
   return Math.min(longest + WIDTH.margin, WIDTH.most);
 }
 
-export async function toXlsx(
+async function sendSheet(
+  thread: Worker,
   {headings, pages}: Table,
   numberFormat: NumberFormat,
   sheet: string,
 ) {
   const rows: Cell[][] = [];
+  thread.postMessage({
+    rows: [headings.map(value => ({value, fontWeight: 'bold'}))],
+  });
   for await (const page of pages) {
     rows.push(...page);
+    thread.postMessage({
+      rows: page.map(row => row.map(cell => sheetCellOf(cell, numberFormat))),
+    });
   }
-  const workbook = await writeExcelFile(
-    [
-      headings.map(value => ({value, fontWeight: 'bold' as const})),
-      ...rows.map(row => row.map(cell => sheetCellOf(cell, numberFormat))),
-    ],
-    {
-      sheet,
-      stickyRowsCount: 1,
-      columns: headings.map((heading, place) => ({
-        width: widthOf([heading, ...rows.map(row => row[place])]),
-      })),
-    },
-  ).toArrayBuffer();
-  return Buffer.from(workbook);
+  const columns = headings.map((heading, place) => ({
+    width: widthOf([heading, ...rows.map(row => row[place])]),
+  }));
+  thread.postMessage({options: {sheet, stickyRowsCount: 1, columns}});
+}
+
+/** A large one takes seconds with no pause, so it is built in a thread of its own. */
+export async function toXlsx(
+  table: Table,
+  numberFormat: NumberFormat,
+  sheet: string,
+) {
+  const thread = new Worker(join(__dirname, 'workbookThread.js'));
+  try {
+    const [[workbook]] = await Promise.all([
+      once(thread, 'message'),
+      sendSheet(thread, table, numberFormat, sheet),
+    ]);
+    return Buffer.from(workbook);
+  } finally {
+    await thread.terminate();
+  }
 }
