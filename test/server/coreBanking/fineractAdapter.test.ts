@@ -145,6 +145,17 @@ describe('capture', () => {
     expect(core.accounts).toEqual([]);
   });
 
+  test('a stranger is no match for sharing “de la” with the applicant', async () => {
+    registerAtBranch('1020304', {displayName: 'Julio de la Torre'});
+    const client = coreClient({
+      idNumber: '1020304',
+      fullName: 'Rosa de la Cruz',
+    });
+
+    await expectFailure(submit({client}), 'core_rejected');
+    expect(core.accounts).toEqual([]);
+  });
+
   test('a closed client is referred, with no account', async () => {
     registerAtBranch('1020304', {status: 600});
 

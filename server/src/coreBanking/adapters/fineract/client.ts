@@ -100,10 +100,15 @@ function nameOf(application: CoreApplication) {
     : {fullname: application.client.fullName};
 }
 
+/** Strangers share these. */
+const PARTICLES = /^([a-z]|d[aeio]s?|del|l[ao]s?|[ae]l|v[ao]n|bint?)$/u;
+
 function shareAName(one: string, other: string) {
   const words = (name: string): string[] =>
     foldText(name).match(/\p{L}+/gu) ?? [];
-  return words(one).some(word => words(other).includes(word));
+  return words(one).some(
+    word => !PARTICLES.test(word) && words(other).includes(word),
+  );
 }
 
 function findOrCreateClient(
