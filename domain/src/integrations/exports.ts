@@ -1,16 +1,14 @@
 import {z} from 'zod';
 import {mailLanguage} from '../accounts/codes';
 import {lengthOf, type Days} from '../metrics/periods';
-import {day, instant} from '../records/values';
+import {instant, reportDay} from '../records/values';
 import {endpoint} from '../wire/endpoint';
 
 export const EXPORT_KINDS = ['applications', 'visits', 'metrics'] as const;
 export const EXPORT_FORMATS = ['xlsx', 'csv'] as const;
 export const METRIC_ROWS = ['agent', 'team', 'day'] as const;
 
-export const MAX_EXPORT_DAYS = 366;
-
-export const exportDay = day.regex(/^2/, 'The year must be from 2000 to 2999');
+const MAX_EXPORT_DAYS = 366;
 
 export const isExportable = (days: Days) =>
   lengthOf(days) >= 1 && lengthOf(days) <= MAX_EXPORT_DAYS;
@@ -19,8 +17,8 @@ const exportOrderSchema = z
   .object({
     kind: z.enum(EXPORT_KINDS),
     format: z.enum(EXPORT_FORMATS),
-    from: exportDay,
-    to: exportDay.describe('Included. Both are days in the institution’s zone'),
+    from: reportDay,
+    to: reportDay.describe('Included. Both are days in the institution’s zone'),
     by: z.enum(METRIC_ROWS).default('agent').describe('A row of metrics'),
     language: mailLanguage.default('en'),
   })

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {metricDefinitionSchema} from '../records/metricDefinition';
-import {day, id} from '../records/values';
+import {day, id, reportDay} from '../records/values';
 import {PERIODS} from '../time/calendar';
 import {endpoint} from '../wire/endpoint';
 
@@ -16,7 +16,7 @@ const tally = {value, total: exact, count: z.int()};
 const selectionSchema = z.object({
   period: z.enum(PERIODS).default('day'),
   /** Any day of the period. Today if absent. */
-  day: day.regex(/^2/, 'The year must be from 2000 to 2999').optional(),
+  day: reportDay.optional(),
   teamId: id.optional(),
   agentId: id.optional(),
 });

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {AuditAction} from '../records/audit';
-import {day, id, instant, optional} from '../records/values';
+import {id, instant, optional, reportDay} from '../records/values';
 import {endpoint} from '../wire/endpoint';
 
 export const AUDIT_TOPICS = [
@@ -66,14 +66,12 @@ const auditEntrySchema = z.object({
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
-export const auditDay = day.regex(/^2/, 'The year must be from 2000 to 2999');
-
 const auditFilterSchema = z.object({
   topic: z.enum(AUDIT_TOPICS).optional(),
   /** What they did, and what was done to their account. */
   userId: id.optional(),
   /** The last day to include. */
-  until: auditDay.optional(),
+  until: reportDay.optional(),
 });
 export type AuditFilter = z.infer<typeof auditFilterSchema>;
 

@@ -66,7 +66,7 @@ const withoutNulls = (answers: unknown) =>
       )
     : answers;
 
-export const TIMELINE_STEPS = [
+const TIMELINE_STEPS = [
   ...APPLICATION_STATUSES,
   'retried',
   'attachmentsReceived',

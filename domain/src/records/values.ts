@@ -33,6 +33,9 @@ export const instant = z.iso
 /** A calendar date with no zone: YYYY-MM-DD. */
 export const day = z.iso.date();
 
+/** A day that a metric, an export, a trail or the audit log can be asked about. */
+export const reportDay = day.regex(/^2/, 'The year must be from 2000 to 2999');
+
 /** An exact number, such as "1250.50". */
 export const decimal = z
   .string()

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {applicationSchema} from '../records/application';
-import {day, id, instant, optional, pointSchema} from '../records/values';
+import {id, instant, optional, pointSchema, reportDay} from '../records/values';
 import {endpoint} from '../wire/endpoint';
 import {insightSchema} from './insights/insight';
 
@@ -46,7 +46,7 @@ export const getAgentTrail = endpoint({
   path: '/agents/:id/trail',
   summary: 'Read where one of the supervisor’s agents went on a day',
   params: z.object({id}),
-  query: z.object({day: day.regex(/^2/, 'The year must be from 2000 to 2999')}),
+  query: z.object({day: reportDay}),
   reply: agentTrailSchema,
 });
 

@@ -31,7 +31,6 @@ export const ERRORS = {
   missing_parent: [424, 'A record that this one needs has not arrived yet.'],
   rate_limited: [429, 'Too many tries. Wait a little and try again.'],
   internal: [500, 'The server failed. Try again.'],
-  core_failed: [502, 'The core banking system did not answer as expected.'],
   mail_failed: [502, 'The email could not be sent.'],
   unavailable: [503, 'The service is not available. Try again.'],
 } as const satisfies Record<string, readonly [number, string]>;

@@ -1,10 +1,11 @@
-import {hash, randomBytes, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import type {FastifyRequest} from 'fastify';
 import {sql} from 'kysely';
 import {DAY_MS, HOUR_MS, MINUTE_MS, toInstant} from '@vereda/domain/time/units';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {pullChanges, pushItems} from '@vereda/domain/wire/sync';
 import {bearerOf} from '../platform/http/Api';
+import {hashToken, newToken} from '../platform/sealing/tokens';
 import type {Services} from '../platform/subject';
 import type {Reader, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
@@ -15,17 +16,15 @@ const SYNC_PATHS = new Set<string | undefined>([
   pushItems.path,
 ]);
 
-const hashOf = (token: string) => hash('sha256', token, 'buffer');
-
 export async function startSession(tx: Transaction, userId: string) {
   const sessionId = randomUUID();
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await tx.db
     .insertInto('sessions')
     .values({
       id: sessionId,
       userId,
-      tokenHash: hashOf(token),
+      tokenHash: hashToken(token),
       lastUsedAt: tx.now,
     })
     .execute();
@@ -97,7 +96,7 @@ export async function identify(
         'lastUsedAt',
         'revoked',
       ])
-      .where('tokenHash', '=', hashOf(token))
+      .where('tokenHash', '=', hashToken(token))
       .executeTakeFirst());
   if (found && !found.active) {
     return new Refusal('user_deactivated');

@@ -21,6 +21,9 @@ export const toUser = (row: UserRow): User => ({
   erased: row.erased || undefined,
 });
 
+/** An API key or an export link is only as good as the user who asked for it. */
+export const isActiveAdmin = sql<boolean>`(users.active and users.role = 'admin')`;
+
 const selectUsers = ({db}: Reader) => db.selectFrom('users').selectAll();
 
 export async function loadUsers(reader: Reader, ids: string[]) {

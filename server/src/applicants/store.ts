@@ -45,7 +45,7 @@ export const isKnownTo = (viewer: Viewer) => sql<boolean>`
       and stream = ${anyOf(streamsOf(viewer))}
   )`;
 
-export interface ApplicantKey {
+interface ApplicantKey {
   key: Buffer;
   createdBy: string;
 }

@@ -3,13 +3,12 @@ import {DAY_MS, toInstant} from '@vereda/domain/time/units';
 import {DAYS_ON_PHONE} from '@vereda/domain/sync/entities';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {anyOf} from '../platform/database/rows';
+import {withdrawAll} from '../platform/feed/withdrawAll';
 import type {Services} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
 import {lockApplication} from './progress';
 import {loadApplications} from './read';
-
-const WITHDRAWN_AT_ONCE = 1000;
 
 export async function deleteDraft(
   tx: Transaction,
@@ -78,14 +77,11 @@ export async function eraseApplications(
   await tx.feed.tellHolders('application', ids, 'erased');
 }
 
-export async function withdrawFinishedApplications({write, clock}: Services) {
-  const withdrawSome = async (tx: Transaction) => {
-    const finished = await tx.db
-      .selectFrom('feed')
+export function withdrawFinishedApplications({write, clock}: Services) {
+  const longAgo = toInstant(clock.now() - DAYS_ON_PHONE * DAY_MS);
+  return withdrawAll(write, 'application', held =>
+    held
       .innerJoin('applications', 'applications.id', 'feed.entityId')
-      .select(['applications.id', 'stream'])
-      .where('entity', '=', 'application')
-      .where('state', '=', 'shared')
       .where(eb =>
         eb('status', 'in', ['approved', 'declined']).or(
           'replacedBy',
@@ -93,13 +89,6 @@ export async function withdrawFinishedApplications({write, clock}: Services) {
           null,
         ),
       )
-      .where('updatedAt', '<', toInstant(clock.now() - DAYS_ON_PHONE * DAY_MS))
-      .limit(WITHDRAWN_AT_ONCE)
-      .execute();
-    finished.forEach(({id, stream}) =>
-      tx.feed.withdraw(stream, 'application', id),
-    );
-    return finished.length === WITHDRAWN_AT_ONCE;
-  };
-  while (await write(withdrawSome)) {}
+      .where('updatedAt', '<', longAgo),
+  );
 }

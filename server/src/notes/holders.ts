@@ -1,8 +1,7 @@
 import {anyOf} from '../platform/database/rows';
+import {withdrawAll} from '../platform/feed/withdrawAll';
 import type {Services} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
-
-const WITHDRAWN_AT_ONCE = 1000;
 
 const idsOf = (rows: {id: string}[]) => rows.map(({id}) => id);
 
@@ -28,14 +27,10 @@ export async function moveNotes(
 }
 
 /** Takes notes off the phones that their subject has left. */
-export async function withdrawFinishedNotes({write}: Services) {
-  const withdrawSome = async (tx: Transaction) => {
-    const leftBehind = await tx.db
-      .selectFrom('notes')
-      .innerJoin('feed', 'feed.entityId', 'notes.id')
-      .select(['notes.id', 'feed.stream'])
-      .where('feed.entity', '=', 'note')
-      .where('feed.state', '=', 'shared')
+export const withdrawFinishedNotes = ({write}: Services) =>
+  withdrawAll(write, 'note', held =>
+    held
+      .innerJoin('notes', 'notes.id', 'feed.entityId')
       .where(({not, exists, selectFrom}) =>
         not(
           exists(
@@ -47,14 +42,8 @@ export async function withdrawFinishedNotes({write}: Services) {
               .where('subject.state', '=', 'shared'),
           ),
         ),
-      )
-      .limit(WITHDRAWN_AT_ONCE)
-      .execute();
-    leftBehind.forEach(({id, stream}) => tx.feed.withdraw(stream, 'note', id));
-    return leftBehind.length === WITHDRAWN_AT_ONCE;
-  };
-  while (await write(withdrawSome)) {}
-}
+      ),
+  );
 
 export async function eraseNotes(tx: Transaction, applicantIds: string[]) {
   const erased = await tx.db

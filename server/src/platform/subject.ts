@@ -43,7 +43,7 @@ export type Apply<Input> = (
   inputs: Input[],
 ) => Promise<Refusals>;
 
-export interface EntityHandler<E extends Entity> {
+interface EntityHandler<E extends Entity> {
   /** Reads records that the feed has already found to be in the viewer's scope. */
   load(reader: Reader, ids: string[], viewer: Viewer): Promise<RecordOf<E>[]>;
   /** Takes parsed records with distinct ids and corrected stamps, from a role that may send them. */
@@ -51,7 +51,7 @@ export interface EntityHandler<E extends Entity> {
   delete?: Apply<{id: string}>;
 }
 
-export type EntityHandlers = {[E in Entity]?: EntityHandler<E>};
+type EntityHandlers = {[E in Entity]?: EntityHandler<E>};
 
 /** A column that the master key wraps, bound to its row's `id`. */
 export type WrappedColumn = {

@@ -3,11 +3,11 @@ import {DAYS_ON_PHONE} from '@vereda/domain/sync/entities';
 import {DAY_MS, toInstant} from '@vereda/domain/time/units';
 import {isClosed} from '@vereda/domain/visits/steps';
 import {anyOf} from '../platform/database/rows';
+import {withdrawAll} from '../platform/feed/withdrawAll';
 import type {Services} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 
 const CLOSED = APPOINTMENT_STATUSES.filter(isClosed);
-const WITHDRAWN_AT_ONCE = 1000;
 
 /** Keeps all that metrics count, the status of a visit that was still open included. */
 export async function eraseVisits(tx: Transaction, applicantIds: string[]) {
@@ -38,23 +38,13 @@ export async function eraseCheckInFixes(tx: Transaction, agentId: string) {
   );
 }
 
-export async function withdrawFinishedVisits({write, clock}: Services) {
+export function withdrawFinishedVisits({write, clock}: Services) {
   const longAgo = toInstant(clock.now() - DAYS_ON_PHONE * DAY_MS);
-  const withdrawSome = async (tx: Transaction) => {
-    const finished = await tx.db
-      .selectFrom('feed')
+  return withdrawAll(write, 'appointment', held =>
+    held
       .innerJoin('appointments', 'appointments.id', 'feed.entityId')
-      .select(['appointments.id', 'stream'])
-      .where(eb => eb.and({entity: 'appointment', state: 'shared'}))
       .where('status', 'in', CLOSED)
       .where('start', '<', longAgo)
-      .where('updatedAt', '<', longAgo)
-      .limit(WITHDRAWN_AT_ONCE)
-      .execute();
-    for (const {id, stream} of finished) {
-      tx.feed.withdraw(stream, 'appointment', id);
-    }
-    return finished.length === WITHDRAWN_AT_ONCE;
-  };
-  while (await write(withdrawSome)) {}
+      .where('updatedAt', '<', longAgo),
+  );
 }

@@ -1,10 +1,11 @@
 import type {ExportOrder} from '@vereda/domain/integrations/exports';
 import {MINUTE_MS, toInstant} from '@vereda/domain/time/units';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {isActiveAdmin} from '../../accounts/store';
 import {audit} from '../../platform/audit';
+import {hashToken, newToken} from '../../platform/sealing/tokens';
 import type {Transaction} from '../../platform/transaction';
 import type {Viewer} from '../../platform/viewer';
-import {hashOf, isActiveAdmin, newToken} from '../credentials';
 
 const LINK_LIFE_MS = 2 * MINUTE_MS;
 
@@ -21,7 +22,7 @@ export async function issueLink(
     .execute();
   await tx.db
     .insertInto('exportLinks')
-    .values({tokenHash: hashOf(token), sessionId, wanted, expiresAt})
+    .values({tokenHash: hashToken(token), sessionId, wanted, expiresAt})
     .execute();
   return {token, expiresAt};
 }
@@ -33,7 +34,7 @@ export async function spendLink(tx: Transaction, token: string) {
     .using('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .whereRef('sessions.id', '=', 'exportLinks.sessionId')
-    .where('exportLinks.tokenHash', '=', hashOf(token))
+    .where('exportLinks.tokenHash', '=', hashToken(token))
     .where('exportLinks.expiresAt', '>=', tx.now)
     .where('sessions.revoked', '=', false)
     .where(isActiveAdmin)

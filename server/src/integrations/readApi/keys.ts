@@ -2,10 +2,11 @@ import {sql} from 'kysely';
 import type {ApiKey} from '@vereda/domain/integrations/apiKeys';
 import {MINUTE_MS, toInstant} from '@vereda/domain/time/units';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {isActiveAdmin} from '../../accounts/store';
 import {audit} from '../../platform/audit';
+import {hashToken, newToken} from '../../platform/sealing/tokens';
 import type {Services} from '../../platform/subject';
 import type {Reader, Transaction} from '../../platform/transaction';
-import {hashOf, isActiveAdmin, newToken} from '../credentials';
 
 const ENDING_LENGTH = 4;
 
@@ -35,7 +36,7 @@ export async function makeKey(
   const key = `vereda_${newToken()}`;
   const row = {
     ...wanted,
-    keyHash: hashOf(key),
+    keyHash: hashToken(key),
     ending: key.slice(-ENDING_LENGTH),
     createdAt: tx.now,
   };
@@ -78,7 +79,7 @@ export async function revokeKeys(
 /** The id of the key, if it is active. */
 export async function identifyKey(services: Services, key: string) {
   const found = await selectKeys(services)
-    .where('keyHash', '=', hashOf(key))
+    .where('keyHash', '=', hashToken(key))
     .executeTakeFirst();
   if (found?.status !== 'active') {
     return null;

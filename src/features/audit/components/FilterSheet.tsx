@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {auditDay, type AuditFilter} from '@vereda/domain/privacy/auditLog';
+import {type AuditFilter} from '@vereda/domain/privacy/auditLog';
 import {useRecords} from '@core/hooks';
 import {Button, DateField, Row, SelectField, Sheet} from '@shared/components';
+import {reportDay} from '@vereda/domain/records/values';
 
 export type Narrowing = Omit<AuditFilter, 'topic'>;
 
@@ -17,7 +18,7 @@ export function FilterSheet({value, onClose}: FilterSheetProps) {
   const [userId, setUserId] = useState(value.userId ?? '');
   const [until, setUntil] = useState(value.until ?? '');
   const [wasTried, setWasTried] = useState(false);
-  const isBadDay = until !== '' && !auditDay.safeParse(until).success;
+  const isBadDay = until !== '' && !reportDay.safeParse(until).success;
 
   function apply() {
     setWasTried(true);

@@ -1,9 +1,10 @@
-import {exportDay, isExportable} from '@vereda/domain/integrations/exports';
+import {isExportable} from '@vereda/domain/integrations/exports';
 import {
   daysEnding,
   periodAround,
   type Days,
 } from '@vereda/domain/metrics/periods';
+import {reportDay} from '@vereda/domain/records/values';
 import {addPeriods, firstDayOf} from '@vereda/domain/time/calendar';
 
 export const RANGES = [
@@ -34,7 +35,7 @@ type Problems = Partial<
 
 export function problemsOf(days: Days): Problems {
   const problemOf = (day: string) =>
-    exportDay.safeParse(day).success ? undefined : 'notADay';
+    reportDay.safeParse(day).success ? undefined : 'notADay';
   const problems: Problems = {
     from: problemOf(days.from),
     to: problemOf(days.to),

@@ -51,7 +51,6 @@ export const errors = {
   missing_parent: 'The server is still waiting for its applicant or its form.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   internal: 'The server had a problem. Try again in a moment.',
-  core_failed: 'The core banking system did not answer as expected.',
   mail_failed:
     'The email could not be sent. Ask whoever runs the server to check its mail settings.',
   unavailable: 'The server is not available. Try again in a moment.',

@@ -55,7 +55,6 @@ export const errors: Translation<typeof english> = {
   rate_limited:
     'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
   internal: 'El servidor tuvo un problema. Inténtalo en un momento.',
-  core_failed: 'El core bancario no respondió como se esperaba.',
   mail_failed:
     'No se pudo enviar el correo. Pide a quien administra el servidor que revise su configuración.',
   unavailable: 'El servidor no está disponible. Inténtalo en un momento.',
