@@ -18,6 +18,9 @@ declare module '../platform/transaction' {
   }
 }
 
+/** The most that the column holds. A client may have sent it, and a retry adds one. */
+const LAST_ATTEMPT = 2 ** 31 - 1;
+
 export type ApplicationRow = Selectable<Tables['applications']>;
 
 /** The key is absent once the applicant is erased. */
@@ -121,7 +124,7 @@ export async function retryApplication(
     .updateTable('applications')
     .set({
       status: 'submitted',
-      attempt,
+      attempt: Math.min(attempt, LAST_ATTEMPT),
       failure: null,
       timeline: timelineWith(tx, 'retried', 'submitted'),
       updatedAt: tx.now,

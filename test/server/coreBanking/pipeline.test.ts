@@ -224,6 +224,19 @@ describe('a failure', () => {
     expect(core.calls).toEqual([]);
   });
 
+  test('with the highest attempt there is holds up no retry', async () => {
+    core.failAt(/^POST/, '500');
+    const applicant = await lender.agent.save(
+      'applicant',
+      anApplicant(lender.agent),
+    );
+    const application = await work.sendFor(applicant, {attempt: 2 ** 31 - 1});
+    await work.settled(application);
+
+    expect(await lender.admin.call(retryFailures, {})).toEqual({retried: 1});
+    expect((await work.settled(application)).status).toBe('approved');
+  });
+
   test('is sent again by "Retry all failed", unless a copy replaces it', async () => {
     const [first, second, replaced] = [
       await failed(),
