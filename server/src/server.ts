@@ -58,7 +58,7 @@ export async function openServices(
   }
 }
 
-export interface Server {
+interface Server {
   port: number;
   services: Services;
   routes: {method: string; url: string; access?: Access}[];

@@ -9,7 +9,7 @@ import {compileField} from './compile';
 import {parseDay} from './dates';
 
 /** Blank text reads as neither an answer nor a problem. */
-export interface Reading {
+interface Reading {
   answer?: string;
   problem?: FieldProblem;
 }

@@ -13,7 +13,7 @@ interface Loan {
   decimals: number;
 }
 
-export interface LoanEstimate {
+interface LoanEstimate {
   instalment: string;
   /** The last instalment takes up what rounding left over. */
   lastInstalment: string;

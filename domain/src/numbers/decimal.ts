@@ -4,7 +4,7 @@ import type {NumberFormat} from '../records/institution';
 export const MAX_WHOLE_DIGITS = 18;
 export const MAX_DECIMALS = 8;
 
-const DECIMAL = new RegExp(
+export const DECIMAL = new RegExp(
   `^-?\\d{1,${MAX_WHOLE_DIGITS}}(\\.\\d{1,${MAX_DECIMALS}})?$`,
 );
 

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import type {AuditAction} from '../records/audit';
 import {id, instant, optional, reportDay} from '../records/values';
 import {endpoint} from '../wire/endpoint';
 
@@ -12,7 +11,8 @@ export const AUDIT_TOPICS = [
 ] as const;
 export type AuditTopic = (typeof AUDIT_TOPICS)[number];
 
-export const TOPIC_OF: Record<AuditAction, AuditTopic> = {
+/** Every action that the log records. */
+export const TOPIC_OF = {
   signedIn: 'signIns',
   signInFailed: 'signIns',
   signedOut: 'signIns',
@@ -50,7 +50,8 @@ export const TOPIC_OF: Record<AuditAction, AuditTopic> = {
   apiKeyCreated: 'setup',
   apiKeyRevoked: 'setup',
   masterKeyRotated: 'setup',
-};
+} as const satisfies Record<string, AuditTopic>;
+export type AuditAction = keyof typeof TOPIC_OF;
 
 export const isAuditAction = (action: string): action is AuditAction =>
   action in TOPIC_OF;

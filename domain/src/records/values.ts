@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DECIMAL} from '../numbers/decimal';
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -39,7 +40,7 @@ export const reportDay = day.regex(/^2/, 'The year must be from 2000 to 2999');
 /** An exact number, such as "1250.50". */
 export const decimal = z
   .string()
-  .regex(/^-?\d{1,18}(\.\d{1,8})?$/, 'Expected a decimal such as "1250.50"');
+  .regex(DECIMAL, 'Expected a decimal such as "1250.50"');
 
 export const email = z.string().trim().toLowerCase().pipe(z.email().max(254));
 

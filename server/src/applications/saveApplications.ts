@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import {judgeArrival} from '@vereda/domain/applications/arrival';
 import {canRetry} from '@vereda/domain/applications/status';
 import type {Application} from '@vereda/domain/records/application';
@@ -16,9 +15,7 @@ import {capture, type Captured} from './capture';
 import {markReplaced, retryApplication, type ApplicationRow} from './progress';
 import {loadApplications} from './read';
 import {findDeletedDrafts} from './remove';
-
-const originalOf = ({status, replaces}: Application) =>
-  status === 'queued' ? replaces : undefined;
+import {checkReplacing, originalOf, pastDrafts} from './replacing';
 
 /** Locks and reads all that decides what becomes of a set of applications. */
 async function openBatch(tx: Transaction, viewer: Viewer, sent: Application[]) {
@@ -69,36 +66,6 @@ async function openBatch(tx: Transaction, viewer: Viewer, sent: Application[]) {
 }
 
 type Batch = Awaited<ReturnType<typeof openBatch>>;
-
-/** Only one of an application and its copies may ever be on its way to the core. */
-function checkReplacing(sent: Application, {stored, replaced, agentId}: Batch) {
-  const originalId = originalOf(sent);
-  if (
-    (sent.status === 'queued' && replaced.has(sent.id)) ||
-    (originalId && replaced.has(originalId))
-  ) {
-    return new Refusal('already_replaced');
-  }
-  if (originalId === sent.id) {
-    return new Refusal(
-      'invalid_request',
-      'replaces: Names the application itself',
-    );
-  }
-  const original = originalId && stored.get(originalId);
-  if (original && original.agentId !== agentId) {
-    return new Refusal('forbidden');
-  }
-  if (original && original.replacedBy) {
-    return new Refusal('already_replaced');
-  }
-  if (original && !['draft', 'declined', 'error'].includes(original.status)) {
-    return new Refusal(
-      'wrong_state',
-      'The application that this one replaces is still open.',
-    );
-  }
-}
 
 type Verdict =
   Captured | Refusal | {retry: ApplicationRow} | {serverWins: ErrorCode};
@@ -223,21 +190,6 @@ const saveSet: Apply<Application> = async (tx, viewer, sent) => {
   );
   return refusals;
 };
-
-/** A copy of a draft replaces what that draft would have, so that all of one line are rivals. */
-async function pastDrafts(tx: Transaction, viewer: Viewer, copy: Application) {
-  const {rows} = await sql<{id: string}>`
-    with recursive drafts as not materialized (
-      select id, replaces from applications
-      where agent_id = ${viewer.id} and status = 'draft' and replaces is not null
-    ), line as (
-      select ${copy.replaces}::uuid as id
-      union select replaces from line join drafts using (id)
-    )
-    select id from line where not exists (select from drafts where drafts.id = line.id)
-  `.execute(tx.db);
-  return {...copy, replaces: rows[0]?.id ?? copy.replaces};
-}
 
 /** A copy goes alone and after the rest, so that it sees what became of its original. */
 export const saveApplications: Apply<Application> = async (

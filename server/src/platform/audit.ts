@@ -1,4 +1,4 @@
-import type {AuditAction} from '@vereda/domain/records/audit';
+import type {AuditAction} from '@vereda/domain/privacy/auditLog';
 import type {Transaction} from './transaction';
 
 /** Takes ids alone, so that the log can hold no personal value. */

@@ -1,5 +1,4 @@
 import {TOPIC_OF, type readAuditLog} from '@vereda/domain/privacy/auditLog';
-import {AUDIT_ACTIONS} from '@vereda/domain/records/audit';
 import {spanOf} from '@vereda/domain/time/calendar';
 import type {InputOf, ReplyOf} from '@vereda/domain/wire/endpoint';
 import {readInstitution} from '../institution/settings';
@@ -13,7 +12,9 @@ export async function readAuditPage(
 ): Promise<ReplyOf<typeof readAuditLog>> {
   let query = reader.db.selectFrom('auditLog').selectAll();
   if (topic) {
-    const actions = AUDIT_ACTIONS.filter(action => TOPIC_OF[action] === topic);
+    const actions = Object.entries(TOPIC_OF).flatMap(([action, itsTopic]) =>
+      itsTopic === topic ? action : [],
+    );
     query = query.where('action', 'in', actions);
   }
   if (userId) {

@@ -25,7 +25,7 @@ export interface CoreReply {
   json: unknown;
 }
 
-export type Send = (request: CoreRequest) => Promise<CoreReply>;
+type Send = (request: CoreRequest) => Promise<CoreReply>;
 
 async function readJson(response: Response): Promise<unknown> {
   const chunks: Uint8Array[] = [];

@@ -4,7 +4,7 @@ import {OLD_SECRET_HOURS} from '@vereda/domain/integrations/webhooks';
 import {HOUR_MS, SECOND_MS, toInstant} from '@vereda/domain/time/units';
 import type {Reader} from '../../platform/transaction';
 
-export interface Target {
+interface Target {
   url: string;
   secret: string;
   /** Replaced secrets that still sign, so that the receiver can change over with no gap. */
