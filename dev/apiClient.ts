@@ -3,7 +3,7 @@ import type {Attachment} from '@vereda/domain/records/application';
 import type {User} from '@vereda/domain/records/user';
 import type {Entity, RecordOf} from '@vereda/domain/sync/entities';
 import {ATTACHMENTS_PATH, pieceHeaders} from '@vereda/domain/wire/attachments';
-import {signIn} from '@vereda/domain/wire/auth';
+import {signIn} from '@vereda/domain/accounts/auth';
 import {
   pathOf,
   type Endpoint,

@@ -1,7 +1,7 @@
 import {BUILT_IN_METRICS} from '@vereda/domain/metrics/builtIns';
 import {userSchema} from '@vereda/domain/records/user';
-import {changeInstitution} from '@vereda/domain/wire/institution';
-import {publishTemplate} from '@vereda/domain/wire/templates';
+import {changeInstitution} from '@vereda/domain/institution/wire';
+import {publishTemplate} from '@vereda/domain/forms/wire';
 import {hashPassword} from '@vereda/server/accounts/passwords';
 import {startSession} from '@vereda/server/accounts/sessions';
 import {createTeam, createUser} from '@vereda/server/accounts/users';

@@ -3,7 +3,7 @@ import {INSTITUTION_ID} from '@vereda/domain/records/institution';
 import {optimizeRoute} from '@vereda/domain/routes/wire';
 import {ENTITY_NAMES} from '@vereda/domain/sync/entities';
 import {sendPings} from '@vereda/domain/tracking/wire';
-import {changeInstitution} from '@vereda/domain/wire/institution';
+import {changeInstitution} from '@vereda/domain/institution/wire';
 import {pullChanges, pushItems} from '@vereda/domain/wire/sync';
 import {
   anApplicant,

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {currentVersion} from '@vereda/domain/forms/versions';
-import {publishTemplate, retireTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate, retireTemplate} from '@vereda/domain/forms/wire';
 import {startLender, type Lender} from '../support/lender';
 import {AMOUNT_FIELD, aProduct, aTemplate} from '../support/records';
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {publishTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate} from '@vereda/domain/forms/wire';
 import {hashPassword} from '@vereda/server/accounts/passwords';
 import {createTeam, createUser} from '@vereda/server/accounts/users';
 import {ApiClient, signInClient} from '../../dev/apiClient';

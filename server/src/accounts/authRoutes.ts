@@ -6,7 +6,7 @@ import {
   requestResetCode,
   signIn,
   signOut,
-} from '@vereda/domain/wire/auth';
+} from '@vereda/domain/accounts/auth';
 import {audit} from '../platform/audit';
 import type {Api} from '../platform/http/Api';
 import type {Services} from '../platform/subject';

@@ -4,7 +4,7 @@ import type {
   changePassword,
   redeemCode,
   requestResetCode,
-} from '@vereda/domain/wire/auth';
+} from '@vereda/domain/accounts/auth';
 import type {InputOf} from '@vereda/domain/wire/endpoint';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';

@@ -1,4 +1,4 @@
-import type {signIn} from '@vereda/domain/wire/auth';
+import type {signIn} from '@vereda/domain/accounts/auth';
 import type {InputOf} from '@vereda/domain/wire/endpoint';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';

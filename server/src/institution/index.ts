@@ -1,4 +1,4 @@
-import {changeInstitution} from '@vereda/domain/wire/institution';
+import {changeInstitution} from '@vereda/domain/institution/wire';
 import {audit} from '../platform/audit';
 import type {Subject} from '../platform/subject';
 import {migrations, readInstitution, saveInstitution} from './settings';

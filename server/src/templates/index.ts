@@ -1,4 +1,4 @@
-import {publishTemplate, retireTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate, retireTemplate} from '@vereda/domain/forms/wire';
 import {oneByOne} from '../platform/oneByOne';
 import type {Subject} from '../platform/subject';
 import {deleteDraft, saveDraft} from './drafts';

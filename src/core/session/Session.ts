@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {signIn, signOut} from '@vereda/domain/wire/auth';
+import {signIn, signOut} from '@vereda/domain/accounts/auth';
 import type {Refusal} from '@vereda/domain/wire/errors';
 import type {Page} from '@vereda/domain/wire/sync';
 import {Api} from '../api/Api';

@@ -1,4 +1,4 @@
-import {checkToken} from '@vereda/domain/wire/auth';
+import {checkToken} from '@vereda/domain/accounts/auth';
 import {Api} from '../api/Api';
 import type {Device} from '../device';
 import {codeOf} from '../Fault';

@@ -13,7 +13,7 @@ import {prepareCopy, saveCopy} from '@features/applications/services/copy';
 import {DraftWriter} from '@features/applications/services/DraftWriter';
 import {digestOf} from '@features/today/services/digest';
 import {forgetApplicant} from '@core/sync/forget';
-import {publishTemplate, retireTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate, retireTemplate} from '@vereda/domain/forms/wire';
 import {startLender, type Lender} from '../../support/lender';
 import {aJpeg, AMOUNT_FIELD, aTemplate} from '../../support/records';
 import {TestPhone} from '../../support/TestPhone';

@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {publishTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate} from '@vereda/domain/forms/wire';
 import {isOnOffer} from '@features/applicants/services/standing';
 import {reassignVisits} from '@features/supervision/services/reassignment';
 import {dump, restore} from '../../support/backup';

@@ -1,4 +1,4 @@
-import {publishTemplate, retireTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate, retireTemplate} from '@vereda/domain/forms/wire';
 import {AMOUNT_FIELD, aTemplate} from '../../support/records';
 import {expect, test} from '../support';
 import {

@@ -1,4 +1,4 @@
-import {changeInstitution} from '@vereda/domain/wire/institution';
+import {changeInstitution} from '@vereda/domain/institution/wire';
 import type {Lender} from '../../support/lender';
 import type {Phone} from '../support';
 

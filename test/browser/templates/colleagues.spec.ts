@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {fieldsOf} from '@vereda/domain/forms/fields';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {publishTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate} from '@vereda/domain/forms/wire';
 import {AMOUNT_FIELD} from '../../support/records';
 import {expect, test, type Phone} from '../support';
 import {addField, aSavedDraft, openDraft, saveSheet} from './builder';

@@ -5,7 +5,7 @@ import {
   resendInvitation,
 } from '@vereda/domain/accounts/wire';
 import {DAY_MS, MINUTE_MS} from '@vereda/domain/time/units';
-import {changePassword, requestResetCode} from '@vereda/domain/wire/auth';
+import {changePassword, requestResetCode} from '@vereda/domain/accounts/auth';
 import {signInClient} from '../../../dev/apiClient';
 import {eventually} from '../../support/eventually';
 import {startLender, type Lender} from '../../support/lender';

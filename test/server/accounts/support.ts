@@ -1,5 +1,5 @@
 import {inviteUser} from '@vereda/domain/accounts/wire';
-import {checkToken, redeemCode, signIn} from '@vereda/domain/wire/auth';
+import {checkToken, redeemCode, signIn} from '@vereda/domain/accounts/auth';
 
 export const NEW_PASSWORD = 'three mules at the ford';
 

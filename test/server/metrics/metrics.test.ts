@@ -8,7 +8,7 @@ import {
 import {MAX_METRICS} from '@vereda/domain/records/metricDefinition';
 import {DAY_MS, MINUTE_MS, toInstant} from '@vereda/domain/time/units';
 import {sendPings} from '@vereda/domain/tracking/wire';
-import {changeInstitution} from '@vereda/domain/wire/institution';
+import {changeInstitution} from '@vereda/domain/institution/wire';
 import {createUser} from '@vereda/server/accounts/users';
 import {findUnusualRates} from '@vereda/server/metrics/unusualRates';
 import {startLender, type Lender} from '../../support/lender';

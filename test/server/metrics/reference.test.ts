@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {getMetrics, getRanking} from '@vereda/domain/metrics/wire';
 import {DAY_MS, toInstant} from '@vereda/domain/time/units';
-import {changeInstitution} from '@vereda/domain/wire/institution';
+import {changeInstitution} from '@vereda/domain/institution/wire';
 import {startLender, type Lender} from '../../support/lender';
 import {anApplicant} from '../../support/records';
 import {randomDefinitions, randomWork} from './randomWork';

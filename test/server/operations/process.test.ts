@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import {isBuiltin} from 'node:module';
 import {join} from 'node:path';
 import {saveTeam} from '@vereda/domain/accounts/wire';
-import {publishTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate} from '@vereda/domain/forms/wire';
 import {ApiClient, signInClient} from '../../../dev/apiClient';
 import {eventually} from '../../support/eventually';
 import {codeMailedTo} from '../../support/mailedCodes';

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {changeUser} from '@vereda/domain/accounts/wire';
 import {readAuditLog} from '@vereda/domain/privacy/auditLog';
-import {changeInstitution} from '@vereda/domain/wire/institution';
+import {changeInstitution} from '@vereda/domain/institution/wire';
 import {audit} from '@vereda/server/platform/audit';
 import {startLender, type Lender} from '../../support/lender';
 

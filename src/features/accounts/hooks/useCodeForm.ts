@@ -1,4 +1,4 @@
-import {redeemCode} from '@vereda/domain/wire/auth';
+import {redeemCode} from '@vereda/domain/accounts/auth';
 import {Api} from '@core/api/Api';
 import {useDevice, useSession} from '@core/hooks';
 import {readWith, useForm} from '@shared/hooks/useForm';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {changePassword} from '@vereda/domain/wire/auth';
+import {changePassword} from '@vereda/domain/accounts/auth';
 import {useUser, useWorkspace} from '@core/hooks';
 import {readWith, useForm} from '@shared/hooks/useForm';
 import {newPasswordSchema} from '../services/newPassword';

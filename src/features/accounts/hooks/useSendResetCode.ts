@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {mailLanguage} from '@vereda/domain/accounts/codes';
-import {requestResetCode} from '@vereda/domain/wire/auth';
+import {requestResetCode} from '@vereda/domain/accounts/auth';
 import {Api} from '@core/api/Api';
 import {useDevice} from '@core/hooks';
 

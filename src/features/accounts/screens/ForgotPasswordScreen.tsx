@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {requestResetCode} from '@vereda/domain/wire/auth';
+import {requestResetCode} from '@vereda/domain/accounts/auth';
 import {Button} from '@shared/components';
 import {readWith, useForm} from '@shared/hooks/useForm';
 import type {ScreenProps} from '@shared/types/navigation';

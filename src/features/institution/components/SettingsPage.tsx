@@ -1,6 +1,6 @@
 import {useServerCommand} from '@core/hooks';
 import type {Institution} from '@vereda/domain/records/institution';
-import {changeInstitution} from '@vereda/domain/wire/institution';
+import {changeInstitution} from '@vereda/domain/institution/wire';
 import {EditPage, type EditPageProps} from './EditPage';
 
 type Changes = Partial<Institution>;

@@ -4,7 +4,7 @@ import {Banner, Button, Row, useConfirm, useToast} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
 import {currentVersion} from '@vereda/domain/forms/versions';
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
-import {retireTemplate} from '@vereda/domain/wire/templates';
+import {retireTemplate} from '@vereda/domain/forms/wire';
 import {useStartDraft} from '../hooks/useStartDraft';
 import {standingOf} from '../services/drafts';
 import {Workbench} from './Workbench';

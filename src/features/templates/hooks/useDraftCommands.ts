@@ -4,7 +4,7 @@ import {useErrorText} from '@shared/hooks/useErrorText';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
 import {useConfirm, useToast} from '@shared/components';
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
-import {publishTemplate} from '@vereda/domain/wire/templates';
+import {publishTemplate} from '@vereda/domain/forms/wire';
 import {contentOf, nextVersion} from '../services/drafts';
 import {isEqual} from '../services/isEqual';
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {formTemplateSchema} from '../records/formTemplate';
 import {id, optional} from '../records/values';
-import {endpoint} from './endpoint';
+import {endpoint} from '../wire/endpoint';
 
 const params = z.object({id});
 

@@ -1,5 +1,5 @@
 import {institutionSchema} from '../records/institution';
-import {endpoint} from './endpoint';
+import {endpoint} from '../wire/endpoint';
 
 export const changeInstitution = endpoint({
   method: 'PATCH',

@@ -1,10 +1,10 @@
 import {z} from 'zod';
-import {mailedCode, mailLanguage} from '../accounts/codes';
-import {MAX_PASSWORD_LENGTH} from '../accounts/secrets';
+import {mailedCode, mailLanguage} from './codes';
+import {MAX_PASSWORD_LENGTH} from './secrets';
 import {teamSchema, userSchema} from '../records/user';
 import {email, optional} from '../records/values';
-import {endpoint} from './endpoint';
-import {pageLimit, pageSchema} from './sync';
+import {endpoint} from '../wire/endpoint';
+import {pageLimit, pageSchema} from '../wire/sync';
 
 const password = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
