@@ -7,6 +7,7 @@ export {Logo} from './base/Logo';
 
 export {Button, type Action} from './buttons/Button';
 export {Chip} from './buttons/Chip';
+export {ChipRow} from './buttons/ChipRow';
 export {FilterChips} from './buttons/FilterChips';
 export {IconButton} from './buttons/IconButton';
 export {SegmentedControl} from './buttons/SegmentedControl';
@@ -26,6 +27,7 @@ export {
   APPLICATION_STATUS_LOOKS,
   APPOINTMENT_STATUS_LOOKS,
   PRODUCT_ICONS,
+  type Look,
 } from './feedback/looks';
 export {Pill} from './feedback/Pill';
 export {ProgressBar} from './feedback/ProgressBar';
@@ -57,6 +59,8 @@ export {useConfirm, useToast} from './overlays/uiContext';
 export {UiProvider} from './overlays/UiProvider';
 export {useLeaveGuard} from './overlays/unsavedChanges';
 
+export {Columns} from './page/Columns';
+export {GonePage} from './page/GonePage';
 export {ListPage} from './page/ListPage';
 export {MapSheet} from './page/MapSheet';
 export {Page} from './page/Page';

@@ -111,7 +111,7 @@ test('the supervisor of an ordinary team sees no problem, and nothing of another
   await phone.openTab('Queue');
   await phone.see('No applications yet');
   await phone.press('Appointments');
-  await phone.press('Reassign the visit to Alba Rojas');
+  await phone.press('Reassign Alba Rojas’s visit');
   await expect(phone.page.getByRole('radio')).toHaveText([/Jorge Mora/]);
 
   phone.page.removeAllListeners('requestfinished');

@@ -1,3 +1,9 @@
+import {aNote} from '../../server/supervision/support';
+import {
+  consentAndStart,
+  reviewAndSubmit,
+  seeOutcome,
+} from '../applications/steps';
 import {expect, test} from '../support';
 import {beginAt, book, kmNorth, onServer, openVisit} from './day';
 
@@ -73,3 +79,31 @@ for (const [flag, conditions, warning, pill] of [
     });
   });
 }
+
+test('a visit shows its note in the list, leads back to its draft, and then asks to be completed', async ({
+  lender,
+  openPhone,
+}) => {
+  beginAt(lender, '10:00');
+  await lender.publishForm();
+  const visit = await book(lender, 'Alba Rojas', '10:00');
+  await lender.supervisor.save('note', aNote(visit));
+  const phone = await openPhone(lender.agent);
+  await phone.goOffline();
+  await phone.openTab('Appointments');
+  await phone.press(/^Alba Rojas.*1 note/);
+  await phone.press('Check in');
+  await phone.see(/^Complete$/);
+  await phone.press('Start application');
+  await consentAndStart(phone);
+  await phone.fill('Amount', '2500');
+  await phone.press('Back');
+
+  await phone.press('Continue draft');
+  await reviewAndSubmit(phone);
+  await seeOutcome(phone, 'Queued');
+  await phone.press('Back');
+  await phone.see('Start another application');
+  await phone.press('Complete visit');
+  await phone.see('Complete this visit?');
+});

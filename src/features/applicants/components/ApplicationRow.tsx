@@ -4,6 +4,7 @@ import {figuresOf} from '@vereda/domain/forms/figures';
 import type {Application} from '@vereda/domain/records/application';
 import {useEntry, useRecord} from '@core/hooks';
 import {needsAttention} from '@core/sync/delivery';
+import {NotesPill} from '@features/notes';
 import {
   ApplicationStatusPill,
   ListCard,
@@ -53,12 +54,13 @@ function ApplicationCard({
         <>
           <ApplicationStatusPill status={application.status} />
           {item && needsAttention(item) && (
-            <Pill tone="error" label={t('row.notSent')} />
+            <Pill tone="error" label={t('states.notSent')} />
           )}
           {application.duplicateId && (
             <Pill tone="warning" icon="flag" label={t('row.duplicateId')} />
           )}
           {application.replacedBy ? <Pill label={t('row.replaced')} /> : null}
+          <NotesPill subjectId={application.id} />
         </>
       }
       actions={actions}

@@ -8,7 +8,7 @@ import {
   Card,
   DetailRow,
   Divider,
-  EmptyState,
+  GonePage,
   GroupLabel,
   Page,
   Row,
@@ -41,14 +41,13 @@ export function ApplicantScreen({route, navigation}: ScreenProps<'Applicant'>) {
 
   if (!applicant || applicant.erased) {
     return (
-      <Page title={t('applicant')}>
-        <EmptyState
-          icon="user-o"
-          tone="neutral"
-          title={t('gone')}
-          message={t('goneHint')}
-        />
-      </Page>
+      <GonePage
+        header={t('applicant')}
+        icon="user-o"
+
+        title={t('gone')}
+        message={t('goneHint')}
+      />
     );
   }
 

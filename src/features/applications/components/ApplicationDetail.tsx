@@ -65,7 +65,10 @@ export function ApplicationDetail({application}: {application: Application}) {
             />
           )}
           <ApplicantCard applicant={applicant} />
-          <TimelineCard application={application} />
+          <TimelineCard
+            application={application}
+            isRefused={Boolean(standing.refusal)}
+          />
           {!isTablet && answers}
           {!standing.refusal && (
             <Notes subjectType="application" subjectId={id} />

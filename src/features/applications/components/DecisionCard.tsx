@@ -48,7 +48,7 @@ export function DecisionCard({
     <Card gap="lg">
       <Stack
         role="status"
-        aria-label={t('list.status')}
+        aria-label={t('filters.status')}
         aria-live="polite"
         gap="sm"
         style={[styles.outcome, {backgroundColor: tones[tone].tint}]}>

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {AppText, Stack} from '@shared/components';
+import {spacing} from '@shared/constants/theme';
 
 /** A labelled value. In a wrapping row they make two columns, or one when long. */
 export function Fact({label, value}: {label: string; value: string}) {
@@ -16,5 +17,5 @@ export function Fact({label, value}: {label: string; value: string}) {
 }
 
 const styles = StyleSheet.create({
-  fact: {minWidth: '45%', maxWidth: '100%'},
+  fact: {minWidth: '45%', maxWidth: '100%', paddingRight: spacing.sm},
 });

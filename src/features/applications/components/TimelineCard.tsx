@@ -4,10 +4,15 @@ import {Card, Timeline} from '@shared/components';
 import {useFormat} from '@shared/format';
 import {timelineOf} from '../services/timeline';
 
-export function TimelineCard({application}: {application: Application}) {
+interface TimelineCardProps {
+  application: Application;
+  isRefused: boolean;
+}
+
+export function TimelineCard({application, isRefused}: TimelineCardProps) {
   const {t} = useTranslation('applications');
   const format = useFormat();
-  const steps = timelineOf(application);
+  const steps = timelineOf(application, isRefused);
   const times = steps.map(({at}) => at && format.dateTime(at));
   // A run of steps within one minute is dated at its two ends.
   const isMidRun = (position: number) =>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useRecord, useWorkspace} from '@core/hooks';
-import {EmptyState, ErrorState, Page} from '@shared/components';
+import {ErrorState, GonePage, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {ApplicationDetail} from '../components/ApplicationDetail';
 import {DraftPage} from '../components/DraftPage';
@@ -15,29 +15,30 @@ export function ApplicationScreen({
   const application = useRecord('application', id);
   const template = useRecord('formTemplate', application?.templateId);
 
-  if (application && application.status !== 'draft') {
+  if (!application) {
+    return (
+      <GonePage
+        header={t('detail.title')}
+        icon="file-o"
+        title={t('detail.gone')}
+        message={t('detail.goneHint')}
+      />
+    );
+  }
+  if (application.status !== 'draft') {
     return <ApplicationDetail key={id} application={application} />;
   }
-  if (application && template) {
+  if (template) {
     return <DraftPage key={id} application={application} template={template} />;
   }
   return (
     <Page title={t('detail.title')}>
-      {application ? (
-        <ErrorState
-          offline
-          title={t('form.missing')}
-          message={t('form.missingHint')}
-          onRetry={() => sync.syncNow()}
-        />
-      ) : (
-        <EmptyState
-          icon="file-o"
-          tone="neutral"
-          title={t('detail.gone')}
-          message={t('detail.goneHint')}
-        />
-      )}
+      <ErrorState
+        offline
+        title={t('form.missing')}
+        message={t('form.missingHint')}
+        onRetry={() => sync.syncNow()}
+      />
     </Page>
   );
 }

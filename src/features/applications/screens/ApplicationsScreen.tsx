@@ -2,24 +2,22 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   APPLICATION_STATUSES,
-  type Application,
   type ApplicationStatus,
 } from '@vereda/domain/records/application';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {useNow, useRecord, useRecords, useWorkspace} from '@core/hooks';
+import {useNow, useRecords, useWorkspace} from '@core/hooks';
 import {ApplicationRow, filedAt} from '@features/applicants';
 import {
   EmptyState,
   FilterChips,
-  IconButton,
   ListPage,
   NoMatches,
   SearchField,
 } from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {ScreenProps} from '@shared/types/navigation';
+import {DeleteDraftButton} from '../components/DeleteDraftButton';
 import {useApplicationSearch} from '../hooks/useApplicationSearch';
-import {useDeleteDraft} from '../hooks/useDeleteDraft';
 
 type Filter = ApplicationStatus | 'all';
 
@@ -38,7 +36,7 @@ export function ApplicationsScreen({navigation}: ScreenProps<'Applications'>) {
   const filters = (['all', ...APPLICATION_STATUSES] as const)
     .map(value => ({
       value,
-      label: t(value === 'all' ? 'list.all' : `applicationStatus.${value}`),
+      label: t(value === 'all' ? 'filters.all' : `applicationStatus.${value}`),
       count: foundBy(value).length,
     }))
     .filter(
@@ -52,12 +50,12 @@ export function ApplicationsScreen({navigation}: ScreenProps<'Applications'>) {
         hasAny && (
           <>
             <SearchField
-              label={t('list.search')}
+              label={t('filters.search')}
               value={query}
               onChangeText={setQuery}
             />
             <FilterChips
-              label={t('list.status')}
+              label={t('filters.status')}
               options={filters}
               value={filter}
               onChange={setFilter}
@@ -78,7 +76,7 @@ export function ApplicationsScreen({navigation}: ScreenProps<'Applications'>) {
           application={application}
           actions={
             application.status === 'draft' && (
-              <DeleteButton draft={application} />
+              <DeleteDraftButton draft={application} />
             )
           }
         />
@@ -95,19 +93,6 @@ export function ApplicationsScreen({navigation}: ScreenProps<'Applications'>) {
           />
         )
       }
-    />
-  );
-}
-
-function DeleteButton({draft}: {draft: Application}) {
-  const {t} = useTranslation('applications');
-  const deleteDraft = useDeleteDraft();
-  const name = useRecord('applicant', draft.applicantId)?.fullName ?? '';
-  return (
-    <IconButton
-      icon="trash-o"
-      label={t('list.delete', {name})}
-      onPress={() => deleteDraft(draft.id, name)}
     />
   );
 }

@@ -7,7 +7,7 @@ import type {
 } from '@vereda/domain/records/application';
 import type {TimelineItem} from '@shared/components';
 
-type Stage = TimelineStep | 'decision';
+type Stage = TimelineStep | 'decision' | 'refused';
 
 const STILL_TO_COME: Partial<Record<ApplicationStatus, Stage[]>> = {
   queued: ['submitted', 'qualifying', 'decision'],
@@ -33,9 +33,16 @@ function stepsTaken(application: Application): TimelineEntry[] {
 
 export function timelineOf(
   application: Application,
+  isRefused = false,
 ): {step: Stage; at?: string; state: TimelineItem['state']}[] {
   const taken = stepsTaken(application);
-  const isOver = isFinal(application.status) || application.status === 'error';
+  const toCome = isRefused
+    ? [{step: 'refused', state: 'failed'} as const]
+    : (STILL_TO_COME[application.status] ?? []).map(
+        step => ({step, state: 'upcoming'}) as const,
+      );
+  const isOver =
+    isRefused || isFinal(application.status) || application.status === 'error';
 
   function stateOf(step: TimelineStep, position: number) {
     if (step === 'error' || step === 'declined') {
@@ -49,8 +56,6 @@ export function timelineOf(
       (entry, position) =>
         ({...entry, state: stateOf(entry.step, position)}) as const,
     ),
-    ...(STILL_TO_COME[application.status] ?? []).map(
-      step => ({step, state: 'upcoming'}) as const,
-    ),
+    ...toCome,
   ];
 }

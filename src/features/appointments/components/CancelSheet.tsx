@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_REASON_LENGTH} from '@vereda/domain/records/appointment';
-import {Button, Chip, Row, Sheet, TextField} from '@shared/components';
+import {Button, Chip, ChipRow, Sheet, TextField} from '@shared/components';
 
 const USUAL_REASONS = ['asked', 'uninterested', 'road', 'mistake'] as const;
 
@@ -47,11 +47,11 @@ export function CancelSheet({onCancelVisit, onClose}: CancelSheetProps) {
         onChangeText={setTyped}
       />
       {!reason && (
-        <Row wrap gap="xs">
+        <ChipRow>
           {USUAL_REASONS.map(usual => t(`cancel.usual.${usual}`)).map(text => (
             <Chip key={text} label={text} onPress={() => setTyped(text)} />
           ))}
-        </Row>
+        </ChipRow>
       )}
     </Sheet>
   );

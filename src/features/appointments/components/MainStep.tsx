@@ -2,8 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Appointment} from '@vereda/domain/records/appointment';
 import {useUser} from '@core/hooks';
+import {useOpenApplication} from '@features/applicants';
 import {Button, Row} from '@shared/components';
-import {useStartApplication} from '../hooks/useStartApplication';
+import {useCheckIn} from '../hooks/useCheckIn';
+import {useVisitApplications} from '../hooks/useVisitApplications';
 import {useVisitSteps} from '../hooks/useVisitSteps';
 
 /** What comes next for an open visit. */
@@ -11,8 +13,11 @@ export function MainStep({visit}: {visit: Appointment}) {
   const {t} = useTranslation('appointments');
   const navigation = useNavigation();
   const {role} = useUser();
-  const {checkIn, complete} = useVisitSteps(visit);
-  const startApplication = useStartApplication(visit);
+  const checkIn = useCheckIn(visit);
+  const {complete} = useVisitSteps(visit);
+  const {applications, start} = useVisitApplications(visit);
+  const open = useOpenApplication();
+  const draft = applications.find(({status}) => status === 'draft');
 
   if (role !== 'agent') {
     return (
@@ -30,6 +35,11 @@ export function MainStep({visit}: {visit: Appointment}) {
       <Button icon="map-marker" label={t('checkIn.action')} onPress={checkIn} />
     );
   }
+  if (applications.length > 0 && !draft) {
+    return (
+      <Button icon="check" label={t('completed.action')} onPress={complete} />
+    );
+  }
   return (
     <Row align="stretch">
       <Button
@@ -39,9 +49,8 @@ export function MainStep({visit}: {visit: Appointment}) {
       />
       <Button
         fill
-        icon="file-text-o"
-        label={t('detail.startApplication')}
-        onPress={startApplication}
+        label={t(draft ? 'detail.continueDraft' : 'detail.startApplication')}
+        onPress={draft ? () => open(draft) : start}
       />
     </Row>
   );

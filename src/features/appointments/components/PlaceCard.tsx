@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Appointment} from '@vereda/domain/records/appointment';
 import {formatPoint} from '@vereda/domain/text/coordinates';
 import {useDirections} from '@features/visits';
-import {AppText, Button, Card, Row, Stack} from '@shared/components';
+import {AppText, Button, Card, Row} from '@shared/components';
 import {PlaceMap} from './PlaceMap';
 
 export function PlaceCard({visit}: {visit: Appointment}) {
@@ -15,13 +15,12 @@ export function PlaceCard({visit}: {visit: Appointment}) {
         point={visit}
         stoodAt={checkIn?.flags.includes('distant') ? checkIn.fix : undefined}
       />
-      <Row>
-        <Stack gap="none" fill>
-          {address ? <AppText variant="strong">{address}</AppText> : null}
-          <AppText variant="meta" tone="secondary" selectable>
-            {formatPoint(visit)}
-          </AppText>
-        </Stack>
+      {address ? <AppText variant="strong">{address}</AppText> : null}
+      <Row wrap justify="space-between">
+        <AppText variant="meta" tone="secondary" selectable>
+          {formatPoint(visit)}
+        </AppText>
+
         <Button
           compact
           variant="secondary"

@@ -6,7 +6,6 @@ import {useDevice, useRecords} from '@core/hooks';
 import {PointSheet, useLocate} from '@features/forms';
 import {usePosition} from '@features/visits';
 import {Button, Field, Stack} from '@shared/components';
-import {useFormat} from '@shared/format';
 import {PlaceMap} from './PlaceMap';
 
 interface PlaceFieldProps {
@@ -20,24 +19,11 @@ interface PlaceFieldProps {
 export function PlaceField({value, onChange, saved, error}: PlaceFieldProps) {
   const {t} = useTranslation(['appointments', 'forms']);
   const {views, links} = useDevice();
-  const format = useFormat();
   const position = usePosition();
   const anyVisit = useRecords('appointment').slice(-1)[0];
   const [isPlacing, setIsPlacing] = useState(false);
-  const [accuracyM, setAccuracyM] = useState<number>();
-  const {locate, failure, dismiss} = useLocate(fix =>
-    place(fix, fix.accuracyM),
-  );
+  const {locate, place, failure, accuracy} = useLocate(onChange);
   const coordinates = value && formatPoint(value);
-  const accuracy =
-    accuracyM &&
-    t('forms:geo.accuracy', {distance: format.distance(accuracyM)});
-
-  function place({lat, lng}: Point, withinM?: number) {
-    onChange({lat, lng});
-    setAccuracyM(withinM);
-    dismiss();
-  }
 
   return (
     <>

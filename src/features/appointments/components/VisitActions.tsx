@@ -5,7 +5,7 @@ import type {Appointment} from '@vereda/domain/records/appointment';
 import {canStep, isClosed, isUpcoming} from '@vereda/domain/visits/steps';
 import {useUser} from '@core/hooks';
 import {SettingsGroup, SettingsRow} from '@shared/components';
-import {useStartApplication} from '../hooks/useStartApplication';
+import {useVisitApplications} from '../hooks/useVisitApplications';
 import {useVisitSteps} from '../hooks/useVisitSteps';
 import {CancelSheet} from './CancelSheet';
 
@@ -15,19 +15,26 @@ export function VisitActions({visit}: {visit: Appointment}) {
   const navigation = useNavigation();
   const isAgent = useUser().role === 'agent';
   const steps = useVisitSteps(visit);
-  const startApplication = useStartApplication(visit);
+  const {applications, start} = useVisitApplications(visit);
   const [isCancelling, setIsCancelling] = useState(false);
   const {id, status, applicantId} = visit;
+  const hasApplied = applications.length > 0;
+  const offersStart =
+    status === 'checkedIn'
+      ? hasApplied
+      : isUpcoming(status) || status === 'completed';
   const agentId = isAgent ? undefined : visit.agentId;
 
   return (
     <>
       <SettingsGroup>
-        {isAgent && (isUpcoming(status) || status === 'completed') && (
+        {isAgent && offersStart && (
           <SettingsRow
             icon="file-text-o"
-            label={t('detail.startApplication')}
-            onPress={startApplication}
+            label={t(
+              hasApplied ? 'detail.startAnother' : 'detail.startApplication',
+            )}
+            onPress={start}
           />
         )}
         {!isAgent && canStep(status, 'completed') && (

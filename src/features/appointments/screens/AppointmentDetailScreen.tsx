@@ -5,12 +5,13 @@ import {ApplicantCard} from '@features/applicants';
 import {Notes} from '@features/notes';
 import {SyncTrouble} from '@features/sync';
 import {LocationWarning} from '@features/visits';
-import {Page} from '@shared/components';
+import {Columns, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {AgentCard} from '../components/AgentCard';
 import {MainStep} from '../components/MainStep';
 import {PlaceCard} from '../components/PlaceCard';
 import {VisitActions} from '../components/VisitActions';
+import {VisitApplications} from '../components/VisitApplications';
 import {VisitGone} from '../components/VisitGone';
 import {VisitHistory} from '../components/VisitHistory';
 import {VisitSummary} from '../components/VisitSummary';
@@ -29,18 +30,28 @@ export function AppointmentDetailScreen({
   const hasMainStep = isAgent ? !isClosed(status) : isUpcoming(status);
 
   return (
-    <Page title={t('visit')} footer={hasMainStep && <MainStep visit={visit} />}>
+    <Page
+      wide
+      title={t('visit')}
+      footer={hasMainStep && <MainStep visit={visit} />}>
       <SyncTrouble entity="appointment" id={id} />
-      <VisitSummary visit={visit} />
-      <ApplicantCard applicant={applicant} />
-      {!isAgent && <AgentCard visit={visit} />}
-      {isAgent && isUpcoming(status) && (
-        <LocationWarning message={t('checkIn.cost')} />
-      )}
-      <PlaceCard visit={visit} />
-      <VisitActions visit={visit} />
-      <VisitHistory visit={visit} />
-      <Notes subjectType="appointment" subjectId={id} />
+      <Columns>
+        <>
+          <VisitSummary visit={visit} />
+          <ApplicantCard applicant={applicant} />
+          <VisitApplications visit={visit} />
+          {!isAgent && <AgentCard visit={visit} />}
+          {isAgent && isUpcoming(status) && (
+            <LocationWarning message={t('checkIn.cost')} />
+          )}
+          <PlaceCard visit={visit} />
+        </>
+        <>
+          <VisitActions visit={visit} />
+          <Notes subjectType="appointment" subjectId={id} />
+          <VisitHistory visit={visit} />
+        </>
+      </Columns>
     </Page>
   );
 }

@@ -18,7 +18,8 @@ export function AppointmentsScreen({navigation}: ScreenProps<'Appointments'>) {
   const filters = (['all', ...APPOINTMENT_STATUSES] as const)
     .map(value => ({
       value,
-      label: value === 'all' ? t('list.all') : t(`appointmentStatus.${value}`),
+      label:
+        value === 'all' ? t('filters.all') : t(`appointmentStatus.${value}`),
       count: having(value).length,
     }))
     .filter(({count}) => count > 0);
@@ -47,7 +48,7 @@ export function AppointmentsScreen({navigation}: ScreenProps<'Appointments'>) {
           )}
           {ofDay.length > 0 && (
             <FilterChips
-              label={t('list.status')}
+              label={t('filters.status')}
               options={filters}
               value={status}
               onChange={agenda.setStatus}

@@ -12,7 +12,7 @@ export function StaleNotice({query: {asOf, error}}: StaleNoticeProps) {
   return error && asOf ? (
     <Banner
       tone="warning"
-      icon="signal"
+      icon="chain-broken"
       message={t('stale', {time: format.time(asOf)})}
     />
   ) : null;

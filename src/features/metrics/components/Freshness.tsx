@@ -19,7 +19,7 @@ export function Freshness({query}: {query: FiguresQuery}) {
   return (
     <Banner
       tone="warning"
-      icon={isOnline ? undefined : 'signal'}
+      icon={isOnline ? undefined : 'chain-broken'}
       title={t(isOnline ? 'stale.failed' : 'states.offline')}
       message={
         asOf ? t('stale.asOf', {when: format.dateTime(asOf)}) : noFigures

@@ -51,7 +51,7 @@ export function RouteSummary({day}: {day: DayRoute}) {
         />
       </Row>
       {!isOnline && (
-        <Banner tone="warning" icon="signal" message={t('offline')} />
+        <Banner tone="warning" icon="chain-broken" message={t('offline')} />
       )}
       {isOnline && outcome && (
         <Banner

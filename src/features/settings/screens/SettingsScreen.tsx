@@ -13,6 +13,7 @@ import {
 import {SyncBadge} from '@features/sync';
 import {
   AppText,
+  Banner,
   GroupLabel,
   Page,
   PersonCard,
@@ -36,7 +37,11 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
 
   return (
     <Page title={t('tabs.settings')} right={<SyncBadge />}>
-      <PersonCard user={user} teams={teamsOf(user, teams)} />
+      <PersonCard user={user} teams={teamsOf(user, teams)}>
+        {user.role === 'agent' && !user.teamId && (
+          <Banner message={t('noTeam')} />
+        )}
+      </PersonCard>
       <GroupLabel title={t('language')} />
       <SegmentedControl
         label={t('language')}

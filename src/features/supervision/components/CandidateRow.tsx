@@ -61,7 +61,7 @@ export function CandidateRow({
           />
         )}
         {isOutOfTouch && (
-          <Pill icon="signal" label={t('reassign.outOfTouch')} />
+          <Pill icon="chain-broken" label={t('reassign.outOfTouch')} />
         )}
       </Stack>
     </Pressable>

@@ -23,7 +23,7 @@ export function DaySummary({
     <Stack gap="sm">
       <Row gap="none">
         <IconButton
-          icon="angle-left"
+          icon="chevron-left"
           tone="info"
           label={t('day.before')}
           onPress={() => onChangeDay(addDays(day, -1))}
@@ -39,7 +39,7 @@ export function DaySummary({
           )}
         </Stack>
         <IconButton
-          icon="angle-right"
+          icon="chevron-right"
           tone="info"
           label={t('day.after')}
           onPress={() => onChangeDay(addDays(day, 1))}

@@ -36,7 +36,7 @@ export function InsightList({insights, ...card}: InsightListProps) {
         <Button
           variant="quiet"
           icon="angle-down"
-          label={t('team.more', {count: insights.length - shown.length})}
+          label={t('actions.showMore', {count: insights.length - shown.length})}
           onPress={() => setShowsAll(true)}
         />
       )}

@@ -24,7 +24,7 @@ export function OutOfDate({query, missing, now}: OutOfDateProps) {
     return (
       <Banner
         tone="warning"
-        icon="signal"
+        icon="chain-broken"
         message={`${t('states.offline')}. ${age ?? missing}`}
       />
     );

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {APPLICATION_STATUSES} from '@vereda/domain/records/application';
 import {APPOINTMENT_STATUSES} from '@vereda/domain/records/appointment';
-import {FilterChips, Row, SearchField, Stack} from '@shared/components';
+import {ChipRow, FilterChips, SearchField, Stack} from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {Queue} from '../hooks/useQueue';
 import {useAgents} from '../hooks/useTeam';
@@ -27,7 +27,7 @@ export function QueueFilters({queue}: {queue: Queue}) {
     })),
   ];
   const chips = [
-    {value: 'all', label: t('queue.all')} as const,
+    {value: 'all', label: t('filters.all')} as const,
     {
       value: 'flagged',
       label: t('queue.flagged'),
@@ -47,11 +47,11 @@ export function QueueFilters({queue}: {queue: Queue}) {
   return (
     <Stack gap="xs">
       <SearchField
-        label={t('queue.search')}
+        label={t('filters.search')}
         value={filter.query}
         onChangeText={query => change({query})}
       />
-      <Row wrap>
+      <ChipRow>
         <ChoiceChip
           icon="user"
           title={t('queue.agent')}
@@ -72,9 +72,9 @@ export function QueueFilters({queue}: {queue: Queue}) {
           value={filter.day}
           onChange={day => change({day})}
         />
-      </Row>
+      </ChipRow>
       <FilterChips
-        label={t('queue.status')}
+        label={t('filters.status')}
         options={chips}
         value={filter.tag}
         onChange={tag => change({tag})}

@@ -25,7 +25,7 @@ export function TeamAtAGlance({members}: {members: Member[]}) {
             variant="caption"
             tone="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}>
+            maxFontSizeMultiplier={1.05}>
             {member.agent.name.split(' ')[0]}
           </AppText>
         </Pressable>

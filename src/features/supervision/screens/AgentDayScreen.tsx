@@ -4,10 +4,9 @@ import {StopPin} from '@features/visits';
 import {
   AppText,
   Button,
-  EmptyState,
+  GonePage,
   GroupLabel,
   IconButton,
-  Page,
 } from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {DaySummary} from '../components/DaySummary';
@@ -29,9 +28,7 @@ export function AgentDayScreen({route, navigation}: ScreenProps<'AgentDay'>) {
 
   if (!agent) {
     return (
-      <Page title={t('tabs.team')}>
-        <EmptyState icon="user" tone="neutral" title={t('day.gone')} />
-      </Page>
+      <GonePage header={t('tabs.team')} icon="user" title={t('day.gone')} />
     );
   }
   const reassignDay = {

@@ -5,7 +5,13 @@ import {
   type Freshness,
 } from '@vereda/domain/supervision/freshness';
 import {SyncBadge, SyncNotices} from '@features/sync';
-import {AppText, Chip, GroupLabel, LoadingState, Row} from '@shared/components';
+import {
+  AppText,
+  Chip,
+  ChipRow,
+  GroupLabel,
+  LoadingState,
+} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {AttentionLink} from '../components/AttentionLink';
 import {MapPage} from '../components/MapPage';
@@ -47,7 +53,7 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
       right={<SyncBadge />}
       map={{label: t('map.label'), markers, frame}}>
       {unplaced.length < members.length && (
-        <Row role="group" aria-label={t('map.filter')} wrap>
+        <ChipRow role="group" aria-label={t('map.filter')}>
           {FRESHNESSES.map(freshness => (
             <Chip
               key={freshness}
@@ -61,7 +67,7 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
               }
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
       <OutOfDate query={live} missing={t('outOfDate.positions')} now={now} />
       <SyncNotices />

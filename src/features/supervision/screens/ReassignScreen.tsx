@@ -70,7 +70,11 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
         />
       }>
       {!isOnline && (
-        <Banner tone="warning" icon="signal" message={t('reassign.offline')} />
+        <Banner
+          tone="warning"
+          icon="chain-broken"
+          message={t('reassign.offline')}
+        />
       )}
       <Card gap="xxs">
         {visits.map(visit => (

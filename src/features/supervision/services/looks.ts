@@ -1,12 +1,7 @@
 import type {Freshness} from '@vereda/domain/supervision/freshness';
 import type {Insight} from '@vereda/domain/supervision/insights/insight';
-import type {IconName} from '@shared/components';
-import {colors, tones, type Tone} from '@shared/constants/theme';
-
-interface Look {
-  tone: Tone;
-  icon: IconName;
-}
+import type {Look} from '@shared/components';
+import {colors, tones} from '@shared/constants/theme';
 
 export const FRESHNESS_LOOKS: Record<Freshness, Look> = {
   live: {tone: 'success', icon: 'circle'},
@@ -17,7 +12,7 @@ export const FRESHNESS_LOOKS: Record<Freshness, Look> = {
 const INSIGHT_LOOKS: Record<Insight['kind'], Look> = {
   likelyLate: {tone: 'error', icon: 'clock-o'},
   offShift: {tone: 'error', icon: 'user-times'},
-  silent: {tone: 'error', icon: 'signal'},
+  silent: {tone: 'error', icon: 'chain-broken'},
   mockedCheckIn: {tone: 'warning', icon: 'flag'},
   mockedTrail: {tone: 'warning', icon: 'flag'},
   impossibleTrail: {tone: 'warning', icon: 'random'},

@@ -63,23 +63,25 @@ export function SyncScreen() {
                 </AppText>
               </Stack>
             </Row>
-            <Divider />
-            {lastSyncedAt ? (
+            <Stack gap="none">
+              <Divider />
+              {lastSyncedAt ? (
+                <DetailRow
+                  label={t('lastSync')}
+                  value={format.relative(lastSyncedAt, now)}
+                />
+              ) : null}
               <DetailRow
-                label={t('lastSync')}
-                value={format.relative(lastSyncedAt, now)}
+                label={t('nextTry')}
+                value={t(isOnline ? 'withinAMinute' : 'whenSignalReturns')}
               />
-            ) : null}
-            <DetailRow
-              label={t('nextTry')}
-              value={t(isOnline ? 'withinAMinute' : 'whenSignalReturns')}
-            />
-            {unsentPings > 0 && (
-              <DetailRow
-                label={t('unsentPings')}
-                value={format.number(unsentPings)}
-              />
-            )}
+              {unsentPings > 0 && (
+                <DetailRow
+                  label={t('unsentPings')}
+                  value={format.number(unsentPings)}
+                />
+              )}
+            </Stack>
             {isOnline && problem && problem !== 'storage_full' && (
               <Banner tone="warning" message={errorText(problem)} />
             )}

@@ -26,7 +26,8 @@ export function Shortlist({title, applications}: ShortlistProps) {
         <Button
           compact
           variant="quiet"
-          label={t('showMore', {count})}
+          icon="angle-down"
+          label={t('actions.showMore', {count})}
           onPress={() => setShown(shown + count)}
         />
       )}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Appointment} from '@vereda/domain/records/appointment';
 import {useEntry, useRecord} from '@core/hooks';
 import {needsAttention} from '@core/sync/delivery';
+import {NotesPill} from '@features/notes';
 import {
   AppointmentStatusPill,
   Avatar,
@@ -51,8 +52,9 @@ export function VisitRow({
           <AppointmentStatusPill status={visit.status} />
           <CheckInFlags checkIn={visit.checkIn} />
           {item && needsAttention(item) && (
-            <Pill tone="error" label={t('notSent')} />
+            <Pill tone="error" label={t('states.notSent')} />
           )}
+          <NotesPill subjectId={visit.id} />
           {pills}
         </>
       }

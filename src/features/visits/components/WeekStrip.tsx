@@ -90,12 +90,12 @@ export function WeekStrip({day: chosen, onChange, visits}: WeekStripProps) {
           />
         )}
         <IconButton
-          icon="angle-left"
+          icon="chevron-left"
           label={t('week.previous')}
           onPress={() => onChange(addDays(chosen, -DAYS_IN_WEEK))}
         />
         <IconButton
-          icon="angle-right"
+          icon="chevron-right"
           label={t('week.next')}
           onPress={() => onChange(addDays(chosen, DAYS_IN_WEEK))}
         />

@@ -1,5 +1,5 @@
 import {ActivityIndicator, Pressable, StyleSheet} from 'react-native';
-import {colors, radius, sizes, spacing, tones} from '@shared/constants/theme';
+import {colors, sizes, spacing, tones} from '@shared/constants/theme';
 import {AppText} from '../base/AppText';
 import {Icon, type IconName} from '../base/Icon';
 import {useGuardedPress} from './useGuardedPress';
@@ -108,7 +108,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg + spacing.xs,
     paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
+    // A pill for one line of text, and no oval for three.
+    borderRadius: sizes.control / 2,
   },
   compact: {minHeight: sizes.touch, paddingHorizontal: spacing.lg},
   fill: {flexGrow: 1, flexShrink: 1},

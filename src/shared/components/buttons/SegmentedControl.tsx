@@ -37,7 +37,8 @@ export function SegmentedControl<Value extends string>({
                 <AppText
                   variant="label"
                   tone={selected ? 'info' : 'secondary'}
-                  align="center">
+                  align="center"
+                  maxFontSizeMultiplier={1.3}>
                   {option.label}
                 </AppText>
               </View>
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.hero,
   },

@@ -40,7 +40,7 @@ export function HeroCard({eyebrow, title, meta, children}: HeroCardProps) {
             {eyebrow}
           </AppText>
         ) : null}
-        <AppText variant="figure" tone="inverse" numberOfLines={3}>
+        <AppText variant="figure" tone="inverse" maxFontSizeMultiplier={1.2}>
           {title}
         </AppText>
         {meta ? <AppText tone="inverseMuted">{meta}</AppText> : null}

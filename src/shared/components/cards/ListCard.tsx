@@ -58,9 +58,7 @@ export function ListCard({
       {avatar !== undefined && <Avatar name={avatar} tone={tone} />}
       <View style={styles.words}>
         <Row justify="space-between">
-          <AppText variant="title" numberOfLines={3}>
-            {title}
-          </AppText>
+          <AppText variant="title">{title}</AppText>
           {!pill && figure}
         </Row>
         {meta ? (
@@ -132,7 +130,7 @@ const styles = StyleSheet.create({
   },
   status: {marginTop: 6},
   pills: {flexShrink: 1},
-  value: {flexShrink: 0, maxWidth: '100%'},
+  value: {flexShrink: 0, maxWidth: '100%', marginLeft: 'auto'},
   chevron: {justifyContent: 'center'},
   actions: {paddingRight: spacing.xs},
 });

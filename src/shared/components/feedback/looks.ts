@@ -4,7 +4,7 @@ import type {ProductType} from '@vereda/domain/records/product';
 import type {Tone} from '@shared/constants/theme';
 import type {IconName} from '../base/Icon';
 
-interface Look {
+export interface Look {
   tone: Tone;
   icon: IconName;
 }

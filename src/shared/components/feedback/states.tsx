@@ -69,7 +69,7 @@ export function ErrorState({
   const {t} = useTranslation();
   return (
     <EmptyState
-      icon={offline ? 'signal' : 'exclamation-triangle'}
+      icon={offline ? 'chain-broken' : 'exclamation-triangle'}
       tone={offline ? 'warning' : 'error'}
       title={title ?? t(offline ? 'states.offline' : 'states.failed')}
       message={

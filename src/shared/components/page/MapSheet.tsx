@@ -50,7 +50,7 @@ interface MapSheetProps {
 export function MapSheet({renderMap, peek = 220, children}: MapSheetProps) {
   const isTablet = useIsTablet();
   const [expanded, setExpanded] = useState(false);
-  const snapPoints = useMemo(() => [peek, '90%'], [peek]);
+  const snapPoints = useMemo(() => [peek, '85%'], [peek]);
 
   return (
     <View style={styles.split}>

@@ -28,7 +28,7 @@ export function PageHeader({
   const [actions, measureActions] = useMeasure();
   const text = {
     align: centred ? 'center' : undefined,
-    maxFontSizeMultiplier: 1.4,
+    maxFontSizeMultiplier: subtitle ? 1.2 : 1.4,
   } as const;
 
   return (
@@ -48,8 +48,8 @@ export function PageHeader({
           <AppText
             {...text}
             role="heading"
-            variant="header"
-            numberOfLines={subtitle ? 1 : 2}>
+            variant={subtitle && !centred ? 'title' : 'header'}
+            numberOfLines={2}>
             {title}
           </AppText>
           {subtitle ? (

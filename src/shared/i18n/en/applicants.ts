@@ -40,7 +40,6 @@ export const applicants = {
   },
   row: {
     unknownProduct: 'Application',
-    notSent: 'Not sent',
     replaced: 'Replaced',
     duplicateId: 'Repeated ID',
   },

@@ -2,11 +2,8 @@ import {STOCK_REASONS} from '@vereda/domain/coreBanking/reasons';
 
 export const applications = {
   list: {
-    search: 'Name, ID, phone or reference',
-    status: 'Status',
-    all: 'All',
     empty: 'No applications yet',
-    emptyHint: 'Start one with the + button. You need no signal to fill it in.',
+    emptyHint: 'Tap + to start one, with or without signal.',
     delete: 'Delete draft: {{name}}',
     deleteTitle: 'Delete this draft?',
     deleteMessage:
@@ -154,6 +151,7 @@ export const applications = {
     declined: 'Declined',
     referred: 'Referred to the branch',
     error: 'Stopped by an error',
+    refused: 'Not accepted by the server',
     retried: 'Retry requested',
     replaced: 'Replaced by a copy',
   },

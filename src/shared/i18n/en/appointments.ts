@@ -1,6 +1,5 @@
 export const appointments = {
   visit: 'Visit',
-  notSent: 'Not sent',
   flags: {
     noGps: 'No GPS',
     distant: '{{distance}} away',
@@ -15,8 +14,6 @@ export const appointments = {
     visits_other: '{{day}}, {{count}} visits',
   },
   list: {
-    status: 'Status',
-    all: 'All',
     emptyToday: 'No visits today, create one',
     emptyDay: 'No visits on this day',
     emptyHint: 'Tap + to book one, with or without signal.',
@@ -56,6 +53,8 @@ export const appointments = {
   detail: {
     bookAgain: 'Book another visit',
     startApplication: 'Start application',
+    startAnother: 'Start another application',
+    continueDraft: 'Continue draft',
     reschedule: 'Reschedule',
     rescheduleHelp: 'Change the time, place or product',
     reassign: 'Reassign',

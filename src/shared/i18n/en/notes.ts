@@ -1,5 +1,7 @@
 export const notes = {
   title: 'Notes',
+  count_one: '{{count}} note',
+  count_other: '{{count}} notes',
   empty: 'No notes yet.',
   add: 'Add a note',
   label: 'Note',

@@ -17,7 +17,7 @@ export const route = {
     openVisit: 'Open visit',
   },
   disclosure: {
-    title: 'Your location during the workday',
+    title: 'Your location during your shift',
     message_one:
       'Vereda sends your location and battery level to your supervisors every 2 minutes or 100 m, even when the app is out of view or locked.\n\nIt stops when you tap “End day”, or at {{cutoff}}. The trail is kept for {{count}} day.',
     message_other:
@@ -26,7 +26,7 @@ export const route = {
     decline: 'Not now',
   },
   notice: {
-    title: 'Workday in progress',
+    title: 'Shift in progress',
     body: 'Vereda shares your location until you end the day.',
   },
   shift: {

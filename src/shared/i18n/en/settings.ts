@@ -1,4 +1,6 @@
 export const settings = {
+  noTeam:
+    'You are in no team, so no supervisor sees your work. Ask your administrator to add you to one.',
   language: 'Language',
   security: 'Security',
   lockNow: 'Lock now',
@@ -18,7 +20,7 @@ export const settings = {
     unsent: {
       title: 'You have unsent work',
       message:
-        'Send it first. If you are only lending the phone, use Lock now: a colleague can sign in, and your work stays safe.',
+        'Send it first. If you are only lending the phone, use “Lock now”: a colleague can sign in, and your work stays safe.',
       action: 'Discard and sign out',
     },
     loss_one:

@@ -53,9 +53,6 @@ export const supervision = {
   },
   queue: {
     kind: 'What to list',
-    search: 'Name, ID or reference',
-    status: 'Status',
-    all: 'All',
     flagged: 'Flagged',
     agent: 'Agent',
     allAgents: 'All agents',
@@ -69,7 +66,7 @@ export const supervision = {
       application:
         'What your agents submit appears here once their phones sync.',
       appointment:
-        'Your agents’ visits appear here. Press + to schedule one for them.',
+        'Your agents’ visits appear here. Tap + to schedule one for them.',
     },
   },
   waiting: {
@@ -80,7 +77,7 @@ export const supervision = {
   },
   reassign: {
     from: 'From {{name}}',
-    visitOf: 'Reassign the visit to {{name}}',
+    visitOf: 'Reassign {{name}}’s visit',
     ranking: 'Best placed first',
     method:
       'The figure is the straight-line distance added to the agent’s day. Agents who would be late come further down.',
@@ -106,11 +103,12 @@ export const supervision = {
   },
   team: {
     attention: 'Needs attention',
-    more: 'Show {{count}} more',
     allWell: 'Nothing needs attention',
     allWellHint:
       'Late visits, silent phones and doubtful check-ins would show here.',
     agents: 'Agents',
+    noTeam: 'You have no team yet',
+    noTeamHint: 'Ask your administrator to give you one to supervise.',
     noAgents: 'No agents in your team yet',
     noAgentsHint: 'Ask your administrator to add them.',
   },

@@ -11,7 +11,6 @@ export const today = {
   troubled: 'Needs your attention',
   drafts: 'Drafts to continue',
   decisions: 'Fresh decisions',
-  showMore: 'Show {{count}} more',
   figures: 'My figures',
   figuresHint: 'How you are doing against your targets',
 } as const;

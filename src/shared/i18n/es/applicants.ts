@@ -8,7 +8,7 @@ export const applicants: Translation<typeof english> = {
   goneHint: 'Se eliminaron sus datos, o su visita pasó a otro asesor.',
   idLine: 'Doc. {{idNumber}}',
   call: 'Llamar a {{name}}',
-  cannotCall: 'Este equipo no puede hacer llamadas.',
+  cannotCall: 'Este dispositivo no puede hacer llamadas.',
   newApplication: 'Nueva solicitud',
   fields: {
     fullName: 'Nombre completo',
@@ -24,14 +24,14 @@ export const applicants: Translation<typeof english> = {
   },
   find: {
     title: 'Buscar solicitante',
-    search: 'Nombre, documento o teléfono',
+    search: 'Nombre o documento',
     change: 'Cambiar',
     applications_one: '{{count}} solicitud',
     applications_other: 'la última de {{count}}',
     more: 'Hay más personas. Sigue escribiendo para encontrarlas.',
     nobody: 'Aún no hay solicitantes',
     nobodyHint: 'Las personas que agregues estarán aquí la próxima vez.',
-    noMatch: 'Nadie coincide en este teléfono',
+    noMatch: 'No se encontró a nadie en este teléfono',
     noMatchHint: 'Prueba con su documento, o agrega a la persona.',
   },
   details: {
@@ -43,7 +43,6 @@ export const applicants: Translation<typeof english> = {
   },
   row: {
     unknownProduct: 'Solicitud',
-    notSent: 'Sin enviar',
     replaced: 'Reemplazada',
     duplicateId: 'Documento repetido',
   },
@@ -52,6 +51,6 @@ export const applicants: Translation<typeof english> = {
     given: 'Dio su autorización',
     notGiven: 'Aún no ha dado su autorización',
     notGivenHint: 'Se pide al iniciar una solicitud.',
-    requestDeletion: 'Solicitar eliminación de datos',
+    requestDeletion: 'Pedir eliminación de datos',
   },
 };

@@ -3,11 +3,8 @@ import type {Translation} from '../translation';
 
 export const applications: Translation<typeof english> = {
   list: {
-    search: 'Nombre, documento o referencia',
-    status: 'Estado',
-    all: 'Todas',
     empty: 'Aún no hay solicitudes',
-    emptyHint: 'Inicia una con el botón +. No necesitas señal para llenarla.',
+    emptyHint: 'Toca + para iniciar una, con o sin señal.',
     delete: 'Eliminar borrador: {{name}}',
     deleteTitle: '¿Eliminar este borrador?',
     deleteMessage:
@@ -58,8 +55,8 @@ export const applications: Translation<typeof english> = {
   },
   estimate: {
     title: 'Cuota mensual',
-    mark: 'Estimado',
-    term_one: 'por {{count}} mes',
+    mark: 'Estimada',
+    term_one: 'durante {{count}} mes',
     term_other: 'durante {{count}} meses',
     last: ', la última de {{amount}}',
     interest: 'Intereses',
@@ -78,12 +75,12 @@ export const applications: Translation<typeof english> = {
     qualifying:
       'El core bancario la está evaluando. La respuesta aparecerá aquí.',
     approved:
-      'El trámite sigue en la oficina. El solicitante puede preguntar con la referencia de abajo.',
+      'El trámite sigue en la oficina. El solicitante puede consultarlo con esta referencia.',
     declined: 'No puede continuar con estas condiciones.',
     referred:
       'Necesita una revisión en la oficina. La respuesta aparecerá aquí.',
     refused: 'No aceptada',
-    replaced: 'Otra solicitud tomó el lugar de esta.',
+    replaced: 'Otra solicitud reemplazó a esta.',
     openSuccessor: 'Abrir esa solicitud',
     openOriginal: 'Abrir la original',
   },
@@ -113,7 +110,7 @@ export const applications: Translation<typeof english> = {
     withdrawn: 'El solicitante la retiró.',
   },
   copy: {
-    action: 'Copiar a un borrador nuevo',
+    action: 'Copiar a un borrador',
     continue: 'Continuar la copia',
     missingTitle_one: '{{count}} foto o firma no está en este teléfono',
     missingTitle_other: '{{count}} fotos o firmas no están en este teléfono',
@@ -170,6 +167,7 @@ export const applications: Translation<typeof english> = {
     declined: 'Rechazada',
     referred: 'Remitida a la oficina',
     error: 'Detenida por un error',
+    refused: 'El servidor no la aceptó',
     retried: 'Reintento solicitado',
     replaced: 'Reemplazada por una copia',
   },

@@ -70,15 +70,16 @@ export const forms: Translation<typeof english> = {
     enlarge: 'Ver: {{label}}',
     loading: 'Abriendo…',
     lost: 'Esta imagen no está disponible.',
-    failed: 'No se pudo abrir esta imagen. Puede que necesite conexión.',
+    failed: 'No se pudo abrir esta imagen. Puede que necesites conexión.',
   },
   photo: {
     take: 'Tomar foto',
     retake: 'Repetir',
     limit:
       'Una solicitud admite {{limit}} fotos como máximo. Quita una primero.',
-    denied: 'Vereda necesita la cámara. Permítela en los ajustes del teléfono.',
-    camera: 'La cámara no entregó la foto. Inténtalo de nuevo.',
+    denied:
+      'Vereda necesita la cámara. Dale permiso en los ajustes del teléfono.',
+    camera: 'No se pudo tomar la foto. Inténtalo de nuevo.',
     tooLarge: 'Esa foto pesa más de 1 MB. Tómala de nuevo y se comprimirá más.',
     notSaved:
       'No se pudo guardar la foto. Libera espacio en el teléfono y tómala de nuevo.',
@@ -99,9 +100,9 @@ export const forms: Translation<typeof english> = {
     again: 'Actualizar ubicación',
     byHand: 'Indicarla a mano',
     accuracy: 'Precisión de {{distance}}',
-    denied: 'No hay permiso de ubicación. Permítelo o indica el lugar a mano.',
+    denied: 'No hay permiso de ubicación. Concédelo o indica el lugar a mano.',
     blocked:
-      'La ubicación está desactivada para Vereda. Permítela en los ajustes del teléfono o indica el lugar a mano.',
+      'La ubicación está desactivada para Vereda. Actívala en los ajustes del teléfono o indica el lugar a mano.',
     noFix:
       'No hay señal de GPS. Inténtalo al aire libre o indica el lugar a mano.',
     map: 'Mapa. Toca para poner el marcador.',

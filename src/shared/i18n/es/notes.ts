@@ -3,6 +3,8 @@ import type {Translation} from '../translation';
 
 export const notes: Translation<typeof english> = {
   title: 'Notas',
+  count_one: '{{count}} nota',
+  count_other: '{{count}} notas',
   empty: 'Aún no hay notas.',
   add: 'Agregar una nota',
   label: 'Nota',
@@ -13,5 +15,5 @@ export const notes: Translation<typeof english> = {
   seenBySupervisor:
     'Tu supervisor también la verá. No se puede cambiar después.',
   unsent: 'Pendiente de envío',
-  formerColleague: 'Excolega',
+  formerColleague: 'Antiguo colega',
 };

@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 
 export const route: Translation<typeof english> = {
   newVisit: 'Nueva visita',
-  navigate: 'Navegar',
+  navigate: 'Cómo llegar',
   noMapsApp: 'Ninguna app de mapas del teléfono pudo abrir las indicaciones.',
   empty: {
     title: 'No hay visitas hoy, crea una',
@@ -36,8 +36,8 @@ export const route: Translation<typeof english> = {
   shift: {
     start: 'Iniciar ruta',
     end: 'Terminar día',
-    sharing: 'Ubicación compartida',
-    silent: 'Esperando al GPS',
+    sharing: 'Ubicación activa',
+    silent: 'Buscando GPS',
     notSharing: 'Sin ubicación',
     until: 'Hasta las {{time}}',
     endTitle: '¿Terminar tu jornada?',
@@ -79,8 +79,8 @@ export const route: Translation<typeof english> = {
   },
   offline: 'Sin conexión. Este es tu último orden guardado, en línea recta.',
   eta: 'Llegada {{time}}',
-  booked: 'Cita a las {{time}}',
-  late: 'Tarde para las {{time}}',
+  booked: 'Prevista a las {{time}}',
+  late: 'Tarde: era a las {{time}}',
   move: {
     short: 'Mover',
     action: 'Mover a {{name}} a las {{time}}',

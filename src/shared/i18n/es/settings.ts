@@ -2,6 +2,8 @@ import type {settings as english} from '../en/settings';
 import type {Translation} from '../translation';
 
 export const settings: Translation<typeof english> = {
+  noTeam:
+    'No estás en ningún equipo, así que ningún supervisor ve tu trabajo. Pide a tu administrador que te agregue a uno.',
   language: 'Idioma',
   security: 'Seguridad',
   lockNow: 'Bloquear ahora',
@@ -9,7 +11,7 @@ export const settings: Translation<typeof english> = {
   changePin: 'Cambiar o quitar el PIN',
   changePassword: 'Cambiar contraseña',
   account: 'Cuenta y datos',
-  requestDeletion: 'Solicitar eliminación de datos',
+  requestDeletion: 'Pedir eliminación de datos',
   about: '{{institution}} · Versión {{version}}',
   signOut: {
     sent: {
@@ -21,7 +23,7 @@ export const settings: Translation<typeof english> = {
     unsent: {
       title: 'Tienes trabajo sin enviar',
       message:
-        'Envíalo primero. Si solo vas a prestar el teléfono, usa Bloquear ahora: otra persona puede entrar y tu trabajo queda a salvo.',
+        'Envíalo primero. Si solo vas a prestar el teléfono, usa “Bloquear ahora”: otra persona puede entrar y tu trabajo queda a salvo.',
       action: 'Descartar y cerrar sesión',
     },
     loss_one:

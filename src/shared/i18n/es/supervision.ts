@@ -19,8 +19,8 @@ export const supervision: Translation<typeof english> = {
     noPositionHint: 'Cada asesor aparece en el mapa cuando inicia su ruta.',
     nobody: {
       live: 'Nadie ha enviado su ubicación en los últimos 2 minutos.',
-      stale: 'Ninguna ubicación es de hace entre 2 y 15 minutos.',
-      offline: 'Ninguna ubicación es de hace más de 15 minutos.',
+      stale: 'Nadie lleva entre 2 y 15 minutos sin enviar su ubicación.',
+      offline: 'Nadie lleva más de 15 minutos sin enviar su ubicación.',
     },
   },
   member: {
@@ -46,7 +46,7 @@ export const supervision: Translation<typeof english> = {
     reassignDay: 'Reasignar el día',
     trail: 'Recorrido',
     gap: 'Sin datos',
-    planned: 'Falta',
+    planned: 'Por recorrer',
     gaps: 'Tramos sin datos',
     gapsHint:
       'En estos tramos el teléfono estuvo apagado, sin GPS o dio ubicaciones poco confiables.',
@@ -56,9 +56,6 @@ export const supervision: Translation<typeof english> = {
   },
   queue: {
     kind: 'Qué mostrar',
-    search: 'Nombre, documento o referencia',
-    status: 'Estado',
-    all: 'Todas',
     flagged: 'Con alerta',
     agent: 'Asesor',
     allAgents: 'Todo el equipo',
@@ -75,7 +72,7 @@ export const supervision: Translation<typeof english> = {
       application:
         'Lo que envíen tus asesores aparecerá aquí cuando sus teléfonos sincronicen.',
       appointment:
-        'Aquí aparecen las visitas de tus asesores. Toca + para agendarles una.',
+        'Aquí aparecen las visitas de tus asesores. Toca + para programarles una.',
     },
   },
   waiting: {
@@ -95,9 +92,9 @@ export const supervision: Translation<typeof english> = {
     free: 'No tiene visitas pendientes',
     noPlace: 'Sin visitas ni ubicación desde donde medir',
     late: 'Suma {{duration}} de retraso',
-    outOfTouch: 'No sincroniza hace rato',
+    outOfTouch: 'Lleva rato sin sincronizar',
     chooseAgent: 'Elige un asesor',
-    chooseVisits: 'Marca las visitas que quieres pasar.',
+    chooseVisits: 'Marca las visitas que quieres reasignar.',
     to: 'Reasignar a {{name}}',
     done_one: 'Visita reasignada a {{name}}',
     done_other: '{{count}} visitas reasignadas a {{name}}',
@@ -106,19 +103,20 @@ export const supervision: Translation<typeof english> = {
     offline:
       'Sin conexión. Los asesores no se enterarán hasta que vuelvas a tener señal.',
     nothing: 'No queda nada por reasignar',
-    nothingHint: 'Una visita no se puede pasar si ya empezó o terminó.',
+    nothingHint: 'Una visita no se puede reasignar si ya empezó o terminó.',
     nobody: 'No hay otro asesor en tu equipo',
-    nobodyHint: 'Pídele a tu administrador que agregue uno.',
+    nobodyHint: 'Pide a tu administrador que agregue uno.',
   },
   team: {
     attention: 'Requiere atención',
-    more: 'Ver {{count}} más',
     allWell: 'Nada requiere atención',
     allWellHint:
       'Aquí verías visitas en riesgo, teléfonos sin señal y llegadas dudosas.',
     agents: 'Asesores',
+    noTeam: 'Aún no tienes equipo',
+    noTeamHint: 'Pide a tu administrador que te asigne uno.',
     noAgents: 'Aún no hay asesores en tu equipo',
-    noAgentsHint: 'Pídele a tu administrador que los agregue.',
+    noAgentsHint: 'Pide a tu administrador que los agregue.',
   },
   insights: {
     someone: 'un solicitante',
@@ -126,11 +124,11 @@ export const supervision: Translation<typeof english> = {
     likelyLate_other: 'Podría incumplir {{count}} visitas confirmadas',
     offShift_one: 'Fuera de jornada, con una visita pendiente',
     offShift_other: 'Fuera de jornada, con {{count}} visitas pendientes',
-    silent: 'Lleva {{duration}} sin reportar',
-    mockedCheckIn: 'Marcó llegada con ubicación simulada',
+    silent: 'Lleva {{duration}} sin reportarse',
+    mockedCheckIn: 'Registró su llegada con ubicación simulada',
     mockedTrail: 'Envió ubicaciones simuladas',
     impossibleTrail: 'Se movió a una velocidad imposible',
-    distantCheckIn: 'Marcó llegada a {{distance}}',
+    distantCheckIn: 'Registró su llegada a {{distance}}',
     sharedIdNumber: 'Un documento con dos asesores',
     ageingErrors_one: 'Una solicitud sigue con error',
     ageingErrors_other: '{{count}} solicitudes siguen con error',
@@ -150,9 +148,9 @@ export const supervision: Translation<typeof english> = {
       'Sin ubicación desde las {{time}}, aunque el teléfono sincroniza. Puede tener el GPS apagado.',
     battery: 'Tenía {{percent}}% de batería.',
     mockedTrail_one:
-      '{{day}}: el teléfono marcó {{count}} ubicación como puesta por otra aplicación.',
+      '{{day}}: el teléfono marcó {{count}} ubicación como simulada por otra aplicación.',
     mockedTrail_other:
-      '{{day}}: el teléfono marcó {{count}} ubicaciones como puestas por otra aplicación.',
+      '{{day}}: el teléfono marcó {{count}} ubicaciones como simuladas por otra aplicación.',
     impossibleTrail_one:
       '{{day}}: el recorrido da un salto que nadie alcanzaría a hacer.',
     impossibleTrail_other:
@@ -171,7 +169,7 @@ export const supervision: Translation<typeof english> = {
   },
   steps: {
     reassign: 'Reasignar',
-    schedule: 'Agendar una visita',
+    schedule: 'Programar una visita',
     seeDay: 'Ver su día',
     seeFigures: 'Ver sus cifras',
     seeThem: 'Revisarlas',

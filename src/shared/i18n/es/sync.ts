@@ -12,11 +12,11 @@ export const sync: Translation<typeof english> = {
     attention: 'Revisar',
   },
   headline: {
-    synced: 'Todo está enviado',
+    synced: 'Ya se envió todo',
     sending: 'Enviando tu trabajo',
     waiting: 'Esperando para sincronizar',
     offline: 'Sin conexión',
-    attention: 'Algo necesita tu atención',
+    attention: 'Algo requiere tu atención',
   },
   advice: {
     synced: 'El servidor tiene todo tu trabajo.',
@@ -56,7 +56,7 @@ export const sync: Translation<typeof english> = {
     filesSent: 'Archivos enviados',
     waiting: 'En espera',
     failing: 'Error',
-    refused: 'No aceptado',
+    refused: 'No se aceptó',
     tried_one: 'Un intento. El próximo es a las {{time}}.',
     tried_other: '{{count}} intentos. El próximo es a las {{time}}.',
     open: 'Abrir',

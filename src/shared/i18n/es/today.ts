@@ -14,7 +14,6 @@ export const today: Translation<typeof english> = {
   troubled: 'Requieren tu atención',
   drafts: 'Borradores por terminar',
   decisions: 'Decisiones recientes',
-  showMore: 'Ver {{count}} más',
   figures: 'Mis cifras',
   figuresHint: 'Cómo vas frente a tus metas',
 };

@@ -1,13 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {
   Chip,
+  ChipRow,
   Field,
   MultiSelectField,
-  Row,
   SelectField,
 } from '@shared/components';
-import {spacing} from '@shared/constants/theme';
 import {useField, type FieldInputProps} from '../../hooks/useField';
 
 const MOST_CHIPS = 6;
@@ -49,12 +47,9 @@ export function ChoiceInput({form, field}: FieldInputProps) {
   if (fitsInChips(options)) {
     return (
       <Field {...frame}>
-        <Row
-          wrap
-          gap="none"
+        <ChipRow
           role={multiple ? 'group' : 'radiogroup'}
-          aria-label={field.label}
-          style={styles.chips}>
+          aria-label={field.label}>
           {options.map(option => (
             <Chip
               key={option}
@@ -71,7 +66,7 @@ export function ChoiceInput({form, field}: FieldInputProps) {
               onPress={() => toggle(option)}
             />
           ))}
-        </Row>
+        </ChipRow>
       </Field>
     );
   }
@@ -97,5 +92,3 @@ export function ChoiceInput({form, field}: FieldInputProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({chips: {columnGap: spacing.sm}});

@@ -2,8 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '@core/device/context';
 import {AppText, Button, Field, IconTile, Row, Stack} from '@shared/components';
-import {useFormat} from '@shared/format';
-import type {Point} from '@vereda/domain/records/values';
 import {formatPoint} from '@vereda/domain/text/coordinates';
 import {useField, type FieldInputProps} from '../../hooks/useField';
 import {useLocate} from '../../hooks/useLocate';
@@ -14,20 +12,14 @@ import {CaptureButton} from './CaptureButton';
 export function GeoInput({form, field}: FieldInputProps) {
   const {t} = useTranslation('forms');
   const {links} = useDevice();
-  const format = useFormat();
   const {answer, frame} = useField({form, field});
-  const [accuracyM, setAccuracyM] = useState<number>();
   const [placing, setPlacing] = useState(false);
-  const {locate, failure, dismiss} = useLocate(fix => keep(fix, fix.accuracyM));
+  const {locate, place, failure, accuracy} = useLocate(found =>
+    form.choose(field, found),
+  );
   const point =
     typeof answer === 'object' && 'lat' in answer ? answer : undefined;
   const error = failure ? t(`geo.${failure}`) : frame.error;
-
-  function keep({lat, lng}: Point, withinM?: number) {
-    form.choose(field, {lat, lng});
-    setAccuracyM(withinM);
-    dismiss();
-  }
 
   return (
     <Field {...frame} error={error}>
@@ -39,11 +31,11 @@ export function GeoInput({form, field}: FieldInputProps) {
               <AppText variant="strong" tabular>
                 {formatPoint(point)}
               </AppText>
-              {accuracyM !== undefined && (
+              {accuracy ? (
                 <AppText variant="meta" tone="secondary">
-                  {t('geo.accuracy', {distance: format.distance(accuracyM)})}
+                  {accuracy}
                 </AppText>
-              )}
+              ) : null}
             </Stack>
           </Row>
           <CaptureActions
@@ -81,7 +73,7 @@ export function GeoInput({form, field}: FieldInputProps) {
         <PointSheet
           title={field.label}
           initial={point}
-          onSave={keep}
+          onSave={place}
           onClose={() => setPlacing(false)}
         />
       )}
