@@ -1,10 +1,11 @@
-import {sql} from 'kysely';
+import {sql, type SqlBool} from 'kysely';
 import type {Applicant} from '@vereda/domain/records/applicant';
 import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
 import {anyOf, byId, saveRows} from '../platform/database/rows';
+import {reaches} from '../platform/feed/streams';
 import {newKey} from '../platform/sealing/seal';
 import type {Apply, Refusals} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
@@ -38,7 +39,7 @@ function toRow(
   tx: Transaction,
   viewer: Viewer,
   sent: Applicant,
-  stored?: Row & {isKnown: boolean},
+  stored?: Row & {isKnown: boolean; isHeld: SqlBool},
 ): Row | Refusal {
   const {
     id,
@@ -68,7 +69,8 @@ function toRow(
   const isStale = stored && before && isOlderEdit(sent, before);
   const isNewConsent = (sent.consentAt ?? '') > (before?.consentAt ?? '');
   if (isStale && !isNewConsent) {
-    return new Refusal('superseded', undefined, before);
+    // Someone who no longer holds the applicant learns nothing newer.
+    return new Refusal('superseded', undefined, stored.isHeld ? before : sent);
   }
   const key = stored?.wrappedKey
     ? tx.keyring.unwrap(stored.wrappedKey, id)
@@ -126,6 +128,7 @@ export const saveApplicants: Apply<Applicant> = async (tx, viewer, sent) => {
       .selectFrom('applicants')
       .selectAll()
       .select(isKnownTo(viewer).as('isKnown'))
+      .select(reaches(viewer, 'applicant', 'applicants.id').as('isHeld'))
       .where('id', '=', anyOf(sent.map(({id}) => id)))
       .orderBy('id')
       .forUpdate()

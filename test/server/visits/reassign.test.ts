@@ -39,6 +39,27 @@ it('moves the visit and its applicant from one agent to the other', async () => 
   });
 });
 
+it('tells a former agent nothing newer when their edit of the applicant comes too late', async () => {
+  const visit = await book(supervisor, {}, ana);
+  const applicant = await ana.find('applicant', visit.applicantId);
+  await supervisor.save('reassignment', aReassignment(visit, beto));
+  await beto.save('applicant', {
+    ...applicant,
+    address: 'A new home',
+    updatedAt: minutesAgo(0),
+  });
+
+  const late = {...applicant, updatedAt: minutesAgo(5)};
+  expect(await resultOf(ana, 'applicant', late)).toMatchObject({
+    code: 'superseded',
+    data: {address: applicant.address},
+  });
+  expect(await resultOf(supervisor, 'applicant', late)).toMatchObject({
+    code: 'superseded',
+    data: {address: 'A new home'},
+  });
+});
+
 it('leaves the applicant with a former agent whose other work names them', async () => {
   const template = await lender.publishForm();
   const created = await book(ana);
