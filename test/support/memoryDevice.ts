@@ -37,7 +37,9 @@ export function memoryDevice(phone: TestPhone, run: {isDead: boolean}): Device {
     return () => phone.events.off(event, whileAlive);
   };
 
-  return {
+  const device: Omit<Device, 'camera' | 'links' | 'views'> & {
+    camera: Partial<Device['camera']>;
+  } = {
     appVersion: 'test',
     locale: 'en',
     ciphers: phone.ciphers ?? nodeCiphers,
@@ -105,5 +107,7 @@ export function memoryDevice(phone: TestPhone, run: {isDead: boolean}): Device {
       track: async (_notice, onFix) => listen('fix', onFix),
       batteryPercent: async () => 80,
     },
-  } as Partial<Device> as Device;
+  };
+  // With no screens, nothing takes a photo, opens a link or draws a view.
+  return device as Device;
 }

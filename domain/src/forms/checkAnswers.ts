@@ -22,6 +22,7 @@ export function checkAnswers<File extends Pick<Attachment, 'id' | 'kind'>>(
   context: FormContext,
 ): {answers: Answers; attachments: File[]; problems: AnswerProblem[]} {
   const {values, hidden} = resolveForm(template, filled.answers, context);
+  const answers: Answers = {};
   const attachments: File[] = [];
   const problems: AnswerProblem[] = [];
   let photos = 0;
@@ -32,6 +33,9 @@ export function checkAnswers<File extends Pick<Attachment, 'id' | 'kind'>>(
       continue;
     }
     const answer = values.get(key);
+    if (answer) {
+      answers[key] = answer;
+    }
     const problem = checkField(compiled, answer, context);
     if (problem) {
       problems.push({key, ...problem});
@@ -47,5 +51,5 @@ export function checkAnswers<File extends Pick<Attachment, 'id' | 'kind'>>(
       }
     }
   }
-  return {answers: Object.fromEntries(values), attachments, problems};
+  return {answers, attachments, problems};
 }

@@ -26,9 +26,7 @@ export const isFigure = (field: Field) =>
 
 /** Takes answers that checkAnswers has given back. */
 export function figuresOf(template: FormLayout, answers: Answers): Figures {
-  const meant: Pick<Figures, 'amount' | 'term'> = {};
-  const numbers: [string, string][] = [];
-  const choices: [string, string][] = [];
+  const figures: Figures = {numbers: {}, choices: {}};
 
   for (const section of template.sections) {
     for (const field of section.fields) {
@@ -37,20 +35,16 @@ export function figuresOf(template: FormLayout, answers: Answers): Figures {
         continue;
       }
       if (field.type === 'select' && field.options?.includes(answer)) {
-        choices.push([field.key, answer]);
+        figures.choices[field.key] = answer;
       } else if (field.type !== 'select' && isDecimal(answer)) {
-        numbers.push([field.key, answer]);
+        figures.numbers[field.key] = answer;
       }
       if (field.meaning === 'amount' && isDecimal(answer)) {
-        meant.amount = answer;
+        figures.amount = answer;
       } else if (field.meaning === 'term' && isDecimal(answer)) {
-        meant.term = Number(answer);
+        figures.term = Number(answer);
       }
     }
   }
-  return {
-    ...meant,
-    numbers: Object.fromEntries(numbers),
-    choices: Object.fromEntries(choices),
-  };
+  return figures;
 }

@@ -50,7 +50,7 @@ const answerSchema = z.union(
     text(4000),
     z.array(text(200)).max(200),
     pointSchema,
-    z.number().pipe(z.coerce.string()),
+    z.number().transform(String).pipe(z.string()),
   ],
   'Expected text, a number, a list of options or {lat, lng}',
 );

@@ -1,13 +1,19 @@
 import moment from 'moment-timezone';
+import {MINUTE_MS, toInstant} from './units';
 
 export const PERIODS = ['day', 'week', 'month'] as const;
 export type Period = (typeof PERIODS)[number];
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 
+/** What a zone's clocks show at an instant, in ISO form. */
+function wallClock(at: string | number, timeZone: string) {
+  const ms = new Date(at).getTime();
+  const minutesBehind = moment.tz.zone(timeZone)?.utcOffset(ms) ?? 0;
+  return toInstant(ms - minutesBehind * MINUTE_MS);
+}
+
 // Stored values are formatted in English, since some locales change the digits.
-const inZone = (at: string | number, timeZone: string) =>
-  moment.tz(new Date(at).getTime(), timeZone).locale('en');
 const onCalendar = (day: string) => moment.utc(day, DAY_FORMAT, 'en');
 
 export const timeZones = () => moment.tz.names();
@@ -15,11 +21,11 @@ export const isTimeZone = (name: string) => moment.tz.zone(name) !== null;
 
 /** The calendar day on which an instant falls in a zone. */
 export const dayOf = (at: string | number, timeZone: string) =>
-  inZone(at, timeZone).format(DAY_FORMAT);
+  wallClock(at, timeZone).slice(0, 10);
 
 /** The wall-clock time, HH:mm, of an instant in a zone. */
 export const timeOf = (at: string | number, timeZone: string) =>
-  inZone(at, timeZone).format('HH:mm');
+  wallClock(at, timeZone).slice(11, 16);
 
 export const instantAt = (day: string, time: string, timeZone: string) =>
   moment.tz(`${day}T${time}`, timeZone).toISOString();

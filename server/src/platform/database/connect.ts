@@ -24,6 +24,8 @@ export function createPool(connectionString: string, size: number, log: Log) {
     max: size,
     connectionTimeoutMillis: 15_000,
     types: columnTypes(),
+    // Compiling a query takes longer than running any of ours.
+    onConnect: client => client.query('set jit = off'),
   });
   // Without these listeners, a restart of PostgreSQL would end the process.
   const onLost = (err: Error) => log.warn({err}, 'database connection lost');
