@@ -1,6 +1,7 @@
 import {EventEmitter} from 'node:events';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Device} from '@core/device';
+import type {Permission} from '@core/device/sensors';
 import type {HttpReply, HttpRequest} from '@core/device/system';
 import {Session} from '@core/session/Session';
 import {unsentWork} from '@core/sync/unsentWork';
@@ -19,7 +20,7 @@ export class TestPhone {
   isOnline = true;
   isDiskFull = false;
   isKeychainBroken = false;
-  locationPermission = 'granted';
+  locationPermission: Permission = 'granted';
   fix?: Fix;
   ciphers?: Device['ciphers'];
   /** Setting it makes the clock wrong, and fires no timer. */
