@@ -6,6 +6,7 @@ const LEAF_FEATURES = [
   'applicants',
   'conditions',
   'forms',
+  'institution',
   'notes',
   'sync',
   'visits',

@@ -5,6 +5,7 @@ import {publishTemplate} from '@vereda/domain/forms/wire';
 import {hashPassword} from '@vereda/server/accounts/passwords';
 import {startSession} from '@vereda/server/accounts/sessions';
 import {createTeam, createUser} from '@vereda/server/accounts/users';
+import {NEW_INSTITUTION} from '@vereda/domain/records/institution';
 import accounts from '../accounts.json';
 import {ApiClient} from '../apiClient';
 import type {Backend} from '../backend';
@@ -90,6 +91,7 @@ export async function foundLender(backend: Backend) {
       currencyDecimals: 0,
       numberFormat: '1.234,56',
       shiftCutoff: SHIFT_CUTOFF,
+      consentText: NEW_INSTITUTION.consentText,
     },
   });
   for (const {product, template} of [LOAN, SAVINGS, INSURANCE]) {

@@ -166,6 +166,37 @@ describe('a draft', () => {
   });
 });
 
+describe('a product', () => {
+  const held = () => lender.admin.find('product', product.id);
+
+  it('takes one administrator’s edits in a row, with no pull between them', async () => {
+    const seen = await held();
+    await colleague.save('product', {...seen, name: 'One'});
+    await colleague.save('product', {...seen, name: 'Two'});
+    expect((await held()).name).toBe('Two');
+  });
+
+  it('refuses a later edit that has not seen a colleague’s, and shows what stands', async () => {
+    const seen = await held();
+    await colleague.save('product', {...seen, autoApproveUpTo: '500'});
+    expect(
+      await lender.admin.send('product', [
+        {...seen, name: 'Renamed', updatedAt: undefined},
+      ]),
+    ).toMatchObject([
+      {code: 'edit_conflict', data: {name: seen.name, autoApproveUpTo: '500'}},
+    ]);
+  });
+
+  it('comes back from a phone that is ahead of a restored backup, and stays ahead of the others', async () => {
+    const seen = await held();
+    await colleague.save('product', {...seen, name: 'Newest', revision: 9});
+    await expect(
+      lender.admin.save('product', {...seen, name: 'Older', revision: 8}),
+    ).rejects.toMatchObject({code: 'edit_conflict'});
+  });
+});
+
 describe('retiring', () => {
   it('sends agents back to the version before, and then to none', async () => {
     const first = await publish(await addDraft());

@@ -5,6 +5,6 @@ export const changeInstitution = endpoint({
   method: 'PATCH',
   path: '/institution',
   summary: 'Change the institution’s settings',
-  body: institutionSchema.omit({id: true}).partial(),
+  body: institutionSchema.omit({id: true, unchosen: true}).partial(),
   reply: institutionSchema,
 });

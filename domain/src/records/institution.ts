@@ -1,12 +1,15 @@
 import {z} from 'zod';
 import {isTimeZone} from '../time/calendar';
-import {id, requiredText} from './values';
+import {id, optional, requiredText} from './values';
 
 /** One deployment serves one institution, so its record has a fixed id. */
 export const INSTITUTION_ID = '00000000-0000-4000-8000-000000000001';
 
 export const NUMBER_FORMATS = ['1,234.56', '1.234,56', '1 234,56'] as const;
 export type NumberFormat = (typeof NUMBER_FORMATS)[number];
+
+/** Settings whose defaults suit nobody, so an administrator is asked for them. */
+export const FIRST_CHOICES = ['timeZone', 'currency', 'consentText'] as const;
 
 export const institutionSchema = z.object({
   id,
@@ -21,6 +24,8 @@ export const institutionSchema = z.object({
   /** How far either way the planner may move a visit that is not confirmed. */
   scheduledFlexMin: z.int().min(0).max(720),
   pingRetentionDays: z.int().min(1).max(3650),
+  /** Those that nobody has saved yet. The server works it out. */
+  unchosen: optional(z.array(z.enum(FIRST_CHOICES))),
 });
 export type Institution = z.infer<typeof institutionSchema>;
 

@@ -29,6 +29,8 @@ export const productSchema = z.object({
   rate: optional(rateSchema),
   /** Present only where Vereda may approve in the core, up to this amount. */
   autoApproveUpTo: optional(nonNegative),
+  /** The server's count of saves. An edit carries the one that it started from. */
+  revision: optional(z.int32().min(0)),
   updatedAt: optional(instant),
 });
 export type Product = z.infer<typeof productSchema>;

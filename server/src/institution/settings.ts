@@ -1,4 +1,5 @@
 import {
+  FIRST_CHOICES,
   NEW_INSTITUTION,
   type Institution,
 } from '@vereda/domain/records/institution';
@@ -24,7 +25,8 @@ export async function readInstitution({db}: Reader): Promise<Institution> {
     .selectFrom('institution')
     .select('settings')
     .executeTakeFirstOrThrow();
-  return {...NEW_INSTITUTION, ...settings};
+  const unchosen = FIRST_CHOICES.filter(name => !(name in settings));
+  return {...NEW_INSTITUTION, ...settings, unchosen};
 }
 
 export async function saveInstitution(

@@ -1,6 +1,8 @@
 import type {Product} from '@vereda/domain/records/product';
+import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';
+import type {Tables} from '../platform/database/connect';
 import {anyOf, byId, saveRows} from '../platform/database/rows';
 import {EVERYONE} from '../platform/feed/streams';
 import type {Reader, Transaction} from '../platform/transaction';
@@ -13,6 +15,25 @@ export async function loadProducts({db}: Reader, ids: string[]) {
     .where('id', '=', anyOf(ids))
     .execute();
   return rows.map(row => row.record);
+}
+
+/** The app always says which revision it edited. Without one, the latest edit wins. */
+function refuseStale(
+  {record, editorSessionId}: Tables['products'],
+  viewer: Viewer,
+  sent: Product,
+) {
+  if (sent.revision === undefined) {
+    return (
+      isOlderEdit(sent, record) && new Refusal('superseded', undefined, record)
+    );
+  }
+  // Only a restored backup leaves a phone ahead of the server.
+  return (
+    sent.revision < (record.revision ?? 0) &&
+    editorSessionId !== viewer.sessionId &&
+    new Refusal('edit_conflict', undefined, record)
+  );
 }
 
 export async function saveProduct(
@@ -29,14 +50,24 @@ export async function saveProduct(
       .forNoKeyUpdate()
       .execute(),
   );
-  const stored = locked.get(id)?.record;
-  if (stored?.updatedAt && stored.updatedAt > updatedAt) {
-    return new Refusal('superseded', undefined, stored);
+  const stored = locked.get(id);
+  const refusal =
+    stored && refuseStale(stored, viewer, {...product, updatedAt});
+  if (refusal) {
+    return refusal;
   }
+  const revision =
+    Math.max(stored?.record.revision ?? 0, product.revision ?? 0) + 1;
   await saveRows(
     tx.db,
     'products',
-    [{id, record: {...product, updatedAt}}],
+    [
+      {
+        id,
+        record: {...product, revision, updatedAt},
+        editorSessionId: viewer.sessionId,
+      },
+    ],
     locked,
   );
   await audit(tx, viewer.id, 'productChanged', id);

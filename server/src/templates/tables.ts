@@ -1,18 +1,21 @@
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
 import type {Product} from '@vereda/domain/records/product';
 
+interface Edited {
+  /** The sign-in that saved last, which may save again without having seen the revision. */
+  editorSessionId: string;
+}
+
 declare module '../platform/database/connect' {
   interface Tables {
-    products: {id: string; record: Product};
-    formTemplates: {
+    products: Edited & {id: string; record: Product};
+    formTemplates: Edited & {
       id: string;
       productId: string;
       version: number;
       status: FormTemplate['status'];
       content: Pick<FormTemplate, 'sections' | 'rules'>;
       revision: number;
-      /** The sign-in that saved last, which may save again without having seen the revision. */
-      editorSessionId: string;
       publishedAt: string | null;
       updatedAt: string;
     };
@@ -21,7 +24,11 @@ declare module '../platform/database/connect' {
 
 export const migrations = {
   '001-d-templates': `
-    create table products (id uuid primary key, record jsonb not null);
+    create table products (
+      id uuid primary key,
+      record jsonb not null,
+      editor_session_id uuid not null
+    );
     create table form_templates (
       id uuid primary key,
       product_id uuid not null references products,

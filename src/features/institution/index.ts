@@ -7,6 +7,11 @@ import {InstitutionScreen} from './screens/InstitutionScreen';
 import {ProductTermsScreen} from './screens/ProductTermsScreen';
 import {RegionScreen} from './screens/RegionScreen';
 
+export {SetupGuide} from './components/SetupGuide';
+export {WaitingWork} from './components/WaitingWork';
+export {useConnections} from './hooks/useCore';
+export {useTermsText} from './hooks/useTermsText';
+
 declare module '@shared/types/navigation' {
   interface Routes {
     CoreConnection: {id?: string};

@@ -7,8 +7,6 @@ import {TeamFormScreen} from './screens/TeamFormScreen';
 declare module '@shared/types/navigation' {
   interface Routes {
     Person: {id: string};
-    PersonForm: {id: string} | undefined;
-    TeamForm: {id: string} | undefined;
   }
 }
 

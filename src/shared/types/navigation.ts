@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Role} from '@vereda/domain/records/user';
 import type {Period} from '@vereda/domain/time/calendar';
 
 export type TabName =
@@ -31,8 +32,11 @@ export interface Routes extends Record<TabName, undefined> {
   NewAppointment:
     {day?: string; applicantId?: string; agentId?: string} | undefined;
   AppointmentDetail: {id: string};
+  Product: {id: string};
   TemplateEditor: {id: string};
   ProductTerms: {productId: string};
+  PersonForm: {id?: string; role?: Role} | undefined;
+  TeamForm: {id: string} | undefined;
   AgentDay: {agentId: string; day?: string};
   Reassign: {appointmentIds: string[]};
   AgentMetrics: {agentId: string; period?: Period; day?: string};

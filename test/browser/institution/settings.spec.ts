@@ -5,6 +5,7 @@ import {choose, starting} from '../templates/builder';
 let phone: Phone;
 
 test.beforeEach(async ({lender, openPhone}) => {
+  await lender.publishForm();
   phone = await openPhone(lender.admin);
   await phone.openTab('Institution');
 });
@@ -13,6 +14,7 @@ const asAgentsGetIt = ({agent}) => agent.find('institution', INSTITUTION_ID);
 
 test('the region and field work settings reach agents', async ({lender}) => {
   await phone.press(starting('Name and region'));
+  await phone.fill('Institution name', 'Crédito Guayacán');
   await phone.press(starting('Time zone'));
   await phone.fill('Search', 'bogotá');
   await phone.press(starting('Bogota'));

@@ -15,7 +15,7 @@ export async function choose(phone: Phone, picker: string, option: string) {
   await expect(options).toBeHidden();
 }
 
-export async function saveSheet(phone: Phone, button: string) {
+export async function saveSheet(phone: Phone, button: string | RegExp) {
   await phone.press(button);
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 }

@@ -27,14 +27,20 @@ const LOOKS: Record<AuditTopic | 'failure', {icon: IconName; tone: Tone}> = {
   failure: {icon: 'exclamation-triangle', tone: 'error'},
 };
 
-const shortId = (id: string) => `#${id.slice(0, 8)}`;
+interface AuditRowProps {
+  entry: AuditEntry;
+  serverName: string | undefined;
+}
 
-export function AuditRow({entry}: {entry: AuditEntry}) {
+export function AuditRow({entry, serverName}: AuditRowProps) {
   const {t} = useTranslation('audit');
   const format = useFormat();
   const {action, actorId, subjectId, at} = entry;
   const actor = useRecord('user', actorId);
-  const subjectName = useSubjectName(subjectId);
+  const subjectName = useSubjectName(subjectId) ?? serverName;
+  // Enough to tell that two events are about the same thing.
+  const shortId = (id: string) =>
+    t('reference', {id: id.slice(0, 8).toUpperCase()});
   const isKnown = isAuditAction(action);
   const isFailure = action === 'signInFailed';
   const topic = isKnown ? TOPIC_OF[action] : 'setup';

@@ -18,6 +18,7 @@ import {useErrorText} from '@shared/hooks/useErrorText';
 import {AuditRow} from '../components/AuditRow';
 import {FilterSheet, type Narrowing} from '../components/FilterSheet';
 import {useAuditLog} from '../hooks/useAuditLog';
+import {useServerNames} from '../hooks/useServerNames';
 
 export function AuditLogScreen() {
   const {t} = useTranslation('audit');
@@ -32,6 +33,7 @@ export function AuditLogScreen() {
     ...narrowing,
     topic: topic === 'all' ? undefined : topic,
   });
+  const serverNames = useServerNames();
   const problem = log.error && errorText(log.error);
   const narrowedTo = [
     useRecord('user', narrowing.userId)?.name,
@@ -74,7 +76,12 @@ export function AuditLogScreen() {
         items={log.entries ?? []}
         keyOf={({seq}) => String(seq)}
         groupOf={({at}) => format.dayLabel(at, now)}
-        renderItem={entry => <AuditRow entry={entry} />}
+        renderItem={entry => (
+          <AuditRow
+            entry={entry}
+            serverName={serverNames.get(entry.subjectId ?? '')}
+          />
+        )}
         onRefresh={log.refetch}
         empty={
           log.entries ? (

@@ -2,39 +2,31 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useRecords} from '@core/hooks';
 import {PRODUCT_ICONS, SettingsGroup, SettingsRow} from '@shared/components';
-import {useFormat} from '@shared/format';
-import {connectionFor} from '@vereda/domain/coreBanking/connection';
 import type {Product} from '@vereda/domain/records/product';
 import {useConnections} from '../hooks/useCore';
+import {useTermsText} from '../hooks/useTermsText';
 
 const hostOf = (address: string) => address.split('/')[2];
 
 export function CoreSetup() {
   const {t} = useTranslation('institution');
   const navigation = useNavigation();
-  const format = useFormat();
+  const termsText = useTermsText();
   const {connections} = useConnections();
   const products = useRecords('product')
     .filter(({active}) => active)
     .sort((a, b) => a.name.localeCompare(b.name));
 
   function productRow(product: Product) {
-    const {id, name, type, coreProductCode: code, rate} = product;
-    const isUnconnected = connections && !connectionFor(product, connections);
-    const lack = isUnconnected
-      ? t('hub.noConnection')
-      : !code && t('hub.noCode');
-    const terms = [
-      t('hub.code', {code}),
-      rate && t('hub.rate', {percent: format.number(rate.annualPercent)}),
-    ];
+    const {id, name, type} = product;
+    const {isLacking, summary} = termsText(product);
     return (
       <SettingsRow
         key={id}
         icon={PRODUCT_ICONS[type]}
-        tone={lack ? 'warning' : 'info'}
+        tone={isLacking ? 'warning' : 'info'}
         label={name}
-        help={lack || terms.filter(Boolean).join(' · ')}
+        help={summary}
         onPress={() => navigation.navigate('ProductTerms', {productId: id})}
       />
     );

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useInstitution} from '@core/hooks';
-import {SettingsGroup, SettingsRow} from '@shared/components';
+import {Pill, SettingsGroup, SettingsRow} from '@shared/components';
 import {useFormat} from '@shared/format';
+import {useOpenRequestCount} from '../hooks/useOpenRequestCount';
 import {zoneOption} from '../services/zones';
 
 const GROUPS = [
@@ -39,6 +40,7 @@ export function InstitutionLinks() {
   const navigation = useNavigation();
   const format = useFormat();
   const {timeZone, currency, numberFormat, shiftCutoff} = useInstitution();
+  const requests = useOpenRequestCount();
   const current = {
     zone: zoneOption(timeZone).label,
     currency,
@@ -55,6 +57,12 @@ export function InstitutionLinks() {
           tone={tone}
           label={t(`links.${route}.label`)}
           help={t(`links.${route}.help`, current)}
+          right={
+            route === 'DeletionRequests' &&
+            requests > 0 && (
+              <Pill tone="warning" label={format.number(requests)} />
+            )
+          }
           onPress={() => navigation.navigate(route)}
         />
       ))}

@@ -9,8 +9,11 @@ const consentSchema = institutionSchema.pick({consentText: true});
 
 export function ConsentScreen() {
   const {t} = useTranslation('institution');
-  const form = useForm(useInstitution(), typed =>
-    readWith(consentSchema, typed),
+  const {consentText, unchosen} = useInstitution();
+  const isSuggested = unchosen?.includes('consentText');
+  const form = useForm(
+    {consentText: isSuggested ? t('consent.suggestion') : consentText},
+    typed => readWith(consentSchema, typed),
   );
 
   return (
@@ -24,7 +27,7 @@ export function ConsentScreen() {
           {...form.text('consentText', t('consent.needed'))}
         />
       </Card>
-      <Banner message={t('consent.kept')} />
+      <Banner message={t(isSuggested ? 'consent.suggested' : 'consent.kept')} />
     </SettingsPage>
   );
 }

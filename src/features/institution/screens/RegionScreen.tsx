@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useInstitution, useNow} from '@core/hooks';
+import {useInstitution, useNow, useRecords} from '@core/hooks';
 import {
   Card,
   DetailRow,
@@ -8,25 +8,17 @@ import {
   useConfirm,
 } from '@shared/components';
 import {useFormat} from '@shared/format';
+import {useForm} from '@shared/hooks/useForm';
 import {formatMoney} from '@vereda/domain/numbers/format';
 import {
   NUMBER_FORMATS,
-  institutionSchema,
   type Institution,
 } from '@vereda/domain/records/institution';
-import {timeOf, timeZones} from '@vereda/domain/time/calendar';
+import {timeOf} from '@vereda/domain/time/calendar';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {SettingsPage} from '../components/SettingsPage';
-import {readWith, useForm} from '@shared/hooks/useForm';
-import {zoneOption} from '../services/zones';
-
-const regionSchema = institutionSchema.pick({
-  name: true,
-  timeZone: true,
-  currency: true,
-  currencyDecimals: true,
-  numberFormat: true,
-});
+import {readRegion, typeRegion} from '../services/regionForm';
+import {zoneOptions} from '../services/zones';
 
 const asOption = <Value extends string>(value: Value) => ({
   value,
@@ -34,9 +26,6 @@ const asOption = <Value extends string>(value: Value) => ({
 });
 const DECIMALS = ['0', '1', '2', '3'].map(asOption);
 const FORMATS = NUMBER_FORMATS.map(asOption);
-/** Places, without the database's old aliases such as "US/Central". */
-const PLACE =
-  /^(UTC$|(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/;
 
 export function RegionScreen() {
   const {t} = useTranslation('institution');
@@ -44,24 +33,15 @@ export function RegionScreen() {
   const confirm = useConfirm();
   const now = useNow(MINUTE_MS);
   const institution = useInstitution();
-  const form = useForm(
-    {...institution, currencyDecimals: String(institution.currencyDecimals)},
-    typed =>
-      readWith(regionSchema, {
-        ...typed,
-        currency: typed.currency.trim().toUpperCase(),
-        currencyDecimals: Number(typed.currencyDecimals),
-      }),
-  );
+  const hasForms = useRecords('formTemplate').length > 0;
+  const form = useForm(typeRegion(institution), readRegion);
   const {typed, change} = form;
-  const zones = timeZones().filter(
-    zone => PLACE.test(zone) || zone === typed.timeZone,
-  );
 
   const confirmCurrency = ({
     currency = institution.currency,
   }: Partial<Institution>) =>
     currency === institution.currency ||
+    (institution.unchosen?.includes('currency') && !hasForms) ||
     confirm({
       title: t('region.confirmTitle', {currency}),
       message: t('region.confirmMessage', {
@@ -84,10 +64,21 @@ export function RegionScreen() {
         />
         <SelectField
           label={t('region.timeZone')}
-          help={t('region.timeZoneHelp', {
-            time: format.clock(timeOf(now, typed.timeZone)),
-          })}
-          options={zones.map(zoneOption)}
+          help={[
+            typed.timeZone &&
+              t('region.timeThere', {
+                time: format.clock(timeOf(now, typed.timeZone)),
+              }),
+            t('region.timeZoneHelp'),
+          ]
+            .filter(Boolean)
+            .join('\n')}
+          error={
+            form.errorCount > 0 && !typed.timeZone
+              ? t('region.needsTimeZone')
+              : undefined
+          }
+          options={zoneOptions(typed.timeZone)}
           value={typed.timeZone}
           onChange={timeZone => change({timeZone})}
         />
@@ -95,6 +86,7 @@ export function RegionScreen() {
       <Card gap="lg" title={t('region.amounts')}>
         <TextField
           label={t('region.currency')}
+          placeholder={t('region.currencyExample')}
           autoCapitalize="characters"
           autoCorrect={false}
           {...form.text('currency', t('region.needsCurrency'))}

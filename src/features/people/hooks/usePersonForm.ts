@@ -5,7 +5,7 @@ import {
   inviteUser,
   type UserDetails,
 } from '@vereda/domain/accounts/wire';
-import type {Team, User} from '@vereda/domain/records/user';
+import type {Role, Team, User} from '@vereda/domain/records/user';
 import {useServerCommand} from '@core/hooks';
 import {readWith, useForm} from '@shared/hooks/useForm';
 
@@ -23,7 +23,11 @@ const changesTo = (user: User, {name, email, role, teamId}: UserDetails) => ({
 });
 
 /** Invites someone, or changes the user that it is given. */
-export function usePersonForm(user: User | undefined, teams: Team[]) {
+export function usePersonForm(
+  user: User | undefined,
+  teams: Team[],
+  newRole: Role = 'agent',
+) {
   const {t, i18n} = useTranslation('people');
   const invite = useServerCommand(inviteUser);
   const change = useServerCommand(changeUser);
@@ -34,7 +38,7 @@ export function usePersonForm(user: User | undefined, teams: Team[]) {
     {
       name: user?.name ?? '',
       email: user?.email ?? '',
-      role: user?.role ?? 'agent',
+      role: user?.role ?? newRole,
       teamId: user ? (user.teamId ?? NO_TEAM) : obviousTeamId,
       language: mailLanguage.parse(i18n.language),
     },

@@ -24,7 +24,7 @@ export function PersonFormScreen({route}: ScreenProps<'PersonForm'>) {
   const errorText = useErrorText();
   const user = useRecord('user', route.params?.id);
   const {users, teams} = useRoster();
-  const {form, save, error} = usePersonForm(user, teams);
+  const {form, save, error} = usePersonForm(user, teams, route.params?.role);
   const [leavingRole, setLeavingRole] = useState<User>();
   const {role, teamId, language} = form.typed;
   const isLast = user && isLastAdministrator(user, users);

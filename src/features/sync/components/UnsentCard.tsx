@@ -68,11 +68,13 @@ export function UnsentCard({work}: {work: UnsentWork}) {
       | 'ApplicationDetail'
       | 'AppointmentDetail'
       | 'TemplateEditor'
+      | 'Product'
     >
   > = {
     application: isDraft ? 'ApplicationForm' : 'ApplicationDetail',
     appointment: 'AppointmentDetail',
     formTemplate: 'TemplateEditor',
+    product: 'Product',
   };
   const screen = record && screens[entity];
 

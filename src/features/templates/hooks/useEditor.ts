@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createStore} from 'zustand/vanilla';
-import {useInstitution, useServerQuery, useWorkspace} from '@core/hooks';
+import {useInstitution, useWorkspace} from '@core/hooks';
+import {useConnections} from '@features/institution';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
 import {useToast} from '@shared/components';
 import {connectionFor} from '@vereda/domain/coreBanking/connection';
 import {takesOwnNames} from '@vereda/domain/coreBanking/coreFields';
-import {listConnections} from '@vereda/domain/coreBanking/wire';
 import {templateProblems} from '@vereda/domain/forms/templateProblems';
 import {
   formTemplateSchema,
@@ -28,8 +28,8 @@ export function useEditor(
   const toast = useToast();
   const trySaving = useTrySaving();
   const startDraft = useStartDraft();
-  const cores = useServerQuery(listConnections, {}, {keepOffline: true});
-  const kind = connectionFor(product, cores.data?.connections ?? [])?.kind;
+  const {connections = []} = useConnections();
+  const kind = connectionFor(product, connections)?.kind;
   // In a store, so that opening a sheet does not render a long form again.
   const [openSheet] = useState(() =>
     createStore<{sheet?: EditorSheet}>(() => ({})),

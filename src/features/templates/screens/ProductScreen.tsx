@@ -6,24 +6,27 @@ import {Button, GroupLabel, IconButton, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import type {FormContent} from '@vereda/domain/forms/fields';
 import {currentVersion, versionsOf} from '@vereda/domain/forms/versions';
+import type {Product} from '@vereda/domain/records/product';
 import {GonePage} from '../components/GonePage';
+import {ProductConflictPage} from '../components/products/ProductConflictPage';
 import {ProductDetails} from '../components/products/ProductDetails';
 import {ProductSheet} from '../components/products/ProductSheet';
 import {StartingPoints} from '../components/products/StartingPoints';
 import {TemplateCard} from '../components/products/TemplateCard';
+import {useProductConflict} from '../hooks/useProductConflict';
 import {useStartDraft} from '../hooks/useStartDraft';
 import {draftsOf} from '../services/drafts';
 
-export function ProductScreen({route}: ScreenProps<'Product'>) {
-  const {productId} = route.params;
+function ProductPage({product}: {product: Product}) {
+  const productId = product.id;
   const {t} = useTranslation('templates');
   const navigation = useNavigation();
-  const product = useRecord('product', productId);
+  const theirs = useProductConflict(product);
   const templates = useRecords('formTemplate');
   const startDraft = useStartDraft();
   const [editing, setEditing] = useState(false);
-  if (!product) {
-    return <GonePage />;
+  if (theirs && !editing) {
+    return <ProductConflictPage mine={product} theirs={theirs} />;
   }
 
   const drafts = draftsOf(templates, productId);
@@ -72,4 +75,9 @@ export function ProductScreen({route}: ScreenProps<'Product'>) {
       )}
     </Page>
   );
+}
+
+export function ProductScreen({route}: ScreenProps<'Product'>) {
+  const product = useRecord('product', route.params.id);
+  return product ? <ProductPage product={product} /> : <GonePage />;
 }

@@ -9,6 +9,7 @@ export const audit = {
     setup: 'Setup',
   },
   byLine: '{{time}} · by {{who}}',
+  reference: 'Ref. {{id}}',
   actors: {
     stranger: 'someone unknown',
     operator: 'the server’s operator',

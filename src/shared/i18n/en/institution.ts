@@ -1,8 +1,51 @@
+import {NEW_INSTITUTION} from '@vereda/domain/records/institution';
+
 export const institution = {
   toCorrect_one: 'Correct the marked field.',
   toCorrect_other: 'Correct the {{count}} marked fields.',
   needsName: 'Enter a name.',
   needsWhole: 'Enter a whole number from 1 to {{max}}.',
+  setup: {
+    title: 'Setting up',
+    position: 'Setting up · {{position}} of {{total}}',
+    start: 'Start',
+    all: 'All steps',
+    steps: {
+      region: {
+        title: 'Set your time zone and currency',
+        why: 'Every day and amount is read in them, and changing them later converts nothing.',
+      },
+      consent: {
+        title: 'Word the consent',
+        why: 'Agents read it to each applicant, and Vereda keeps the words that were agreed to.',
+      },
+      core: {
+        title: 'Connect your core',
+        why: 'It decides every application. Have its address and its password or token at hand.',
+      },
+      form: {
+        title: 'Publish a product’s form',
+        why: 'Begin from a starter form or a blank one. Agents see the product once it is published.',
+      },
+      terms: {
+        title: 'Link the product to the core',
+        why: 'Pick the core product that it opens. For a loan, add the rate that agents estimate with.',
+      },
+      team: {
+        title: 'Create a team',
+        why: 'A team is a branch or a zone. Its supervisors see its agents’ work.',
+      },
+      supervisor: {
+        title: 'Invite a supervisor',
+        why: 'They follow the team’s visits and applications, which an administrator does not see.',
+      },
+      agent: {
+        title: 'Invite an agent',
+        why: 'They get a code by email, and can then take the first application. Invite the rest from People.',
+      },
+    },
+  },
+
   status: {
     eyebrow: 'Core banking',
     checking: 'Checking…',
@@ -32,6 +75,10 @@ export const institution = {
     rate: '{{percent}}% a year',
     noConnection: 'Needs a connection',
     noCode: 'Needs its core product',
+    noRate: 'No rate',
+    upTo: 'Up to {{amount}}',
+    requests_one: '1 deletion request to decide',
+    requests_other: '{{count}} deletion requests to decide',
     settings: 'General',
     privacy: 'Data protection',
     integrations: 'Other systems',
@@ -73,10 +120,12 @@ export const institution = {
   region: {
     name: 'Institution name',
     timeZone: 'Time zone',
-    timeZoneHelp:
-      'Time there now: {{time}}. Visits and metrics count days in this zone.',
+    timeThere: 'Time there now: {{time}}',
+    timeZoneHelp: 'Visits and metrics count days in this zone.',
+    needsTimeZone: 'Choose a city that keeps your time.',
     amounts: 'Amounts',
     currency: 'Currency code',
+    currencyExample: 'Such as COP, MXN or USD',
     needsCurrency: 'Enter three letters, such as COP, MXN or USD.',
     decimals: 'Decimal places',
     numberFormat: 'Number format',
@@ -90,6 +139,9 @@ export const institution = {
     label: 'Wording',
     help: 'Agents read this aloud before an application. Write it in your applicants’ language.',
     needed: 'Enter the wording, in 4,000 characters at most.',
+    suggestion: NEW_INSTITUTION.consentText,
+    suggested:
+      'This is a starting point. Check it against your country’s data protection law.',
     kept: 'Consent already given keeps the wording that the applicant heard.',
   },
   fieldWork: {

@@ -20,9 +20,7 @@ export const templates = {
     needsName: 'Give the product a name.',
     type: 'Type',
     terms: 'Core product and terms',
-    code: 'Code {{code}}',
-    noCode: 'No core product chosen yet',
-    rate: '{{percent}}% a year',
+    noCode: 'No core product',
     active: 'Offered to agents',
     activeHelp: 'When off, no new application can start. Open ones go on.',
     inactive: 'Not offered',
@@ -318,6 +316,22 @@ export const templates = {
     title: 'Replace a colleague’s change?',
     message: 'Another administrator changed this while you had it open.',
     confirm: 'Replace',
+  },
+  productConflict: {
+    title: 'Another administrator changed this product',
+    message:
+      'Your change has not been applied. Choose what stands where you differ.',
+    theirs: 'In use now',
+    mine: 'Yours',
+    settle: 'Keep these',
+    parts: {
+      name: 'Name',
+      type: 'Type',
+      active: 'Offered to agents',
+      core: 'Core product',
+      rate: 'Interest',
+      approval: 'Approve automatically',
+    },
   },
   conflict: {
     title: 'Another administrator changed this draft',

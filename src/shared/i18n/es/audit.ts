@@ -12,6 +12,7 @@ export const audit: Translation<typeof english> = {
     setup: 'Configuración',
   },
   byLine: '{{time}} · por {{who}}',
+  reference: 'Ref. {{id}}',
   actors: {
     stranger: 'un desconocido',
     operator: 'el operador del servidor',

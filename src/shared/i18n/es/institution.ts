@@ -6,6 +6,47 @@ export const institution: Translation<typeof english> = {
   toCorrect_other: 'Corrige los {{count}} campos marcados.',
   needsName: 'Escribe un nombre.',
   needsWhole: 'Escribe un número entero de 1 a {{max}}.',
+  setup: {
+    title: 'Primeros pasos',
+    position: 'Primeros pasos · {{position}} de {{total}}',
+    start: 'Empezar',
+    all: 'Ver todos',
+    steps: {
+      region: {
+        title: 'Elige la zona horaria y la moneda',
+        why: 'Con ellas se leen todos los días y los montos. Cambiarlas después no convierte nada.',
+      },
+      consent: {
+        title: 'Redacta el consentimiento',
+        why: 'Los asesores se lo leen a cada solicitante, y Vereda guarda el texto que aceptó.',
+      },
+      core: {
+        title: 'Conecta tu core bancario',
+        why: 'El core decide cada solicitud. Ten a mano su dirección y su contraseña o token.',
+      },
+      form: {
+        title: 'Publica el formulario de un producto',
+        why: 'Parte de un modelo o empieza en blanco. Los asesores ven el producto cuando lo publicas.',
+      },
+      terms: {
+        title: 'Vincula el producto con el core',
+        why: 'Elige a qué producto del core corresponde. Si es un crédito, agrega la tasa para estimar la cuota.',
+      },
+      team: {
+        title: 'Crea un equipo',
+        why: 'Un equipo es una sucursal o una zona. Sus supervisores ven el trabajo de sus asesores.',
+      },
+      supervisor: {
+        title: 'Invita a un supervisor',
+        why: 'Seguirá las visitas y las solicitudes del equipo, que un administrador no ve.',
+      },
+      agent: {
+        title: 'Invita a un asesor',
+        why: 'Recibirá un código por correo y podrá tomar la primera solicitud. Invita a los demás desde Personas.',
+      },
+    },
+  },
+
   status: {
     eyebrow: 'Core bancario',
     checking: 'Revisando…',
@@ -35,6 +76,10 @@ export const institution: Translation<typeof english> = {
     rate: '{{percent}}% anual',
     noConnection: 'Necesita una conexión',
     noCode: 'Necesita su producto del core',
+    noRate: 'Sin tasa',
+    upTo: 'Hasta {{amount}}',
+    requests_one: '1 petición de eliminación por decidir',
+    requests_other: '{{count}} peticiones de eliminación por decidir',
     settings: 'General',
     privacy: 'Protección de datos',
     integrations: 'Otros sistemas',
@@ -76,10 +121,12 @@ export const institution: Translation<typeof english> = {
   region: {
     name: 'Nombre de la institución',
     timeZone: 'Zona horaria',
-    timeZoneHelp:
-      'Hora allí ahora: {{time}}. Las visitas y las métricas cuentan los días en esta zona.',
+    timeThere: 'Hora local: {{time}}',
+    timeZoneHelp: 'Las visitas y las métricas cuentan los días en esta zona.',
+    needsTimeZone: 'Elige una ciudad que tenga tu misma hora.',
     amounts: 'Montos',
     currency: 'Código de moneda',
+    currencyExample: 'Por ejemplo, COP, MXN o USD',
     needsCurrency: 'Escribe tres letras, como COP, MXN o USD.',
     decimals: 'Decimales',
     numberFormat: 'Formato de números',
@@ -93,6 +140,10 @@ export const institution: Translation<typeof english> = {
     label: 'Texto',
     help: 'Los asesores lo leen en voz alta antes de una solicitud. Escríbelo en el idioma de tus solicitantes.',
     needed: 'Escribe el texto, de 4000 caracteres como máximo.',
+    suggestion:
+      'Autorizo a esta institución a registrar mis datos, fotos y firma, y a usarlos para evaluar mi solicitud. Puedo pedir que los eliminen en cualquier momento.',
+    suggested:
+      'Es un punto de partida. Revisa que cumpla la ley de protección de datos de tu país.',
     kept: 'Los consentimientos ya dados conservan el texto que escuchó el solicitante.',
   },
   fieldWork: {

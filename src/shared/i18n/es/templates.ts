@@ -23,9 +23,7 @@ export const templates: Translation<typeof english> = {
     needsName: 'Ponle un nombre al producto.',
     type: 'Tipo',
     terms: 'Producto del core y condiciones',
-    code: 'Código {{code}}',
-    noCode: 'Aún no se elige el producto del core',
-    rate: '{{percent}}% anual',
+    noCode: 'Sin producto del core',
     active: 'Disponible para los asesores',
     activeHelp:
       'Si lo desactivas, no se inician solicitudes nuevas. Las abiertas siguen.',
@@ -325,6 +323,21 @@ export const templates: Translation<typeof english> = {
     title: '¿Reemplazar el cambio de un colega?',
     message: 'Otro administrador cambió esto mientras lo tenías abierto.',
     confirm: 'Reemplazar',
+  },
+  productConflict: {
+    title: 'Otro administrador cambió este producto',
+    message: 'Tu cambio no se aplicó. Elige qué queda en cada diferencia.',
+    theirs: 'Versión vigente',
+    mine: 'Tu versión',
+    settle: 'Guardar lo elegido',
+    parts: {
+      name: 'Nombre',
+      type: 'Tipo',
+      active: 'Disponible para los asesores',
+      core: 'Producto del core',
+      rate: 'Interés',
+      approval: 'Aprobar automáticamente',
+    },
   },
   conflict: {
     title: 'Otro administrador cambió este borrador',

@@ -15,6 +15,7 @@ const NEW_PRODUCT = {
   type: 'loan',
   coreProductCode: '',
   active: true,
+  revision: 0,
 } as const;
 
 interface ProductSheetProps {
