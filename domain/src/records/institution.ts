@@ -41,4 +41,5 @@ export const NEW_INSTITUTION: Institution = {
   shiftCutoff: '20:00',
   scheduledFlexMin: 120,
   pingRetentionDays: 90,
+  unchosen: [...FIRST_CHOICES],
 };

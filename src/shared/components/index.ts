@@ -22,7 +22,9 @@ export {PersonCard} from './cards/PersonCard';
 export {SettingsGroup, SettingsRow} from './cards/SettingsGroup';
 export {StatTile} from './cards/StatTile';
 
+export {Awaiting} from './feedback/Awaiting';
 export {Banner} from './feedback/Banner';
+export {FormProblem} from './feedback/FormProblem';
 export {
   APPLICATION_STATUS_LOOKS,
   APPOINTMENT_STATUS_LOOKS,

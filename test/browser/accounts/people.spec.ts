@@ -144,10 +144,10 @@ test('a team is created, given a supervisor and removed', async ({
   await office.press(/Valley.*Sergio/);
   expect(await lender.supervisor.download('team')).toHaveLength(2);
 
-  await office.press('Remove team');
-  await office.see('Remove Valley?');
-  await office.press('Remove team');
-  await office.see('Team removed');
+  await office.press('Delete team');
+  await office.see('Delete Valley?');
+  await office.press('Delete team');
+  await office.see('Team deleted');
   await office.seeNo('Valley');
 });
 

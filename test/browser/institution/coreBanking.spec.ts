@@ -92,8 +92,8 @@ test('a connection needs https, keeps its secret hidden, and asks for it again f
   await phone.see('The core answered');
   await phone.press('Done');
 
-  await phone.press('Remove connection');
-  await phone.press('Remove');
+  await phone.press('Delete connection');
+  await phone.press('Delete');
   await phone.see('No core connected');
   expect(await lender.admin.call(listConnections, {})).toEqual({
     connections: [],

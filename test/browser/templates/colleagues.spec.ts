@@ -3,6 +3,7 @@ import {fieldsOf} from '@vereda/domain/forms/fields';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {publishTemplate} from '@vereda/domain/forms/wire';
 import {AMOUNT_FIELD} from '../../support/records';
+import {syncNow} from '../applications/steps';
 import {expect, test, type Phone} from '../support';
 import {addField, aSavedDraft, openDraft, saveSheet} from './builder';
 
@@ -109,4 +110,34 @@ test('publishing over a version that came out meanwhile says so', async ({
   await phone.see('Version 1 was published after this draft was started');
   await phone.press('Publish anyway');
   await phone.see('Version 2 is published');
+});
+
+test('an offline rename does not bring back a ceiling that a colleague has lowered', async ({
+  lender: {admin},
+}) => {
+  const stored = () => admin.find('product', draft.productId);
+  const setCeiling = async autoApproveUpTo =>
+    admin.save('product', {...(await stored()), autoApproveUpTo});
+  await setCeiling('5000');
+  await phone.press('Back');
+  await syncNow(phone);
+  await phone.press(/^Core product and terms/);
+  await expect(phone.field('Up to')).toHaveValue('5,000');
+  await phone.press('Back');
+
+  await phone.goOffline();
+  await setCeiling('1000');
+  await phone.press('Edit product');
+  await phone.fill('Name', 'Stock loan');
+  await saveSheet(phone, 'Save product');
+  await phone.goOnline();
+
+  await phone.see('Another administrator changed this product');
+  await phone.see('Up to USD 5,000.00');
+  await phone.expectAccessible();
+  await phone.press('Stock loan Yours');
+  await phone.press('Keep these');
+  await expect
+    .poll(stored)
+    .toMatchObject({name: 'Stock loan', autoApproveUpTo: '1000'});
 });

@@ -3,13 +3,12 @@ import {
   AppText,
   Button,
   Card,
-  FieldError,
+  FormProblem,
   IconTile,
   Page,
   Row,
   type IconName,
 } from '@shared/components';
-import {useErrorText} from '@shared/hooks/useErrorText';
 import type {Submission} from '../hooks/useSubmission';
 
 interface AccountPageProps {
@@ -32,13 +31,12 @@ export function AccountPage({
   after,
   children,
 }: AccountPageProps) {
-  const errorText = useErrorText();
   return (
     <Page
       title={title}
       footer={
         <>
-          <FieldError error={error ? errorText(error) : undefined} />
+          <FormProblem error={error} />
           <Button label={submitLabel} busy={isBusy} onPress={submit} />
         </>
       }>

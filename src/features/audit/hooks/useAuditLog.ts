@@ -12,7 +12,7 @@ export function useAuditLog(filter: AuditFilter) {
     getNextPageParam: ({next}) => next,
   });
   return {
-    entries: query.data?.pages.flatMap(({entries}) => entries),
+    data: query.data?.pages.flatMap(({entries}) => entries),
     error: query.error,
     hasOlder: query.hasNextPage,
     loadOlder: () => query.fetchNextPage({cancelRefetch: false}),

@@ -2,16 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AUDIT_TOPICS, type AuditTopic} from '@vereda/domain/privacy/auditLog';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {useIsOnline, useNow, useRecord} from '@core/hooks';
+import {useNow, useRecord} from '@core/hooks';
 import {
+  Awaiting,
   Banner,
   Button,
   EmptyState,
-  ErrorState,
   FilterChips,
   IconButton,
   ListPage,
-  LoadingState,
 } from '@shared/components';
 import {useFormat} from '@shared/format';
 import {useErrorText} from '@shared/hooks/useErrorText';
@@ -25,7 +24,6 @@ export function AuditLogScreen() {
   const format = useFormat();
   const errorText = useErrorText();
   const now = useNow(MINUTE_MS);
-  const isOnline = useIsOnline();
   const [topic, setTopic] = useState<AuditTopic | 'all'>('all');
   const [narrowing, setNarrowing] = useState<Narrowing>({});
   const [isFiltering, setIsFiltering] = useState(false);
@@ -39,12 +37,6 @@ export function AuditLogScreen() {
     useRecord('user', narrowing.userId)?.name,
     narrowing.until && t('upTo', {day: format.day(narrowing.until)}),
   ].filter(Boolean);
-
-  const unread = problem ? (
-    <ErrorState offline={!isOnline} message={problem} onRetry={log.refetch} />
-  ) : (
-    <LoadingState />
-  );
 
   return (
     <>
@@ -73,7 +65,7 @@ export function AuditLogScreen() {
             onChange={setTopic}
           />
         }
-        items={log.entries ?? []}
+        items={log.data ?? []}
         keyOf={({seq}) => String(seq)}
         groupOf={({at}) => format.dayLabel(at, now)}
         renderItem={entry => (
@@ -84,15 +76,13 @@ export function AuditLogScreen() {
         )}
         onRefresh={log.refetch}
         empty={
-          log.entries ? (
+          <Awaiting query={log}>
             <EmptyState
               icon="history"
               title={t('empty')}
               message={t('emptyHint')}
             />
-          ) : (
-            unread
-          )
+          </Awaiting>
         }
         after={
           log.hasOlder && (
@@ -104,7 +94,7 @@ export function AuditLogScreen() {
           )
         }
         footer={
-          log.entries && problem && <Banner tone="warning" message={problem} />
+          log.data && problem && <Banner tone="warning" message={problem} />
         }
       />
       {isFiltering && (

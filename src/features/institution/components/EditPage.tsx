@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, FieldError, Page, Row} from '@shared/components';
-import {useErrorText} from '@shared/hooks/useErrorText';
+import {Button, FormProblem, Page, Row} from '@shared/components';
 import type {Form} from '@shared/hooks/useForm';
 
 export interface EditPageProps<Value> {
@@ -22,8 +21,7 @@ export function EditPage<Value>({
   besideSave,
   ...page
 }: EditPageProps<Value>) {
-  const {t} = useTranslation('institution');
-  const errorText = useErrorText();
+  const {t} = useTranslation();
 
   async function submit() {
     const value = form.check();
@@ -32,14 +30,12 @@ export function EditPage<Value>({
     }
   }
 
-  const refusal = saveError ? errorText(saveError) : undefined;
-  const count = form.errorCount;
   return (
     <Page
       {...page}
       footer={
         <>
-          <FieldError error={count > 0 ? t('toCorrect', {count}) : refusal} />
+          <FormProblem error={saveError} mistakes={form.errorCount} />
           <Row gap="sm">
             {besideSave}
             <Button fill label={t('actions.save')} onPress={submit} />

@@ -39,7 +39,7 @@ export function ConnectionScreen({route}: ScreenProps<'CoreConnection'>) {
     const isSure = await confirm({
       title: t('connection.removeTitle', {name: form.typed.name}),
       message: t('connection.removeMessage'),
-      confirmLabel: t('actions.remove'),
+      confirmLabel: t('actions.delete'),
       danger: true,
     });
     if (isSure && (await removal.run({params}))) {

@@ -1,18 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {useIsOnline, useNow, useServerCommand} from '@core/hooks';
+import {useNow, useServerCommand} from '@core/hooks';
 import {
   AppText,
+  Awaiting,
   Button,
   Card,
   EmptyState,
-  ErrorState,
-  FieldError,
+  FormProblem,
   ListPage,
-  LoadingState,
   useToast,
 } from '@shared/components';
 import {useFormat} from '@shared/format';
-import {useErrorText} from '@shared/hooks/useErrorText';
 import {retryFailures} from '@vereda/domain/coreBanking/wire';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {CoreSaid} from '../components/CoreSaid';
@@ -23,41 +21,16 @@ export function FailuresScreen() {
   const {t} = useTranslation('institution');
   const format = useFormat();
   const toast = useToast();
-  const errorText = useErrorText();
   const now = useNow(MINUTE_MS);
-  const isOnline = useIsOnline();
-  const {data, error, refetch} = useFailures();
+  const query = useFailures();
   const retry = useServerCommand(retryFailures);
-  const {total = 0, failures = [], stalled} = data ?? {};
-  const problem = retry.error ?? error;
+  const {total = 0, failures = [], stalled} = query.data ?? {};
 
   async function retryAll() {
     const reply = await retry.run({});
     if (reply) {
       toast(t('failures.retried', {count: reply.retried}));
     }
-  }
-
-  function empty() {
-    if (data) {
-      return (
-        <EmptyState
-          icon="check"
-          tone="success"
-          title={t('failures.none')}
-          message={t('failures.noneHint')}
-        />
-      );
-    }
-    return error ? (
-      <ErrorState
-        offline={!isOnline}
-        message={errorText(error)}
-        onRetry={refetch}
-      />
-    ) : (
-      <LoadingState />
-    );
   }
 
   return (
@@ -68,8 +41,17 @@ export function FailuresScreen() {
       keyOf={({applicationId}) => applicationId}
       groupOf={({at}) => format.dayLabel(at, now)}
       renderItem={failure => <FailureCard failure={failure} />}
-      onRefresh={refetch}
-      empty={empty()}
+      onRefresh={query.refetch}
+      empty={
+        <Awaiting query={query}>
+          <EmptyState
+            icon="check"
+            tone="success"
+            title={t('failures.none')}
+            message={t('failures.noneHint')}
+          />
+        </Awaiting>
+      }
       before={
         stalled && (
           <Card title={t('status.stalled', {count: stalled.count})}>
@@ -88,7 +70,7 @@ export function FailuresScreen() {
       footer={
         total > 0 && (
           <>
-            <FieldError error={problem ? errorText(problem) : undefined} />
+            <FormProblem error={retry.error ?? query.error} />
             <Button
               icon="refresh"
               label={t('failures.retryAll')}

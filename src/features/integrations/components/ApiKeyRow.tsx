@@ -3,7 +3,7 @@ import {useNow, useRecord, useServerCommand} from '@core/hooks';
 import {
   AppText,
   Button,
-  FieldError,
+  FormProblem,
   ListCard,
   Pill,
   Row,
@@ -11,7 +11,6 @@ import {
   useToast,
 } from '@shared/components';
 import {useFormat} from '@shared/format';
-import {useErrorText} from '@shared/hooks/useErrorText';
 import {revokeApiKey, type ApiKey} from '@vereda/domain/integrations/apiKeys';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 
@@ -22,7 +21,6 @@ export function ApiKeyRow({apiKey}: {apiKey: ApiKey}) {
   const now = useNow(MINUTE_MS);
   const maker = useRecord('user', apiKey.createdBy);
   const {run, error} = useServerCommand(revokeApiKey);
-  const errorText = useErrorText();
   const confirm = useConfirm();
   const toast = useToast();
 
@@ -72,7 +70,7 @@ export function ApiKeyRow({apiKey}: {apiKey: ApiKey}) {
           />
         </Row>
       )}
-      <FieldError error={error ? errorText(error) : undefined} />
+      <FormProblem error={error} />
     </ListCard>
   );
 }

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useServerCommand} from '@core/hooks';
-import {Button, FieldError, Sheet, useToast} from '@shared/components';
-import {useErrorText} from '@shared/hooks/useErrorText';
+import {Button, FormProblem, Sheet, useToast} from '@shared/components';
 import {
   resendDeliveries,
   type Delivery,
@@ -21,7 +20,6 @@ export function DeliverySheet({
 }: DeliverySheetProps) {
   const {t} = useTranslation('integrations');
   const {run, error, reset} = useServerCommand(resendDeliveries);
-  const errorText = useErrorText();
   const toast = useToast();
 
   function close() {
@@ -44,7 +42,7 @@ export function DeliverySheet({
       title={t('log.delivery')}
       footer={
         <>
-          <FieldError error={error ? errorText(error) : undefined} />
+          <FormProblem error={error} />
           <Button
             variant="secondary"
             icon="refresh"

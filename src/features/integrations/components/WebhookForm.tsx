@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Card, FieldError, Page, TextField} from '@shared/components';
-import {useErrorText} from '@shared/hooks/useErrorText';
+import {Button, Card, FormProblem, Page, TextField} from '@shared/components';
 import {
   MAX_WEBHOOK_NAME,
   type Webhook,
@@ -11,7 +10,6 @@ import {TopicsField} from './TopicsField';
 
 export function WebhookForm({webhook}: {webhook?: Webhook}) {
   const {t} = useTranslation('integrations');
-  const errorText = useErrorText();
   const {form, save, secret, finish, isAddressRefused, error} =
     useWebhookForm(webhook);
 
@@ -30,7 +28,7 @@ export function WebhookForm({webhook}: {webhook?: Webhook}) {
       title={t(webhook ? 'form.edit' : 'form.new')}
       footer={
         <>
-          <FieldError error={error ? errorText(error) : undefined} />
+          <FormProblem error={error} />
           <Button label={t('actions.save')} onPress={save} />
         </>
       }>

@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {useNow} from '@core/hooks';
 import {
   AppText,
+  Awaiting,
   EmptyState,
-  FieldError,
+  FormProblem,
   ListPage,
   SegmentedControl,
   Stack,
 } from '@shared/components';
 import {useFormat} from '@shared/format';
-import {useErrorText} from '@shared/hooks/useErrorText';
 import {
   DELIVERIES_SHOWN,
   type Delivery,
@@ -19,7 +19,6 @@ import {
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {useWebhookCommands} from '../hooks/useWebhookCommands';
 import {useDeliveries} from '../hooks/useWebhooks';
-import {Awaiting} from './Awaiting';
 import {DeliveryRow} from './DeliveryRow';
 import {DeliverySheet} from './DeliverySheet';
 import {SecretPage} from './SecretPage';
@@ -32,7 +31,6 @@ const VIEWS = ['all', 'undelivered'] as const;
 export function WebhookPage({webhook}: {webhook: Webhook}) {
   const {t} = useTranslation('integrations');
   const format = useFormat();
-  const errorText = useErrorText();
   const now = useNow(MINUTE_MS);
   const commands = useWebhookCommands(webhook);
   const [view, setView] = useState<(typeof VIEWS)[number]>('all');
@@ -97,9 +95,7 @@ export function WebhookPage({webhook}: {webhook: Webhook}) {
             </AppText>
           )
         }
-        footer={
-          commands.error && <FieldError error={errorText(commands.error)} />
-        }
+        footer={commands.error && <FormProblem error={commands.error} />}
       />
       <DeliverySheet
         webhookId={webhook.id}

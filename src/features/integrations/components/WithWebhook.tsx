@@ -1,9 +1,8 @@
 import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Page} from '@shared/components';
+import {Awaiting, EmptyState, Page} from '@shared/components';
 import type {Webhook} from '@vereda/domain/integrations/webhooks';
 import {useWebhooks} from '../hooks/useWebhooks';
-import {Awaiting} from './Awaiting';
 
 interface WithWebhookProps {
   id: string;

@@ -1,11 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {useServerQuery} from '@core/hooks';
-import {EmptyState, GroupLabel, ListPage, Stack} from '@shared/components';
+import {
+  Awaiting,
+  EmptyState,
+  GroupLabel,
+  ListPage,
+  Stack,
+} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {listApiKeys} from '@vereda/domain/integrations/apiKeys';
 import {ApiGuide} from '../components/ApiGuide';
 import {ApiKeyRow} from '../components/ApiKeyRow';
-import {Awaiting} from '../components/Awaiting';
 import {StaleNotice} from '../components/StaleNotice';
 
 export function ApiKeysScreen({navigation}: ScreenProps<'ApiKeys'>) {

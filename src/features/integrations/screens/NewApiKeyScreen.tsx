@@ -4,13 +4,12 @@ import {useServerCommand, useWorkspace} from '@core/hooks';
 import {
   Button,
   Card,
-  FieldError,
+  FormProblem,
   Page,
   SettingsGroup,
   SettingsRow,
   TextField,
 } from '@shared/components';
-import {useErrorText} from '@shared/hooks/useErrorText';
 import {readWith, useForm} from '@shared/hooks/useForm';
 import {createApiKey, MAX_KEY_NAME} from '@vereda/domain/integrations/apiKeys';
 import {ApiGuide} from '../components/ApiGuide';
@@ -25,7 +24,6 @@ const TERMS = [
 export function NewApiKeyScreen() {
   const {t} = useTranslation('integrations');
   const {run, error} = useServerCommand(createApiKey);
-  const errorText = useErrorText();
   const [{name, key}, setCreated] = useState({name: '', key: ''});
   const form = useForm({name}, typed => readWith(createApiKey.body, typed));
   const [id] = useState(useWorkspace().newId);
@@ -54,7 +52,7 @@ export function NewApiKeyScreen() {
       title={t('keys.new')}
       footer={
         <>
-          <FieldError error={error ? errorText(error) : undefined} />
+          <FormProblem error={error} />
           <Button label={t('keys.create')} onPress={create} />
         </>
       }>

@@ -1,8 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {AppText, EmptyState, ListCard, ListPage} from '@shared/components';
+import {
+  AppText,
+  Awaiting,
+  EmptyState,
+  ListCard,
+  ListPage,
+} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {MAX_WEBHOOKS} from '@vereda/domain/integrations/webhooks';
-import {Awaiting} from '../components/Awaiting';
 import {HealthPill} from '../components/HealthPill';
 import {StaleNotice} from '../components/StaleNotice';
 import {useWebhooks} from '../hooks/useWebhooks';

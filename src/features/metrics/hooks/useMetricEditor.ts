@@ -65,6 +65,12 @@ export function useMetricEditor(stored: MetricDefinition | undefined) {
     target: targetError(),
   };
 
+  const mistakes = new Set(
+    [...problems, errors.name && 'name', errors.target && 'target'].filter(
+      Boolean,
+    ),
+  ).size;
+
   function finish(write: () => void, message: string) {
     if (trySaving(write)) {
       toast(message);
@@ -78,14 +84,14 @@ export function useMetricEditor(stored: MetricDefinition | undefined) {
     definition,
     showErrors,
     errors: showErrors ? errors : undefined,
+    mistakes: showErrors ? mistakes : 0,
     canPreview: problems.length === 0,
     change: (changes: Partial<MetricDraft>) =>
       setDraft(current => ({...current, ...changes})),
 
     save() {
-      if (problems.length > 0 || errors.name || errors.target) {
-        setShowErrors(true);
-        return toast(t('editor.errors.some'), 'error');
+      if (mistakes > 0) {
+        return setShowErrors(true);
       }
       // A name left as it was shown keeps a built-in metric translated.
       const name =

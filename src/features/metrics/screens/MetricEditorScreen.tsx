@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useRecord} from '@core/hooks';
-import {Button, IconButton, Page, Row} from '@shared/components';
+import {Button, FormProblem, IconButton, Page, Row} from '@shared/components';
 import {sizes, spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import type {ScreenProps} from '@shared/types/navigation';
@@ -38,13 +38,16 @@ export function MetricEditorScreen({route}: ScreenProps<'MetricEditor'>) {
         )
       }
       footer={
-        <Row justify="flex-end">
-          <Button
-            label={t('editor.save')}
-            fill={!isTablet}
-            onPress={editor.save}
-          />
-        </Row>
+        <>
+          <FormProblem mistakes={editor.mistakes} />
+          <Row justify="flex-end">
+            <Button
+              label={t('editor.save')}
+              fill={!isTablet}
+              onPress={editor.save}
+            />
+          </Row>
+        </>
       }>
       {isTablet ? (
         <Row fill gap="none" align="stretch" style={styles.panes}>

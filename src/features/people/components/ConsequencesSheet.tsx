@@ -2,11 +2,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {teamsRelyingOn} from '@vereda/domain/accounts/roster';
 import type {User} from '@vereda/domain/records/user';
-import {Banner, Checkbox, Sheet, Stack} from '@shared/components';
+import {
+  Banner,
+  Button,
+  Checkbox,
+  FormProblem,
+  Sheet,
+  Stack,
+} from '@shared/components';
 import {useActivity} from '../hooks/useActivity';
 import {useRoster} from '../hooks/useRoster';
 import {Activity} from './Activity';
-import {SaveFooter} from './SaveFooter';
 
 interface ConsequencesSheetProps {
   user: User;
@@ -48,11 +54,12 @@ export function ConsequencesSheet({
             value={isUnderstood}
             onChange={setIsUnderstood}
           />
-          <SaveFooter
+          <FormProblem error={error} />
+          <Button
             variant="danger"
             label={confirmLabel}
             disabled={!data || !isUnderstood}
-            error={error}
+
             onPress={async () => (await onConfirm()) && onClose()}
           />
         </>

@@ -5,8 +5,10 @@ import {isLastAdministrator} from '@vereda/domain/accounts/roster';
 import {ROLES, type User} from '@vereda/domain/records/user';
 import {useRecord} from '@core/hooks';
 import {
+  Button,
   Card,
   Field,
+  FormProblem,
   Page,
   SegmentedControl,
   SelectField,
@@ -15,7 +17,6 @@ import {
 import {useErrorText} from '@shared/hooks/useErrorText';
 import type {ScreenProps} from '@shared/types/navigation';
 import {ConsequencesSheet} from '../components/ConsequencesSheet';
-import {SaveFooter} from '../components/SaveFooter';
 import {NO_TEAM, usePersonForm} from '../hooks/usePersonForm';
 import {useRoster} from '../hooks/useRoster';
 
@@ -38,11 +39,14 @@ export function PersonFormScreen({route}: ScreenProps<'PersonForm'>) {
     <Page
       title={t(user ? 'form.editTitle' : 'form.inviteTitle')}
       footer={
-        <SaveFooter
-          label={t(user ? 'actions.save' : 'invitation.send')}
-          error={error}
-          onPress={submit}
-        />
+        <>
+          <FormProblem error={error} mistakes={form.errorCount} />
+          <Button
+            label={t(user ? 'actions.save' : 'invitation.send')}
+
+            onPress={submit}
+          />
+        </>
       }>
       <Card gap="lg">
         <TextField

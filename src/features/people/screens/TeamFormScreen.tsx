@@ -5,6 +5,7 @@ import {
   AppText,
   Button,
   Card,
+  FormProblem,
   ListPage,
   MultiSelectField,
   Stack,
@@ -12,7 +13,6 @@ import {
 } from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {PersonRow} from '../components/PersonRow';
-import {SaveFooter} from '../components/SaveFooter';
 import {useRoster} from '../hooks/useRoster';
 import {useTeamForm} from '../hooks/useTeamForm';
 
@@ -38,7 +38,10 @@ export function TeamFormScreen({route}: ScreenProps<'TeamForm'>) {
     <ListPage
       title={t(route.params ? 'form.team' : 'team.new')}
       footer={
-        <SaveFooter label={t('actions.save')} error={error} onPress={save} />
+        <>
+          <FormProblem error={error} />
+          <Button label={t('actions.save')} onPress={save} />
+        </>
       }
       before={
         <Card gap="lg">

@@ -3,12 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {closeDeletionRequest} from '@vereda/domain/privacy/wire';
 import {MAX_REJECTION_LENGTH} from '@vereda/domain/records/deletionRequest';
 import {useServerCommand} from '@core/hooks';
-import {Button, FieldError, Sheet, TextField} from '@shared/components';
-import {useErrorText} from '@shared/hooks/useErrorText';
+import {Button, FormProblem, Sheet, TextField} from '@shared/components';
 
 export function RejectSheet({id, onClose}: {id: string; onClose: () => void}) {
   const {t} = useTranslation('privacy');
-  const errorText = useErrorText();
   const {run, error} = useServerCommand(closeDeletionRequest);
   const [typed, setTyped] = useState('');
   const [wasTried, setWasTried] = useState(false);
@@ -30,7 +28,7 @@ export function RejectSheet({id, onClose}: {id: string; onClose: () => void}) {
       onClose={onClose}
       footer={
         <>
-          <FieldError error={error ? errorText(error) : undefined} />
+          <FormProblem error={error} />
           <Button label={t('reject.confirm')} onPress={reject} />
         </>
       }>

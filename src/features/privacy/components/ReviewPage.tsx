@@ -1,16 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DeletionRequest} from '@vereda/domain/records/deletionRequest';
-import {useIsOnline} from '@core/hooks';
-import {
-  Button,
-  ErrorState,
-  FieldError,
-  LoadingState,
-  Page,
-  Row,
-} from '@shared/components';
-import {useErrorText} from '@shared/hooks/useErrorText';
+import {Awaiting, Button, FormProblem, Page, Row} from '@shared/components';
 import {useReview} from '../hooks/useReview';
 import {Effects} from './Effects';
 import {HoldingsCard} from './HoldingsCard';
@@ -21,36 +12,23 @@ import {UserUnderReview} from './UserUnderReview';
 
 export function ReviewPage({request}: {request: DeletionRequest}) {
   const {t} = useTranslation('privacy');
-  const errorText = useErrorText();
-  const isOnline = useIsOnline();
   const {isSent, user, holdings, activity, query, erase, eraseError} =
     useReview(request);
   const [isRejecting, setIsRejecting] = useState(false);
 
-  function whileUnknown() {
-    if (!isSent) {
-      return <Outcome request={request} />;
-    }
-    return query.error ? (
-      <ErrorState
-        offline={!isOnline}
-        message={errorText(query.error)}
-        onRetry={query.refetch}
-      />
-    ) : (
-      <LoadingState />
-    );
-  }
-
   if (!query.data) {
-    return <Page title={t('review.title')}>{whileUnknown()}</Page>;
+    return (
+      <Page title={t('review.title')}>
+        {isSent ? <Awaiting query={query} /> : <Outcome request={request} />}
+      </Page>
+    );
   }
   return (
     <Page
       title={t('review.title')}
       footer={
         <>
-          <FieldError error={eraseError ? errorText(eraseError) : undefined} />
+          <FormProblem error={eraseError} />
           <Row>
             <Button
               variant="secondary"

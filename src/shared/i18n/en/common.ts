@@ -84,6 +84,8 @@ export const common = {
     noMatches: 'Nothing matches',
     noMatchesHint: 'Check the spelling, or try fewer words.',
   },
+  toCorrect_one: 'Correct the marked field.',
+  toCorrect_other: 'Correct the {{count}} marked fields.',
   unsaved: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

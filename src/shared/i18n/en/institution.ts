@@ -1,8 +1,6 @@
 import {NEW_INSTITUTION} from '@vereda/domain/records/institution';
 
 export const institution = {
-  toCorrect_one: 'Correct the marked field.',
-  toCorrect_other: 'Correct the {{count}} marked fields.',
   needsName: 'Enter a name.',
   needsWhole: 'Enter a whole number from 1 to {{max}}.',
   setup: {
@@ -106,7 +104,7 @@ export const institution = {
     },
     Webhooks: {
       label: 'Webhooks',
-      help: 'Tell other systems of outcomes',
+      help: 'Send decisions and visit outcomes',
     },
     ApiKeys: {
       label: 'API keys',
@@ -207,13 +205,13 @@ export const institution = {
     seconds: 'seconds',
     concurrency: 'Applications at once',
     concurrencyHelp: 'The rest wait their turn.',
-    remove: 'Remove connection',
-    removeTitle: 'Remove {{name}}?',
+    remove: 'Delete connection',
+    removeTitle: 'Delete {{name}}?',
     removeMessage:
       'No more applications will go to this core. What it already holds stays there.',
-    removed: 'Connection removed',
+    removed: 'Connection deleted',
     inUse:
-      'It cannot be removed yet. Move its products to another connection, and let its failed and referred applications reach a decision.',
+      'It cannot be deleted yet. Move its products to another connection, and let its failed and referred applications reach a decision.',
   },
   test: {
     action: 'Test connection',

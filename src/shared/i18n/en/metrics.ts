@@ -188,7 +188,6 @@ export const metrics = {
     deleted: 'Metric deleted',
     tooMany: 'There is room for {{most}} metrics. Delete one to add another.',
     errors: {
-      some: 'Check the fields marked in red.',
       name: 'Give the metric a name.',
       field: 'Choose an amount or number.',
       numerator: 'Add the condition that the rate counts.',

@@ -107,11 +107,11 @@ export const people = {
     agentCount_one: '{{count}} agent',
     agentCount_other: '{{count}} agents',
     agentsHelp:
-      'An agent’s team is set in their own details. Only a team with no agents can be removed.',
-    remove: 'Remove team',
-    removeTitle: 'Remove {{name}}?',
+      'An agent’s team is set in their own details. Only a team with no agents can be deleted.',
+    remove: 'Delete team',
+    removeTitle: 'Delete {{name}}?',
     removeMessage:
       'Its supervisors keep their accounts, and stop seeing the work of its former agents.',
-    removed: 'Team removed',
+    removed: 'Team deleted',
   },
 } as const;

@@ -10,8 +10,6 @@ export const templates = {
   },
   fieldCount_one: '1 field',
   fieldCount_other: '{{count}} fields',
-  toCorrect_one: 'Correct the entry marked above.',
-  toCorrect_other: 'Correct the {{count}} entries marked above.',
   product: {
     new: 'New product',
     edit: 'Edit product',
@@ -52,8 +50,8 @@ export const templates = {
     count_one: 'Draft',
     count_other: '{{count}} drafts',
     saved: 'Draft · Saved',
-    savedHere: 'Draft · Saved on this device',
-    unsent: 'Only on this device',
+    savedHere: 'Draft · Saved on this phone',
+    unsent: 'Only on this phone',
     delete: 'Delete draft',
     deleteTitle: 'Delete this draft?',
     deleteMessage:
@@ -304,8 +302,7 @@ export const templates = {
   },
   offline: {
     title: 'This needs a connection',
-    message:
-      'The draft is safe on this device. Try again when you have signal.',
+    message: 'The draft is safe on this phone. Try again when you have signal.',
   },
   changed: {
     title: 'This draft has just changed',
@@ -335,7 +332,7 @@ export const templates = {
   },
   conflict: {
     title: 'Another administrator changed this draft',
-    message: 'Your changes are only on this device.',
+    message: 'Your changes are only on this phone.',
     pill: 'Changed by a colleague',
     keepBoth: 'Keep both',
     takeTheirs: 'Use theirs',

@@ -19,7 +19,7 @@ export const audit: Translation<typeof english> = {
   },
   upTo: 'Hasta el {{day}}',
   older: 'Ver eventos anteriores',
-  empty: 'No hay eventos así',
+  empty: 'Ningún evento coincide',
   emptyHint: 'Elige otro tipo de evento o quita el filtro.',
   filter: {
     title: 'Filtrar',

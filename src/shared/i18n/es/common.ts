@@ -95,6 +95,8 @@ export const common: Translation<typeof english> = {
     noMatches: 'Sin resultados',
     noMatchesHint: 'Revisa lo que escribiste o usa menos palabras.',
   },
+  toCorrect_one: 'Corrige el campo marcado.',
+  toCorrect_other: 'Corrige los {{count}} campos marcados.',
   unsaved: {
     title: '¿Descartar los cambios?',
     message: 'Lo que ingresaste aquí no se ha guardado.',

@@ -2,8 +2,6 @@ import type {institution as english} from '../en/institution';
 import type {Translation} from '../translation';
 
 export const institution: Translation<typeof english> = {
-  toCorrect_one: 'Corrige el campo marcado.',
-  toCorrect_other: 'Corrige los {{count}} campos marcados.',
   needsName: 'Escribe un nombre.',
   needsWhole: 'Escribe un número entero de 1 a {{max}}.',
   setup: {
@@ -57,7 +55,7 @@ export const institution: Translation<typeof english> = {
     unconnected: 'Sin core conectado',
     unconnectedHint:
       'Los asesores pueden llenar solicitudes, pero ninguna se decide hasta que conectes tu core.',
-    connect: 'Conectar tu core',
+    connect: 'Conectar el core',
     failed_one: '1 solicitud falló',
     failed_other: '{{count}} solicitudes fallaron',
     failedHint:
@@ -74,8 +72,8 @@ export const institution: Translation<typeof english> = {
     products: 'Productos',
     code: 'Código {{code}}',
     rate: '{{percent}}% anual',
-    noConnection: 'Necesita una conexión',
-    noCode: 'Necesita su producto del core',
+    noConnection: 'Falta la conexión',
+    noCode: 'Falta el producto del core',
     noRate: 'Sin tasa',
     upTo: 'Hasta {{amount}}',
     requests_one: '1 petición de eliminación por decidir',
@@ -91,14 +89,14 @@ export const institution: Translation<typeof english> = {
     },
     FieldWork: {
       label: 'Trabajo de campo',
-      help: 'Jornada hasta las {{time}}',
+      help: 'Fin de la jornada: {{time}}',
     },
     ConsentWording: {
       label: 'Texto de consentimiento',
       help: 'Lo que aceptan los solicitantes',
     },
     DeletionRequests: {
-      label: 'Solicitudes de eliminación',
+      label: 'Peticiones de eliminación',
       help: 'Borra los datos de una persona',
     },
     AuditLog: {
@@ -107,7 +105,7 @@ export const institution: Translation<typeof english> = {
     },
     Webhooks: {
       label: 'Webhooks',
-      help: 'Avisa de los resultados a otros sistemas',
+      help: 'Envía decisiones y resultados de visitas',
     },
     ApiKeys: {
       label: 'Claves de API',
@@ -209,13 +207,13 @@ export const institution: Translation<typeof english> = {
     seconds: 'segundos',
     concurrency: 'Solicitudes a la vez',
     concurrencyHelp: 'Las demás esperan su turno.',
-    remove: 'Quitar conexión',
-    removeTitle: '¿Quitar {{name}}?',
+    remove: 'Eliminar conexión',
+    removeTitle: '¿Eliminar {{name}}?',
     removeMessage:
       'No se enviarán más solicitudes a este core. Lo que ya tiene se queda allí.',
-    removed: 'Conexión quitada',
+    removed: 'Conexión eliminada',
     inUse:
-      'Aún no se puede quitar. Pasa sus productos a otra conexión y espera a que se decidan sus solicitudes fallidas y en revisión.',
+      'Aún no se puede eliminar. Pasa sus productos a otra conexión y espera a que se decidan sus solicitudes fallidas y en revisión.',
   },
   test: {
     action: 'Probar conexión',
@@ -281,7 +279,7 @@ export const institution: Translation<typeof english> = {
     method: 'Cómo se cobra el interés',
     methods: {
       declining: 'Sobre saldo',
-      flat: 'Plana',
+      flat: 'Sobre monto',
     },
     example:
       '{{amount}} a {{months}} meses da cuotas de {{instalment}}, con {{interest}} de intereses.',
@@ -289,7 +287,7 @@ export const institution: Translation<typeof english> = {
     autoApproveHelp:
       'Cuando ninguna regla de elegibilidad lo impide. Si no, decide un analista en el core.',
     ceiling: 'Hasta',
-    ceilingHelp: 'Los créditos mayores pasan a un analista.',
+    ceilingHelp: 'Los créditos de mayor monto pasan a un analista.',
     needsCeiling: 'Escribe un monto, como {{example}}.',
   },
 };

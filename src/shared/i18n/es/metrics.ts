@@ -142,7 +142,7 @@ export const metrics: Translation<typeof english> = {
     pings: {
       label: 'Reportes de ubicación',
       description:
-        'Las condiciones, los promedios y las tasas miran el día de cada asesor.',
+        'Las condiciones, los promedios y las tasas se calculan por asesor y por día.',
     },
   },
   aggregates: {
@@ -165,12 +165,12 @@ export const metrics: Translation<typeof english> = {
     pings: 'Reportes del día',
   },
   checkIn: {clean: 'En el lugar', flagged: 'Con alerta'},
-  directions: {higher: 'Más', lower: 'Menos', neither: 'Da igual'},
+  directions: {higher: 'Más', lower: 'Menos', neither: 'Ninguno'},
   editor: {
     new: 'Nueva métrica',
     edit: 'Editar métrica',
     name: 'Nombre',
-    nameExample: 'Como “Monto aprobado promedio”',
+    nameExample: 'Por ejemplo, Monto promedio',
     source: 'Fuente',
     aggregate: 'Cálculo',
     sumOf: 'Suma de',
@@ -181,7 +181,7 @@ export const metrics: Translation<typeof english> = {
       'La tasa es la parte de lo incluido que cumple esta condición.',
     target: 'Meta',
     agentTarget: 'Meta por asesor',
-    agentTargetHelp: 'La meta de un equipo es esta, por sus asesores activos.',
+    agentTargetHelp: 'Para un equipo, se multiplica por sus asesores activos.',
     targetPer: 'Para cumplir cada',
     better: '¿Qué es mejor?',
     changeSourceTitle: '¿Cambiar la fuente?',
@@ -194,9 +194,9 @@ export const metrics: Translation<typeof english> = {
     deleteMessage:
       'Desaparece para todos. Las solicitudes y visitas en que se basa se conservan.',
     deleted: 'Métrica eliminada',
-    tooMany: 'Caben {{most}} métricas. Elimina una para agregar otra.',
+    tooMany:
+      'Puedes tener hasta {{most}} métricas. Elimina una para agregar otra.',
     errors: {
-      some: 'Revisa los campos marcados en rojo.',
       name: 'Ponle un nombre a la métrica.',
       field: 'Elige un monto o número.',
       numerator: 'Agrega la condición que cuenta para la tasa.',

@@ -36,7 +36,7 @@ export const privacy: Translation<typeof english> = {
     title: 'Eliminación de datos',
     action: {
       applicant: 'Pedir la eliminación',
-      user: 'Pedir eliminar mis datos',
+      user: 'Pedir que borren mis datos',
     },
     confirm: {
       applicant: '¿Pedir que se eliminen los datos de {{name}}?',
@@ -44,15 +44,15 @@ export const privacy: Translation<typeof english> = {
     },
     confirmHint:
       'Lo decide un administrador, y hasta entonces no se borra nada. Lo eliminado no se puede recuperar.',
-    send: 'Enviar solicitud',
+    send: 'Enviar petición',
     forApplicants: 'A nombre de solicitantes',
     forApplicantsHint:
       'Cuando un solicitante lo pida, abre sus datos o una de sus solicitudes y pídelo allí.',
   },
   outcome: {
     unsent: 'Guardada en este teléfono',
-    unsentHint: 'La solicitud se enviará apenas haya señal.',
-    open: 'Solicitada el {{day}}',
+    unsentHint: 'La petición se enviará apenas haya señal.',
+    open: 'Pedida el {{day}}',
     openHint: 'Falta que un administrador decida.',
     rejected: 'Rechazada el {{day}}',
     done: 'Los datos fueron eliminados',
@@ -60,15 +60,15 @@ export const privacy: Translation<typeof english> = {
       'Puedes avisarle al solicitante. Para una nueva solicitud tendrá que dar otra vez su consentimiento.',
   },
   inbox: {
-    title: 'Solicitudes de eliminación',
+    title: 'Peticiones de eliminación',
     open: 'Por decidir',
     closed: 'Cerradas',
-    empty: 'No hay solicitudes',
+    empty: 'No hay peticiones',
     emptyHint:
       'Aquí llegan las que se hacen en campo. Si alguien lo pide en la oficina, agrega la suya con +.',
   },
   new: {
-    title: 'Nueva eliminación',
+    title: 'Nueva petición',
     whose: 'De quién son los datos',
     applicant: 'Solicitante',
     user: 'Colega',
@@ -79,7 +79,7 @@ export const privacy: Translation<typeof english> = {
       'El servidor no tiene a nadie con este número. Revísalo, o pide a su asesor que sincronice.',
     person: 'Persona',
     personHelp: 'La lista incluye a los colegas desactivados.',
-    open: 'Abrir solicitud',
+    open: 'Abrir petición',
   },
   holdings: {
     applications_one: 'solicitud',
@@ -100,8 +100,8 @@ export const privacy: Translation<typeof english> = {
     coreRefsHint_other: 'Anota antes estas referencias. También se eliminan.',
   },
   review: {
-    title: 'Solicitud de eliminación',
-    gone: 'Esta solicitud ya no está en este teléfono',
+    title: 'Petición de eliminación',
+    gone: 'Esta petición ya no está en este teléfono',
     lastSync: 'Última sincronización: {{when}}',
     lastSyncHint: 'Se perderá lo que haya hecho en su teléfono desde entonces.',
     openVisits_one: '{{count}} visita abierta',
@@ -123,14 +123,14 @@ export const privacy: Translation<typeof english> = {
     },
   },
   reject: {
-    title: 'Rechazar esta solicitud',
+    title: 'Rechazar esta petición',
     reason: 'Motivo',
-    reasonHelp: 'Lo leerá quien hizo la solicitud.',
+    reasonHelp: 'Lo leerá quien hizo la petición.',
     required: 'Explica por qué hay que conservar los datos.',
-    confirm: 'Rechazar solicitud',
+    confirm: 'Rechazar petición',
   },
   facts: {
-    title: 'Solicitud',
+    title: 'Petición',
     status: 'Estado',
     askedBy: 'Hecha por',
     askedAt: 'Hecha el',

@@ -41,7 +41,7 @@ export const sync: Translation<typeof english> = {
     reassignment: 'Reasignación',
     note: 'Nota',
     shift: 'Jornada',
-    deletionRequest: 'Solicitud de eliminación',
+    deletionRequest: 'Petición de eliminación',
     product: 'Producto',
     formTemplate: 'Formulario',
     metricDefinition: 'Métrica',

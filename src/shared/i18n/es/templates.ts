@@ -13,8 +13,6 @@ export const templates: Translation<typeof english> = {
   },
   fieldCount_one: '1 campo',
   fieldCount_other: '{{count}} campos',
-  toCorrect_one: 'Corrige el dato marcado arriba.',
-  toCorrect_other: 'Corrige los {{count}} datos marcados arriba.',
   product: {
     new: 'Nuevo producto',
     edit: 'Editar producto',
@@ -22,7 +20,7 @@ export const templates: Translation<typeof english> = {
     name: 'Nombre',
     needsName: 'Ponle un nombre al producto.',
     type: 'Tipo',
-    terms: 'Producto del core y condiciones',
+    terms: 'Producto y condiciones',
     noCode: 'Sin producto del core',
     active: 'Disponible para los asesores',
     activeHelp:
@@ -33,7 +31,7 @@ export const templates: Translation<typeof english> = {
     unpublished: 'Sin publicar',
   },
   start: {
-    title: 'Empieza su formulario',
+    title: 'Elige cómo empezar',
     loan: 'Modelo de crédito',
     loanHint: 'Solicitante, crédito, ingresos y documentos, listo para adaptar',
     savings: 'Modelo de ahorro',
@@ -56,8 +54,8 @@ export const templates: Translation<typeof english> = {
     count_one: 'Borrador',
     count_other: '{{count}} borradores',
     saved: 'Borrador · Guardado',
-    savedHere: 'Borrador · Solo en este dispositivo',
-    unsent: 'Solo en este dispositivo',
+    savedHere: 'Borrador · Solo en este teléfono',
+    unsent: 'Solo en este teléfono',
     delete: 'Eliminar borrador',
     deleteTitle: '¿Eliminar este borrador?',
     deleteMessage:
@@ -130,12 +128,12 @@ export const templates: Translation<typeof english> = {
     noOthers: 'Una condición necesita otro campo del cual depender.',
     figure: 'Usar en métricas',
     figureHelp:
-      'La respuesta se conserva tras una solicitud de eliminación. No lo uses para datos personales.',
+      'La respuesta se conserva tras una petición de eliminación. No lo uses para datos personales.',
   },
   types: {
     text: 'Texto',
     number: 'Número',
-    currency: 'Moneda',
+    currency: 'Monto',
     date: 'Fecha',
     select: 'Opción única',
     multiselect: 'Opción múltiple',
@@ -148,7 +146,7 @@ export const templates: Translation<typeof english> = {
   typeHints: {
     text: 'Un nombre o una descripción corta',
     number: 'Una cantidad, una medida o un cálculo',
-    currency: 'Un monto de dinero, escrito o calculado',
+    currency: 'Una suma de dinero, escrita o calculada',
     date: 'Día, mes y año',
     select: 'Una opción de una lista',
     multiselect: 'Varias opciones de una lista',
@@ -178,7 +176,7 @@ export const templates: Translation<typeof english> = {
     label: 'Fórmula',
     help: 'Por ejemplo, [Ingresos] − [Gastos]. También min(a; b), max(a; b) y round(a; 2).',
     insert: 'Insertar un campo',
-    nothingToInsert: 'Agrega primero un campo de número, moneda o fecha.',
+    nothingToInsert: 'Agrega primero un campo de número, monto o fecha.',
     yearsSince: 'Años desde: {{name}}',
     unknownField:
       'Nombra un campo que no está en el formulario. Usa “Insertar un campo”.',
@@ -282,7 +280,7 @@ export const templates: Translation<typeof english> = {
     duplicate_meaning: 'Otro campo tiene el mismo significado.',
     duplicate_core_field: 'Otro campo llena el mismo campo del core.',
     missing_core_field:
-      'El core necesita “{{name}}”. Asígnale ese campo del core a un campo.',
+      'El core necesita “{{name}}”. Elígelo en “Campo del core” de algún campo.',
     too_many_photos: 'Un formulario puede exigir diez fotos como máximo.',
     too_many_signatures: 'Un formulario admite diez firmas como máximo.',
     no_reason: 'Indica el motivo de la regla.',
@@ -312,7 +310,7 @@ export const templates: Translation<typeof english> = {
   offline: {
     title: 'Esto necesita conexión',
     message:
-      'El borrador está guardado en este dispositivo. Inténtalo cuando tengas señal.',
+      'El borrador está guardado en este teléfono. Inténtalo cuando tengas señal.',
   },
   changed: {
     title: 'Este borrador acaba de cambiar',
@@ -341,7 +339,7 @@ export const templates: Translation<typeof english> = {
   },
   conflict: {
     title: 'Otro administrador cambió este borrador',
-    message: 'Tus cambios están solo en este dispositivo.',
+    message: 'Tus cambios están solo en este teléfono.',
     pill: 'Lo cambió un colega',
     keepBoth: 'Conservar ambos',
     takeTheirs: 'Usar el suyo',

@@ -1,6 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {ConditionEditor, isComplete} from '@features/conditions';
-import {Field, SegmentedControl, Sheet, TextField} from '@shared/components';
+import {
+  Button,
+  Field,
+  FormProblem,
+  SegmentedControl,
+  Sheet,
+  TextField,
+} from '@shared/components';
 import {fieldsOf} from '@vereda/domain/forms/fields';
 import type {Condition} from '@vereda/domain/records/condition';
 import type {EligibilityRule} from '@vereda/domain/records/formTemplate';
@@ -8,7 +15,6 @@ import {useSheetDraft} from '../../hooks/useSheetDraft';
 import type {Editor} from '../../services/editor';
 import {putRule} from '../../services/edits';
 import {subjectsOf} from '../../services/subjects';
-import {SaveFooter} from '../SaveFooter';
 
 type RuleDraft = Omit<EligibilityRule, 'when'> & {when?: Condition};
 
@@ -60,7 +66,10 @@ export function RuleSheet({
       dirty={dirty}
       onClose={editor.close}
       footer={
-        <SaveFooter label={t('rule.save')} errors={shown} onPress={save} />
+        <>
+          <FormProblem mistakes={Object.values(shown).filter(Boolean).length} />
+          <Button label={t('rule.save')} onPress={save} />
+        </>
       }>
       <ConditionEditor
         label={t('rule.when')}

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {ConditionEditor} from '@features/conditions';
 import {
+  Button,
   Divider,
+  FormProblem,
   SelectField,
   Sheet,
   SwitchRow,
@@ -25,7 +27,6 @@ import {putField} from '../../services/edits';
 import {toDraft} from '../../services/fieldDraft';
 import {readField} from '../../services/readField';
 import {subjectsOf} from '../../services/subjects';
-import {SaveFooter} from '../SaveFooter';
 import {FormulaPart} from './FormulaPart';
 import {LimitsPart} from './LimitsPart';
 import {OptionsPart} from './OptionsPart';
@@ -76,7 +77,12 @@ export function FieldSheet({editor, section, field}: FieldSheetProps) {
       dirty={dirty}
       onClose={editor.close}
       footer={
-        <SaveFooter label={t('field.save')} errors={errors} onPress={save} />
+        <>
+          <FormProblem
+            mistakes={Object.values(errors).filter(Boolean).length}
+          />
+          <Button label={t('field.save')} onPress={save} />
+        </>
       }>
       <TextField
         label={t('field.label')}
