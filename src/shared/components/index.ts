@@ -56,6 +56,7 @@ export {MultiSelectField, SelectField} from './inputs/SelectField';
 export {SwitchRow} from './inputs/SwitchRow';
 export {TextField} from './inputs/TextField';
 
+export {MenuSheet} from './overlays/MenuSheet';
 export {Sheet} from './overlays/Sheet';
 export {useConfirm, useToast} from './overlays/uiContext';
 export {UiProvider} from './overlays/UiProvider';

@@ -16,7 +16,7 @@ export function FailureCard({failure}: {failure: FailedApplication}) {
 
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <IconTile icon="exclamation-triangle" tone="error" />
         <Stack gap="xxs" fill>
           <AppText variant="title">{t(`causes.${code}.title`)}</AppText>
@@ -28,15 +28,14 @@ export function FailureCard({failure}: {failure: FailedApplication}) {
         </Stack>
       </Row>
       <AppText>{t(`causes.${code}.advice`)}</AppText>
-      {code === 'core_not_connected' ? (
+      {code !== 'core_not_connected' && <CoreSaid detail={detail} />}
+      {(code === 'core_not_connected' || code === 'core_misconfigured') && (
         <Button
           compact
           variant="secondary"
           label={t('failures.openProduct')}
           onPress={() => navigation.navigate('ProductTerms', {productId})}
         />
-      ) : (
-        <CoreSaid detail={detail} />
       )}
     </Card>
   );

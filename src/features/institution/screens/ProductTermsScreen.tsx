@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useInstitution, useRecord, useWorkspace} from '@core/hooks';
 import {
+  Button,
   Card,
   EmptyState,
   Page,
@@ -26,7 +28,9 @@ function TermsForm({product}: {product: Product}) {
   const {records} = useWorkspace();
   const trySaving = useTrySaving();
   const institution = useInstitution();
-  const {connections = []} = useConnections();
+  const navigation = useNavigation();
+  const {connections: listed} = useConnections();
+  const connections = listed ?? [];
   const form = useForm(typeTerms(product, institution), typed =>
     readTerms(typed, product, institution),
   );
@@ -73,6 +77,15 @@ function TermsForm({product}: {product: Product}) {
           />
         ) : (
           <TypedCodeField help={t('terms.noConnection')} {...code} />
+        )}
+        {listed?.length === 0 && (
+          <Button
+            compact
+            variant="secondary"
+            icon="plug"
+            label={t('hub.addConnection')}
+            onPress={() => navigation.navigate('CoreConnection', {})}
+          />
         )}
       </Card>
       {isLoan && <RateCard form={form} />}

@@ -1,12 +1,7 @@
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {
-  IconButton,
-  SettingsGroup,
-  SettingsRow,
-  Sheet,
-} from '@shared/components';
+import {IconButton, MenuSheet} from '@shared/components';
 import type {WebhookProps} from './WebhookSummary';
 
 export function WebhookMenu({webhook, commands}: WebhookProps) {
@@ -15,11 +10,6 @@ export function WebhookMenu({webhook, commands}: WebhookProps) {
   const [isOpen, setIsOpen] = useState(false);
   const {id, name, paused} = webhook;
 
-  const closeAnd = (act: () => unknown) => () => {
-    setIsOpen(false);
-    act();
-  };
-
   return (
     <>
       <IconButton
@@ -27,31 +17,35 @@ export function WebhookMenu({webhook, commands}: WebhookProps) {
         label={t('webhook.options')}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} onClose={() => setIsOpen(false)} title={name}>
-        <SettingsGroup>
-          <SettingsRow
-            icon="pencil"
-            label={t('actions.edit')}
-            onPress={closeAnd(() => navigation.navigate('WebhookForm', {id}))}
-          />
-          <SettingsRow
-            icon={paused ? 'play' : 'pause'}
-            label={t(paused ? 'webhook.resume' : 'webhook.pause')}
-            onPress={closeAnd(() => commands.setActive(paused))}
-          />
-          <SettingsRow
-            icon="key"
-            label={t('webhook.replace')}
-            onPress={closeAnd(commands.replaceSecret)}
-          />
-          <SettingsRow
-            icon="trash-o"
-            tone="error"
-            label={t('webhook.remove')}
-            onPress={closeAnd(commands.remove)}
-          />
-        </SettingsGroup>
-      </Sheet>
+      {isOpen && (
+        <MenuSheet
+          title={name}
+          onClose={() => setIsOpen(false)}
+          items={[
+            {
+              icon: 'pencil',
+              label: t('actions.edit'),
+              onPress: () => navigation.navigate('WebhookForm', {id}),
+            },
+            {
+              icon: paused ? 'play' : 'pause',
+              label: t(paused ? 'webhook.resume' : 'webhook.pause'),
+              onPress: () => commands.setActive(paused),
+            },
+            {
+              icon: 'key',
+              label: t('webhook.replace'),
+              onPress: commands.replaceSecret,
+            },
+            {
+              icon: 'trash-o',
+              tone: 'error',
+              label: t('webhook.remove'),
+              onPress: commands.remove,
+            },
+          ]}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {periodAround, type Days} from '@vereda/domain/metrics/periods';
@@ -27,11 +26,9 @@ interface PeriodBarProps {
   onChange: (when: When) => void;
   /** The days of the figures on show. Offline, they may be older than those asked for. */
   shown: {days: Days; compared?: Days} | undefined;
-  /** Beside the choice of day, week or month. */
-  children?: ReactNode;
 }
 
-export function PeriodBar({value, onChange, shown, children}: PeriodBarProps) {
+export function PeriodBar({value, onChange, shown}: PeriodBarProps) {
   const {t} = useTranslation('metrics');
   const {daysText, periodText} = useDaysText();
   const today = dayOf(useNow(MINUTE_MS), useInstitution().timeZone);
@@ -46,20 +43,17 @@ export function PeriodBar({value, onChange, shown, children}: PeriodBarProps) {
 
   return (
     <Row wrap gap="xs">
-      <Row style={styles.part}>
-        <Stack fill>
-          <SegmentedControl
-            label={t('period.label')}
-            options={PERIODS.map(each => ({
-              value: each,
-              label: t(`period.${each}`),
-            }))}
-            value={period}
-            onChange={next => show(next, value.day)}
-          />
-        </Stack>
-        {children}
-      </Row>
+      <Stack style={styles.part}>
+        <SegmentedControl
+          label={t('period.label')}
+          options={PERIODS.map(each => ({
+            value: each,
+            label: t(`period.${each}`),
+          }))}
+          value={period}
+          onChange={next => show(next, value.day)}
+        />
+      </Stack>
       <Row justify="center" style={styles.part}>
         <IconButton
           icon="chevron-left"

@@ -1,8 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet} from 'react-native';
-import {AppText, Icon, OptionsSheet} from '@shared/components';
-import {colors, radius, shadows, sizes, spacing} from '@shared/constants/theme';
+import {IconButton, OptionsSheet} from '@shared/components';
 import type {Scope} from '../hooks/useScopes';
 
 interface ScopePickerProps {
@@ -16,16 +14,12 @@ export function ScopePicker({scopes, value, onChange}: ScopePickerProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={`${t('scope.label')}, ${value.label}`}
+      <IconButton
+        icon="filter"
+        tone={value === scopes[0] ? undefined : 'info'}
+        label={`${t('scope.label')}, ${value.label}`}
         onPress={() => setIsOpen(true)}
-        style={({pressed}) => [styles.button, pressed && styles.pressed]}>
-        <AppText variant="label" numberOfLines={1}>
-          {value.label}
-        </AppText>
-        <Icon name="angle-down" />
-      </Pressable>
+      />
       {isOpen && (
         <OptionsSheet
           title={t('scope.label')}
@@ -45,19 +39,3 @@ export function ScopePicker({scopes, value, onChange}: ScopePickerProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-    width: '33%',
-    minHeight: sizes.touch,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.pill,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
-  },
-  pressed: {backgroundColor: colors.pressed},
-});

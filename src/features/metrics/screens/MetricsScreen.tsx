@@ -67,14 +67,15 @@ export function MetricsScreen({navigation}: ScreenProps<'Metrics'>) {
     <Page
       wide
       title={t('tabs.metrics')}
-      subtitle={scope === scopes[0] ? undefined : scope.label}
+      subtitle={scope.label}
+      right={
+        <ScopePicker scopes={scopes} value={scope} onChange={setScopeKey} />
+      }
       action={
         isAdmin ? {label: t('editor.new'), onPress: addMetric} : undefined
       }
       toolbar={
-        <PeriodBar value={when} onChange={setWhen} shown={query.data}>
-          <ScopePicker scopes={scopes} value={scope} onChange={setScopeKey} />
-        </PeriodBar>
+        <PeriodBar value={when} onChange={setWhen} shown={query.data} />
       }>
       <Freshness query={query} />
       {!ranked && (

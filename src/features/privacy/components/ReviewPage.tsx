@@ -38,7 +38,6 @@ export function ReviewPage({request}: {request: DeletionRequest}) {
             <Button
               fill
               variant="danger"
-              icon="eraser"
               label={t('review.erase')}
               onPress={erase}
             />

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useRecords} from '@core/hooks';
 import {SetupGuide, WaitingWork} from '@features/institution';
 import {SyncBadge, SyncNotices} from '@features/sync';
-import {EmptyState, Page} from '@shared/components';
+import {EmptyState, GroupLabel, Page} from '@shared/components';
 import type {Product} from '@vereda/domain/records/product';
 import {ProductCard} from '../components/products/ProductCard';
 import {ProductSheet} from '../components/products/ProductSheet';
@@ -40,6 +40,7 @@ export function TemplatesScreen() {
           action={create}
         />
       )}
+      {products.length > 0 && <GroupLabel title={t('product.list')} />}
       {[...products].sort(activeFirst).map(product => (
         <ProductCard
           key={product.id}

@@ -14,6 +14,7 @@ import {readTyped} from '@vereda/domain/forms/typing';
 import {compareDecimals} from '@vereda/domain/numbers/decimal';
 import type {MoneyFormat} from '@vereda/domain/numbers/format';
 import {fieldSchema, type Field} from '@vereda/domain/records/formTemplate';
+import {comparisonsOf} from '@vereda/domain/conditions/comparisons';
 import {
   blankField,
   limitKind,
@@ -102,6 +103,9 @@ export function readField(
     min: min?.error,
     max: max?.error,
     formula: problem && t(`formula.${problem}`),
+    showIf: comparisonsOf(draft.showIf).every(each => each.key)
+      ? undefined
+      : t('problems.bad_condition'),
   };
   // Placed last, this field is the one blamed for whatever it repeats.
   const sections = [{key: '', title: '', fields: [...others, field]}];

@@ -162,7 +162,7 @@ export const metrics = {
     new: 'New metric',
     edit: 'Edit metric',
     name: 'Name',
-    nameExample: 'Such as “Average approved amount”',
+    nameExample: 'Such as Average amount',
     source: 'Source',
     aggregate: 'Calculation',
     sumOf: 'Sum of',

@@ -11,6 +11,7 @@ export const templates = {
   fieldCount_one: '1 field',
   fieldCount_other: '{{count}} fields',
   product: {
+    list: 'Products',
     new: 'New product',
     edit: 'Edit product',
     save: 'Save product',

@@ -124,7 +124,7 @@ export const institution: Translation<typeof english> = {
     needsTimeZone: 'Elige una ciudad que tenga tu misma hora.',
     amounts: 'Montos',
     currency: 'Código de moneda',
-    currencyExample: 'Por ejemplo, COP, MXN o USD',
+    currencyExample: 'Ej.: COP, MXN o USD',
     needsCurrency: 'Escribe tres letras, como COP, MXN o USD.',
     decimals: 'Decimales',
     numberFormat: 'Formato de números',

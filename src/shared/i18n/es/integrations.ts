@@ -49,7 +49,7 @@ export const integrations: Translation<typeof english> = {
   form: {
     new: 'Nuevo webhook',
     edit: 'Editar webhook',
-    namePlaceholder: 'Por ejemplo, Centro de atención',
+    namePlaceholder: 'Ej.: Centro de atención',
     address: 'Dirección',
     needsAddress:
       'Escribe una dirección como https://example.com/vereda. Debe usar https, sin usuario ni contraseña.',
@@ -148,7 +148,7 @@ export const integrations: Translation<typeof english> = {
     new: 'Nueva clave de API',
     create: 'Crear clave',
     created: 'Clave creada',
-    namePlaceholder: 'Por ejemplo, Tablero de gerencia',
+    namePlaceholder: 'Ej.: Tablero de gerencia',
     nameHelp: 'Crea una clave para cada sistema.',
     terms: {
       reads: {

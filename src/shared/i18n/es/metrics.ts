@@ -170,7 +170,7 @@ export const metrics: Translation<typeof english> = {
     new: 'Nueva métrica',
     edit: 'Editar métrica',
     name: 'Nombre',
-    nameExample: 'Por ejemplo, Monto promedio',
+    nameExample: 'Ej.: Monto promedio',
     source: 'Fuente',
     aggregate: 'Cálculo',
     sumOf: 'Suma de',

@@ -46,7 +46,7 @@ export const people: Translation<typeof english> = {
     sent: 'Invitación enviada',
     resend: 'Reenviar invitación',
     waiting: 'Aún no acepta la invitación.',
-    validUntil: 'Aún no la acepta. El código vence el {{date}}.',
+    validUntil: 'Aún no acepta la invitación. El código vence el {{date}}.',
     void: 'El código de la invitación ya no sirve. Envía uno nuevo.',
   },
   activity: {

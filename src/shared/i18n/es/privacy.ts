@@ -36,7 +36,7 @@ export const privacy: Translation<typeof english> = {
     title: 'Eliminación de datos',
     action: {
       applicant: 'Pedir la eliminación',
-      user: 'Pedir que borren mis datos',
+      user: 'Pedir la eliminación',
     },
     confirm: {
       applicant: '¿Pedir que se eliminen los datos de {{name}}?',

@@ -14,6 +14,7 @@ export const templates: Translation<typeof english> = {
   fieldCount_one: '1 campo',
   fieldCount_other: '{{count}} campos',
   product: {
+    list: 'Productos',
     new: 'Nuevo producto',
     edit: 'Editar producto',
     save: 'Guardar producto',
@@ -44,7 +45,7 @@ export const templates: Translation<typeof english> = {
     list: 'Versiones del formulario',
     name: 'Versión {{version}}',
     new: 'Nueva versión',
-    copy: 'Copiar a un borrador',
+    copy: 'Crear borrador',
     current: 'Publicada',
     earlier: 'Reemplazada',
     retired: 'Retirada',
@@ -179,7 +180,7 @@ export const templates: Translation<typeof english> = {
     nothingToInsert: 'Agrega primero un campo de número, monto o fecha.',
     yearsSince: 'Años desde: {{name}}',
     unknownField:
-      'Nombra un campo que no está en el formulario. Usa “Insertar un campo”.',
+      'La fórmula nombra un campo que no está en el formulario. Usa “Insertar un campo”.',
     unclearNumber:
       'Hay un número que no se puede leer. Revisa sus separadores.',
     unclearComma:
@@ -273,7 +274,7 @@ export const templates: Translation<typeof english> = {
     bad_formula: 'La fórmula está incompleta o usa un campo de otro tipo.',
     bad_condition:
       'Una condición está incompleta o ya no corresponde a su campo.',
-    missing_reference: 'Usa un campo que no está en el formulario.',
+    missing_reference: 'Depende de un campo que no está en el formulario.',
     cycle: 'Depende de sí mismo, por su fórmula o su condición.',
     meaning_mismatch:
       'Su significado no corresponde. Las opciones de un plazo deben ser números enteros de meses.',

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {FIELD_TYPES, type Section} from '@vereda/domain/records/formTemplate';
+import {MenuSheet} from '@shared/components';
 import type {Editor} from '../../services/editor';
 import {blankField} from '../../services/fieldDraft';
 import {FIELD_ICONS} from '../../services/fieldIcons';
-import {MenuSheet} from '../MenuSheet';
 
 export function FieldTypeSheet({
   editor,

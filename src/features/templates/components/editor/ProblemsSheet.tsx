@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {TemplateProblem} from '@vereda/domain/forms/templateProblems';
+import {MenuSheet} from '@shared/components';
 import type {Editor, EditorSheet} from '../../services/editor';
-import {MenuSheet} from '../MenuSheet';
 
 /** The sheet in which a problem is mended. */
 function sheetFor(

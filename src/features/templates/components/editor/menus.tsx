@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '@shared/components';
+import {MenuSheet, useConfirm} from '@shared/components';
 import {comparisonsOf} from '@vereda/domain/conditions/comparisons';
 import {compileForm} from '@vereda/domain/forms/compile';
 import type {FormContent} from '@vereda/domain/forms/fields';
@@ -13,7 +13,6 @@ import {
   removeSection,
   type Edit,
 } from '../../services/edits';
-import {MenuSheet} from '../MenuSheet';
 
 const MAX_NAME_LENGTH = 200;
 

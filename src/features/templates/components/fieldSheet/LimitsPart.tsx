@@ -15,14 +15,17 @@ export function LimitsPart({
   if (!kind) {
     return null;
   }
+  // Millions need the whole width.
+  const isMoney = draft.type === 'currency';
+  const Pair = isMoney ? Stack : Row;
   return (
-    <Row gap="md" align="flex-start">
+    <Pair gap="md" align="stretch">
       {(['min', 'max'] as const).map(limit => (
-        <Stack key={limit} fill>
+        <Stack key={limit} fill={!isMoney}>
           <TextField
             label={t(`limits.${kind}.${limit}`)}
             error={errors[limit]}
-            prefix={draft.type === 'currency' ? currency : undefined}
+            prefix={isMoney ? currency : undefined}
             keyboardType={
               kind === 'value' ? 'numbers-and-punctuation' : 'number-pad'
             }
@@ -31,6 +34,6 @@ export function LimitsPart({
           />
         </Stack>
       ))}
-    </Row>
+    </Pair>
   );
 }

@@ -1,6 +1,8 @@
 import {View} from 'react-native';
-import {SettingsRow, Sheet, type Action} from '@shared/components';
 import type {Tone} from '@shared/constants/theme';
+import type {Action} from '../buttons/Button';
+import {SettingsRow} from '../cards/SettingsGroup';
+import {Sheet} from './Sheet';
 
 interface MenuSheetProps {
   title: string;
