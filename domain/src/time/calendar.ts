@@ -17,7 +17,6 @@ function wallClock(at: string | number, timeZone: string) {
 const onCalendar = (day: string) => moment.utc(day, DAY_FORMAT, 'en');
 
 export const timeZones = () => moment.tz.names();
-export const ownTimeZone = () => moment.tz.guess();
 export const isTimeZone = (name: string) => moment.tz.zone(name) !== null;
 
 /** The calendar day on which an instant falls in a zone. */

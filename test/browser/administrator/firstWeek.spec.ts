@@ -1,9 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import {hashPassword} from '@vereda/server/accounts/passwords';
 import {createUser} from '@vereda/server/accounts/users';
-import {startBackend} from '../../../dev/backend';
-import {dropDatabase, siblingDatabaseUrl} from '../../../dev/database';
 import {startWebhookReceiver} from '../../../dev/standIns/webhookReceiver';
+import {withBackend} from '../../../dev/withBackend';
 import {codeMailedTo} from '../../support/mailedCodes';
 import {choosePassword, NEW_PASSWORD, seeTab} from '../accounts/steps';
 import {
@@ -28,24 +26,19 @@ const FOUNDER = {email: 'marta@lender.example', password: NEW_PASSWORD};
 
 const test = base.extend<{receiver}>({
   /** Nothing but the first administrator. */
-  async lender({}, provide) {
-    const databaseUrl = siblingDatabaseUrl(
-      `vereda_test_${randomUUID().slice(0, 8)}`,
-    );
-    const backend = await startBackend({databaseUrl});
-    const passwordHash = await hashPassword(FOUNDER.password);
-    await backend.server.services.write(tx =>
-      createUser(tx, {
-        role: 'admin',
-        name: 'Marta Ibarra',
-        email: FOUNDER.email,
-        passwordHash,
-      }),
-    );
-    await provide(backend);
-    await backend.stop();
-    await dropDatabase(databaseUrl);
-  },
+  lender: ({}, provide) =>
+    withBackend(async backend => {
+      const passwordHash = await hashPassword(FOUNDER.password);
+      await backend.server.services.write(tx =>
+        createUser(tx, {
+          role: 'admin',
+          name: 'Marta Ibarra',
+          email: FOUNDER.email,
+          passwordHash,
+        }),
+      );
+      await provide(backend);
+    }),
 
   async receiver({lender}, provide) {
     const receiver = await startWebhookReceiver(lender.certificate);
@@ -85,7 +78,7 @@ test('a first administrator is led from an empty database through a first week',
 
   await follow(office, 'Set your time zone and currency', async () => {
     await office.press('Save');
-    await office.see('Enter three letters');
+    await office.see('Correct the 5 marked fields.');
     await office.fill('Institution name', 'Crédito Guayacán');
     await office.press(starting('Time zone'));
     await office.fill('Search', 'bogotá');

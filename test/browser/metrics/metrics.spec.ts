@@ -1,14 +1,6 @@
-import {expect, test, type Phone} from '../support';
+import {expect, test} from '../support';
+import {choose} from '../templates/builder';
 import {cardOf, decideApplications} from './steps';
-
-async function choose(phone: Phone, field: string, option: string) {
-  await phone.press(new RegExp(`^${field}(,|$)`));
-  await phone.page
-    .getByRole('dialog')
-    .getByRole('radio', {name: new RegExp(`^${option}`)})
-    .click();
-  await expect(phone.page.getByRole('dialog')).toBeHidden();
-}
 
 test('an administrator builds “average approved amount, target 2,000”, and a supervisor sees it charted', async ({
   lender,

@@ -1,12 +1,8 @@
 import {aRequest} from '../../security/support/requests';
 import {NAME, openFromList, syncNow} from '../applications/steps';
-import {expect, test, type Phone} from '../support';
+import {openLink} from '../integrations/steps';
+import {expect, test} from '../support';
 import {choose, starting} from '../templates/builder';
-
-async function openFromInstitution(phone: Phone, link: string) {
-  await phone.openTab('Institution');
-  await phone.press(starting(link));
-}
 
 test('an applicant asks with no signal, the administrator erases, and the agent sees it', async ({
   lender,
@@ -27,7 +23,7 @@ test('an applicant asks with no signal, the administrator erases, and the agent 
   await agent.see('An administrator has yet to decide.');
 
   const admin = await openPhone(lender.admin);
-  await openFromInstitution(admin, 'Deletion requests');
+  await openLink(admin, 'Deletion requests');
   await admin.seeNo(NAME);
   await admin.press(/Through Ana Trujillo/);
   await admin.see(NAME);
@@ -57,7 +53,7 @@ test('a colleague reads why their request was rejected, a reason first typed wit
   await agent.see('An administrator has yet to decide.');
 
   const admin = await openPhone(lender.admin);
-  await openFromInstitution(admin, 'Deletion requests');
+  await openLink(admin, 'Deletion requests');
   await admin.press(starting('Ana Trujillo'));
   await admin.press('Reject');
   await admin.press('Reject request');
@@ -81,7 +77,7 @@ test('the administrator finds someone by ID number, and the audit log tells of i
   await lender.submit(await lender.publishForm(), {status: 'draft'});
   const [{idNumber}] = await lender.agent.download('applicant');
   const admin = await openPhone(lender.admin);
-  await openFromInstitution(admin, 'Deletion requests');
+  await openLink(admin, 'Deletion requests');
   await admin.press('New request');
   await admin.fill('ID number', idNumber.slice(1));
   await admin.press('Search');
@@ -95,7 +91,7 @@ test('the administrator finds someone by ID number, and the audit log tells of i
   expect(await lender.agent.download('applicant')).toEqual([]);
 
   await admin.reload();
-  await openFromInstitution(admin, 'Audit log');
+  await openLink(admin, 'Audit log');
   await admin.see('Applicant erased');
   await admin.expectAccessible();
   await admin.press('Data access');
@@ -113,7 +109,7 @@ test('the last administrator is told why they cannot be erased', async ({
 }) => {
   await admin.save('deletionRequest', aRequest(admin, 'user', admin));
   const phone = await openPhone(admin);
-  await openFromInstitution(phone, 'Deletion requests');
+  await openLink(phone, 'Deletion requests');
   await phone.press(starting(admin.name));
   await phone.press('Erase data');
   await phone.press('Erase for good');

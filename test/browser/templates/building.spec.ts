@@ -249,3 +249,23 @@ test('a long form is drawn as it is scrolled, and its last field can be edited',
   await saveSheet(phone, 'Save field');
   await expect(phone.text('Last question')).toBeInViewport();
 });
+
+test('a product that becomes another type gives up its core product and automatic approval', async ({
+  lender,
+  openPhone,
+}) => {
+  const {productId} = await lender.publishForm({
+    product: {autoApproveUpTo: '500'},
+  });
+  const stored = () => lender.admin.find('product', productId);
+  const phone = await openPhone(lender.admin);
+  await phone.press(/^Business loan/);
+  await phone.press('Edit product');
+  await choose(phone, 'Type', 'Savings');
+  await saveSheet(phone, 'Save product');
+
+  await expect
+    .poll(stored)
+    .toMatchObject({type: 'savings', coreProductCode: ''});
+  expect(await stored()).not.toHaveProperty('autoApproveUpTo');
+});

@@ -39,7 +39,13 @@ export function InstitutionLinks() {
   const {t} = useTranslation('institution');
   const navigation = useNavigation();
   const format = useFormat();
-  const {timeZone, currency, numberFormat, shiftCutoff} = useInstitution();
+  const {
+    timeZone,
+    currency,
+    numberFormat,
+    shiftCutoff,
+    unchosen = [],
+  } = useInstitution();
   const requests = useOpenRequestCount();
   const current = {
     zone: zoneOption(timeZone).label,
@@ -48,15 +54,23 @@ export function InstitutionLinks() {
     time: format.clock(shiftCutoff),
   };
 
+  const isUnset = (route: string) =>
+    (route === 'InstitutionRegion' && unchosen.includes('timeZone')) ||
+    (route === 'ConsentWording' && unchosen.includes('consentText'));
+
   return GROUPS.map(({name, tone, links}) => (
     <SettingsGroup key={name} title={t(`hub.${name}`)}>
       {links.map(({route, icon}) => (
         <SettingsRow
           key={route}
           icon={icon}
-          tone={tone}
+          tone={isUnset(route) ? 'warning' : tone}
           label={t(`links.${route}.label`)}
-          help={t(`links.${route}.help`, current)}
+          help={
+            isUnset(route)
+              ? t('hub.unchosen')
+              : t(`links.${route}.help`, current)
+          }
           right={
             route === 'DeletionRequests' &&
             requests > 0 && (

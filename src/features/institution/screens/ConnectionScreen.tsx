@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useInstitution, useServerCommand, useWorkspace} from '@core/hooks';
 import {Banner, Button, useConfirm} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
+import {useForm} from '@shared/hooks/useForm';
 import type {ScreenProps} from '@shared/types/navigation';
 import {
   removeConnection,
@@ -13,7 +14,6 @@ import {ConnectionFields} from '../components/ConnectionFields';
 import {ConnectionTest} from '../components/ConnectionTest';
 import {EditPage} from '../components/EditPage';
 import {useConnections} from '../hooks/useCore';
-import {useForm} from '@shared/hooks/useForm';
 import {readConnection, typeConnection} from '../services/connectionForm';
 
 export function ConnectionScreen({route}: ScreenProps<'CoreConnection'>) {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useInstitution} from '@core/hooks';
 import {Banner, Card, TextField} from '@shared/components';
+import {readWith, useForm} from '@shared/hooks/useForm';
 import {institutionSchema} from '@vereda/domain/records/institution';
 import {SettingsPage} from '../components/SettingsPage';
-import {readWith, useForm} from '@shared/hooks/useForm';
 
 const consentSchema = institutionSchema.pick({consentText: true});
 

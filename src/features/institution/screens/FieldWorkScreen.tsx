@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {useInstitution} from '@core/hooks';
 import {Card, SelectField, TextField, useConfirm} from '@shared/components';
 import {useFormat} from '@shared/format';
+import {readWith, useForm} from '@shared/hooks/useForm';
 import {
   institutionSchema,
   type Institution,
 } from '@vereda/domain/records/institution';
 import {SettingsPage} from '../components/SettingsPage';
-import {readWith, useForm} from '@shared/hooks/useForm';
 import {wholeNumber} from '../services/wholeNumber';
 
 const fieldWorkSchema = institutionSchema.pick({

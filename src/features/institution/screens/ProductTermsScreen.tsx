@@ -12,6 +12,7 @@ import {
 } from '@shared/components';
 import {useFormat} from '@shared/format';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
+import {useForm} from '@shared/hooks/useForm';
 import type {ScreenProps} from '@shared/types/navigation';
 import {connectionFor} from '@vereda/domain/coreBanking/connection';
 import type {Product} from '@vereda/domain/records/product';
@@ -19,7 +20,6 @@ import {CoreProductField, TypedCodeField} from '../components/CoreProductField';
 import {EditPage} from '../components/EditPage';
 import {RateCard} from '../components/RateCard';
 import {useConnections} from '../hooks/useCore';
-import {useForm} from '@shared/hooks/useForm';
 import {readTerms, typeTerms} from '../services/termsForm';
 
 function TermsForm({product}: {product: Product}) {

@@ -20,10 +20,7 @@ import {SettingsPage} from '../components/SettingsPage';
 import {readRegion, typeRegion} from '../services/regionForm';
 import {zoneOptions} from '../services/zones';
 
-const asOption = <Value extends string>(value: Value) => ({
-  value,
-  label: value,
-});
+const asOption = (value: string) => ({value, label: value});
 const DECIMALS = ['0', '1', '2', '3'].map(asOption);
 const FORMATS = NUMBER_FORMATS.map(asOption);
 
@@ -35,7 +32,12 @@ export function RegionScreen() {
   const institution = useInstitution();
   const hasForms = useRecords('formTemplate').length > 0;
   const form = useForm(typeRegion(institution), readRegion);
-  const {typed, change} = form;
+  const {typed} = form;
+
+  function choice(name: keyof typeof typed, ifMissing: string) {
+    const {value, error, onChangeText} = form.text(name, ifMissing);
+    return {value, error, onChange: onChangeText};
+  }
 
   const confirmCurrency = ({
     currency = institution.currency,
@@ -73,14 +75,8 @@ export function RegionScreen() {
           ]
             .filter(Boolean)
             .join('\n')}
-          error={
-            form.errorCount > 0 && !typed.timeZone
-              ? t('region.needsTimeZone')
-              : undefined
-          }
           options={zoneOptions(typed.timeZone)}
-          value={typed.timeZone}
-          onChange={timeZone => change({timeZone})}
+          {...choice('timeZone', t('region.needsTimeZone'))}
         />
       </Card>
       <Card gap="lg" title={t('region.amounts')}>
@@ -94,14 +90,12 @@ export function RegionScreen() {
         <SelectField
           label={t('region.decimals')}
           options={DECIMALS}
-          value={typed.currencyDecimals}
-          onChange={currencyDecimals => change({currencyDecimals})}
+          {...choice('currencyDecimals', t('region.needsDecimals'))}
         />
         <SelectField
           label={t('region.numberFormat')}
           options={FORMATS}
-          value={typed.numberFormat}
-          onChange={numberFormat => change({numberFormat})}
+          {...choice('numberFormat', t('region.needsFormat'))}
         />
         {form.value && (
           <DetailRow

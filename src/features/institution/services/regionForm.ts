@@ -4,7 +4,6 @@ import {
   institutionSchema,
   type Institution,
 } from '@vereda/domain/records/institution';
-import {suggestedZone} from './zones';
 
 const regionSchema = institutionSchema.pick({
   name: true,
@@ -16,13 +15,15 @@ const regionSchema = institutionSchema.pick({
 
 /** A default that nobody chose is not offered, so it cannot be saved by oversight. */
 export function typeRegion({unchosen = [], ...stored}: Institution) {
-  const isNew = unchosen.includes('timeZone');
+  const hasZone = !unchosen.includes('timeZone');
+  const ifMoneyChosen = (value: string | number) =>
+    unchosen.includes('currency') ? '' : String(value);
   return {
-    name: isNew && stored.name === NEW_INSTITUTION.name ? '' : stored.name,
-    timeZone: isNew ? suggestedZone() : stored.timeZone,
-    currency: unchosen.includes('currency') ? '' : stored.currency,
-    currencyDecimals: String(stored.currencyDecimals),
-    numberFormat: stored.numberFormat,
+    name: hasZone || stored.name !== NEW_INSTITUTION.name ? stored.name : '',
+    timeZone: hasZone ? stored.timeZone : '',
+    currency: ifMoneyChosen(stored.currency),
+    currencyDecimals: ifMoneyChosen(stored.currencyDecimals),
+    numberFormat: ifMoneyChosen(stored.numberFormat),
   };
 }
 
@@ -30,5 +31,5 @@ export const readRegion = (typed: ReturnType<typeof typeRegion>) =>
   readWith(regionSchema, {
     ...typed,
     currency: typed.currency.trim().toUpperCase(),
-    currencyDecimals: Number(typed.currencyDecimals),
+    currencyDecimals: parseInt(typed.currencyDecimals, 10),
   });

@@ -1,4 +1,4 @@
-import {ownTimeZone, timeZones} from '@vereda/domain/time/calendar';
+import {timeZones} from '@vereda/domain/time/calendar';
 
 /** Places, without the database's old aliases such as "US/Central". */
 const PLACE =
@@ -18,9 +18,3 @@ export const zoneOptions = (chosen: string) =>
   timeZones()
     .filter(zone => PLACE.test(zone) || zone === 'UTC' || zone === chosen)
     .map(zoneOption);
-
-/** The phone's own zone if it is a place, and otherwise nothing. */
-export function suggestedZone() {
-  const zone = ownTimeZone();
-  return PLACE.test(zone) ? zone : '';
-}

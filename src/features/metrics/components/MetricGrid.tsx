@@ -10,7 +10,8 @@ import {spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import {useMetricName} from '@shared/hooks/useMetricName';
 import {useDefinitions} from '../hooks/useFigures';
-import {MetricCard, MetricFiguresView} from './MetricCard';
+import {MetricCard} from './MetricCard';
+import {MetricFiguresView} from './MetricFiguresView';
 
 interface MetricGridProps {
   report: Report | undefined;

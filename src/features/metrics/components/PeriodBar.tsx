@@ -2,14 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {periodAround, type Days} from '@vereda/domain/metrics/periods';
 import type {Selection} from '@vereda/domain/metrics/wire';
-import {
-  addPeriods,
-  dayOf,
-  PERIODS,
-  type Period,
-} from '@vereda/domain/time/calendar';
-import {MINUTE_MS} from '@vereda/domain/time/units';
-import {useInstitution, useNow} from '@core/hooks';
+import {addPeriods, PERIODS, type Period} from '@vereda/domain/time/calendar';
+import {useToday} from '@features/visits';
 import {
   AppText,
   IconButton,
@@ -31,7 +25,7 @@ interface PeriodBarProps {
 export function PeriodBar({value, onChange, shown}: PeriodBarProps) {
   const {t} = useTranslation('metrics');
   const {daysText, periodText} = useDaysText();
-  const today = dayOf(useNow(MINUTE_MS), useInstitution().timeZone);
+  const today = useToday();
   const {period} = value;
   const days = shown?.days ?? periodAround(value.day ?? today, period);
 

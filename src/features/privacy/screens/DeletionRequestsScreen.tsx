@@ -12,6 +12,11 @@ export function DeletionRequestsScreen({
   const {sync} = useWorkspace();
   const requests = useRequests();
   const longestWaiting = requests.filter(({closedAt}) => !closedAt).reverse();
+  const add = {
+    icon: 'plus',
+    label: t('new.title'),
+    onPress: () => navigation.navigate('NewDeletionRequest'),
+  } as const;
 
   return (
     <ListPage
@@ -28,16 +33,13 @@ export function DeletionRequestsScreen({
         />
       )}
       onRefresh={() => sync.syncNow()}
-      action={{
-        icon: 'plus',
-        label: t('new.title'),
-        onPress: () => navigation.navigate('NewDeletionRequest'),
-      }}
+      action={requests.length > 0 ? add : undefined}
       empty={
         <EmptyState
           icon="eraser"
           title={t('inbox.empty')}
           message={t('inbox.emptyHint')}
+          action={add}
         />
       }
     />

@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import {useInstitution, useNow} from '@core/hooks';
+import {useInstitution} from '@core/hooks';
+import {useToday} from '@features/visits';
 import {FormPage, useFormStore, type AttachmentsPort} from '@features/forms';
 import {EmptyState, useToast} from '@shared/components';
 import {fieldsOf, type FormContent} from '@vereda/domain/forms/fields';
-import {dayOf} from '@vereda/domain/time/calendar';
-import {HOUR_MS} from '@vereda/domain/time/units';
 
 // The page around the preview has kept clear of the screen's edges already.
 const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
@@ -24,7 +23,7 @@ export function FormPreview({content}: {content: FormContent}) {
   const {t} = useTranslation('templates');
   const toast = useToast();
   const institution = useInstitution();
-  const today = dayOf(useNow(HOUR_MS), institution.timeZone);
+  const today = useToday();
   const [attachments] = useState(unsavedAttachments);
   const form = useFormStore({
     template: content,

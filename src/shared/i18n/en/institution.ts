@@ -11,7 +11,7 @@ export const institution = {
     steps: {
       region: {
         title: 'Set your time zone and currency',
-        why: 'Every day and amount is read in them, and changing them later converts nothing.',
+        why: 'Every date and amount depends on them, and a later change converts nothing.',
       },
       consent: {
         title: 'Word the consent',
@@ -73,6 +73,7 @@ export const institution = {
     rate: '{{percent}}% a year',
     noConnection: 'Needs a connection',
     noCode: 'Needs its core product',
+    unchosen: 'Not set yet',
     noRate: 'No rate',
     upTo: 'Up to {{amount}}',
     requests_one: '1 deletion request to decide',
@@ -126,7 +127,9 @@ export const institution = {
     currencyExample: 'Such as COP, MXN or USD',
     needsCurrency: 'Enter three letters, such as COP, MXN or USD.',
     decimals: 'Decimal places',
+    needsDecimals: 'Choose how many: 0 if you use no cents.',
     numberFormat: 'Number format',
+    needsFormat: 'Choose how your agents write numbers.',
     example: 'Shown as',
     confirmTitle: 'Change the currency to {{currency}}?',
     confirmMessage:

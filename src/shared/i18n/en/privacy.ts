@@ -59,7 +59,7 @@ export const privacy = {
     closed: 'Closed',
     empty: 'No requests',
     emptyHint:
-      'Requests from the field arrive here. When someone asks at the office, add theirs with +.',
+      'Requests from the field arrive here. When someone asks at the office, add theirs.',
   },
   new: {
     title: 'New request',

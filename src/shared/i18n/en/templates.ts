@@ -18,6 +18,7 @@ export const templates = {
     name: 'Name',
     needsName: 'Give the product a name.',
     type: 'Type',
+    retyped: 'You will need to choose its core product and terms again.',
     terms: 'Core product and terms',
     noCode: 'No core product',
     active: 'Offered to agents',

@@ -12,7 +12,7 @@ export const institution: Translation<typeof english> = {
     steps: {
       region: {
         title: 'Elige la zona horaria y la moneda',
-        why: 'Con ellas se leen todos los días y los montos. Cambiarlas después no convierte nada.',
+        why: 'De ellas dependen las fechas y los montos. Si las cambias después, nada se convierte.',
       },
       consent: {
         title: 'Redacta el consentimiento',
@@ -74,6 +74,7 @@ export const institution: Translation<typeof english> = {
     rate: '{{percent}}% anual',
     noConnection: 'Falta la conexión',
     noCode: 'Falta el producto del core',
+    unchosen: 'Sin definir',
     noRate: 'Sin tasa',
     upTo: 'Hasta {{amount}}',
     requests_one: '1 petición de eliminación por decidir',
@@ -127,7 +128,9 @@ export const institution: Translation<typeof english> = {
     currencyExample: 'Ej.: COP, MXN o USD',
     needsCurrency: 'Escribe tres letras, como COP, MXN o USD.',
     decimals: 'Decimales',
+    needsDecimals: 'Elige cuántos. Si no usas centavos, 0.',
     numberFormat: 'Formato de números',
+    needsFormat: 'Elige cómo escriben los números tus asesores.',
     example: 'Se ve así',
     confirmTitle: '¿Cambiar la moneda a {{currency}}?',
     confirmMessage:

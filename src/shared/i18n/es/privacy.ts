@@ -65,7 +65,7 @@ export const privacy: Translation<typeof english> = {
     closed: 'Cerradas',
     empty: 'No hay peticiones',
     emptyHint:
-      'Aquí llegan las que se hacen en campo. Si alguien lo pide en la oficina, agrega la suya con +.',
+      'Aquí llegan las que se hacen en campo. Si alguien lo pide en la oficina, regístrala tú.',
   },
   new: {
     title: 'Nueva petición',

@@ -21,6 +21,8 @@ export const templates: Translation<typeof english> = {
     name: 'Nombre',
     needsName: 'Ponle un nombre al producto.',
     type: 'Tipo',
+    retyped:
+      'Tendrás que elegir de nuevo su producto del core y sus condiciones.',
     terms: 'Producto y condiciones',
     noCode: 'Sin producto del core',
     active: 'Disponible para los asesores',

@@ -5,7 +5,8 @@ import {AppText, GroupLabel, LoadingState} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
 import type {MetricEditor} from '../../hooks/useMetricEditor';
 import {usePreview} from '../../hooks/usePreview';
-import {MetricCard, MetricFiguresView} from '../MetricCard';
+import {MetricCard} from '../MetricCard';
+import {MetricFiguresView} from '../MetricFiguresView';
 
 function LiveFigures({definition}: {definition: MetricDefinition}) {
   const errorText = useErrorText();

@@ -18,6 +18,13 @@ const NEW_PRODUCT = {
   revision: 0,
 } as const;
 
+/** A core's code for a loan may be its code for some savings account too. */
+const NO_TERMS = {
+  coreProductCode: '',
+  rate: undefined,
+  autoApproveUpTo: undefined,
+};
+
 interface ProductSheetProps {
   product?: Product;
   onSaved?: (productId: string) => void;
@@ -32,11 +39,13 @@ export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
     Partial<Product>
   >(() => ({}));
   const edited = {...(product ?? NEW_PRODUCT), ...draft};
+  const isRetyped = product && edited.type !== product.type;
   const name = edited.name.trim();
 
   function save() {
     revealErrors();
-    const id = name && saveProduct({...edited, name});
+    const id =
+      name && saveProduct({...edited, ...(isRetyped && NO_TERMS), name});
     if (id) {
       onClose();
       onSaved?.(id);
@@ -59,6 +68,7 @@ export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
       />
       <SelectField
         label={t('product.type')}
+        help={isRetyped ? t('product.retyped') : undefined}
         options={PRODUCT_TYPES.map(value => ({
           value,
           label: t(`productTypes.${value}`),
