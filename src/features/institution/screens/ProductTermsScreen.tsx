@@ -4,8 +4,7 @@ import {useInstitution, useRecord, useWorkspace} from '@core/hooks';
 import {
   Button,
   Card,
-  EmptyState,
-  Page,
+  GonePage,
   SelectField,
   SwitchRow,
   TextField,
@@ -125,8 +124,6 @@ export function ProductTermsScreen({route}: ScreenProps<'ProductTerms'>) {
   return product ? (
     <TermsForm product={product} />
   ) : (
-    <Page title={t('terms.title')}>
-      <EmptyState icon="file-o" tone="neutral" title={t('terms.gone')} />
-    </Page>
+    <GonePage header={t('terms.title')} icon="file-o" title={t('terms.gone')} />
   );
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecord, useUser} from '@core/hooks';
-import {EmptyState, LoadingState, Page} from '@shared/components';
+import {EmptyState, GonePage, LoadingState, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {Freshness} from '../components/Freshness';
 import {MetricGrid} from '../components/MetricGrid';
@@ -20,9 +20,11 @@ export function AgentMetricsScreen({route}: ScreenProps<'AgentMetrics'>) {
 
   if (!agent || agent.erased) {
     return (
-      <Page title={t('tabs.metrics')}>
-        <EmptyState icon="user-o" tone="neutral" title={t('agent.gone')} />
-      </Page>
+      <GonePage
+        header={t('tabs.metrics')}
+        icon="user-o"
+        title={t('agent.gone')}
+      />
     );
   }
   return (

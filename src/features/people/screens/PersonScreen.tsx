@@ -5,7 +5,7 @@ import {
   Banner,
   Button,
   Card,
-  EmptyState,
+  GonePage,
   Page,
   PersonCard,
 } from '@shared/components';
@@ -24,13 +24,11 @@ export function PersonScreen({navigation, route}: ScreenProps<'Person'>) {
 
   if (!user || user.erased) {
     return (
-      <Page title={t('person')}>
-        <EmptyState
-          icon="user-times"
-          tone="neutral"
-          title={errorText(user ? 'erased' : 'not_found')}
-        />
-      </Page>
+      <GonePage
+        header={t('person')}
+        icon="user-times"
+        title={errorText(user ? 'erased' : 'not_found')}
+      />
     );
   }
   return (

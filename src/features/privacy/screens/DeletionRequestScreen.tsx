@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useRecord} from '@core/hooks';
-import {Banner, EmptyState, Page} from '@shared/components';
+import {Banner, GonePage, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {Outcome} from '../components/Outcome';
 import {RequestFacts} from '../components/RequestFacts';
@@ -13,9 +13,11 @@ export function DeletionRequestScreen({route}: ScreenProps<'DeletionRequest'>) {
 
   if (!request) {
     return (
-      <Page title={t('review.title')}>
-        <EmptyState icon="eraser" tone="neutral" title={t('review.gone')} />
-      </Page>
+      <GonePage
+        header={t('review.title')}
+        icon="eraser"
+        title={t('review.gone')}
+      />
     );
   }
   if (request.status === 'open') {

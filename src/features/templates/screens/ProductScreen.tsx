@@ -7,7 +7,7 @@ import type {ScreenProps} from '@shared/types/navigation';
 import type {FormContent} from '@vereda/domain/forms/fields';
 import {currentVersion, versionsOf} from '@vereda/domain/forms/versions';
 import type {Product} from '@vereda/domain/records/product';
-import {GonePage} from '../components/GonePage';
+import {TemplateGone} from '../components/TemplateGone';
 import {ProductConflictPage} from '../components/products/ProductConflictPage';
 import {ProductDetails} from '../components/products/ProductDetails';
 import {ProductSheet} from '../components/products/ProductSheet';
@@ -79,5 +79,5 @@ function ProductPage({product}: {product: Product}) {
 
 export function ProductScreen({route}: ScreenProps<'Product'>) {
   const product = useRecord('product', route.params.id);
-  return product ? <ProductPage product={product} /> : <GonePage />;
+  return product ? <ProductPage product={product} /> : <TemplateGone />;
 }

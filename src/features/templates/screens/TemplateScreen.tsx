@@ -6,7 +6,7 @@ import type {FormTemplate} from '@vereda/domain/records/formTemplate';
 import type {Product} from '@vereda/domain/records/product';
 import {DraftEditor} from '../components/editor/DraftEditor';
 import {EditorSheets} from '../components/editor/EditorSheets';
-import {GonePage} from '../components/GonePage';
+import {TemplateGone} from '../components/TemplateGone';
 import {VersionView} from '../components/VersionView';
 import {useEditor} from '../hooks/useEditor';
 
@@ -27,7 +27,7 @@ function OpenTemplate({template, product, isGone}: OpenTemplateProps) {
   return (
     <>
       {isGone ? (
-        <GonePage />
+        <TemplateGone />
       ) : template.status === 'draft' ? (
         <DraftEditor
           {...shown}
@@ -52,6 +52,6 @@ export function TemplateScreen({route}: ScreenProps<'TemplateEditor'>) {
   return lastSeen && product ? (
     <OpenTemplate template={lastSeen} product={product} isGone={!stored} />
   ) : (
-    <GonePage />
+    <TemplateGone />
   );
 }

@@ -136,7 +136,7 @@ export const metrics: Translation<typeof english> = {
       description: 'Por el día en que se enviaron. Los borradores no cuentan.',
     },
     appointments: {
-      label: 'Citas',
+      label: 'Visitas',
       description: 'Por el día para el que se agendaron.',
     },
     pings: {
