@@ -56,7 +56,7 @@ describe('a client other than the app', () => {
     const born = `${new Date().getFullYear() - 10}-01-01`;
     await expect(
       lender.submit(template, {answers: {born}}),
-    ).rejects.toMatchObject({message: 'born: too_young'});
+    ).rejects.toMatchObject({message: 'born: too_young (limit 18)'});
   });
 
   it('may filter a metric by nothing, and is shown what a filter looks like', async () => {

@@ -55,7 +55,13 @@ function checkedContents(
   if (problems.length > 0) {
     return new Refusal(
       'invalid_answers',
-      problems.map(problem => `${problem.key}: ${problem.code}`).join('; '),
+      problems
+        .map(({key, code, limit}) =>
+          limit === undefined
+            ? `${key}: ${code}`
+            : `${key}: ${code} (limit ${limit})`,
+        )
+        .join('; '),
     );
   }
   const {submitLat, submitLng} = sent;
