@@ -39,7 +39,7 @@ export function receive(
 ) {
   const {records} = context;
   const before = records.entry(entity, theirs.id);
-  if (wasRestored && before && !before.item) {
+  if (before && !before.item && (wasRestored || before.isWithdrawn)) {
     sendBack(context, before, theirs);
   }
   const entry = records.entry(entity, theirs.id);

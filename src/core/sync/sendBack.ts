@@ -3,7 +3,7 @@ import type {Application} from '@vereda/domain/records/application';
 import type {Appointment} from '@vereda/domain/records/appointment';
 import {isOlderEdit, type EditStamps} from '@vereda/domain/sync/edits';
 import {ENTITIES, type AnyRecord} from '@vereda/domain/sync/entities';
-import type {Entry} from '../records/entry';
+import {applicantIdOf, type Entry} from '../records/entry';
 import type {SyncContext} from './context';
 
 const OWNER_FIELDS = ['agentId', 'createdBy', 'authorId', 'userId'] as const;
@@ -13,11 +13,9 @@ function isOwnWork({user}: SyncContext, {entity, record}: Entry) {
   const owners = record as Partial<
     Record<(typeof OWNER_FIELDS)[number], string>
   >;
-  const isOwner = OWNER_FIELDS.every(field => (owners[field] ?? id) === id);
-  // An agent's work needs its applicant, whoever created them.
   return (
     ENTITIES[entity].writers.includes(role) &&
-    (isOwner || (entity === 'applicant' && role === 'agent'))
+    OWNER_FIELDS.every(field => (owners[field] ?? id) === id)
   );
 }
 
@@ -81,9 +79,10 @@ export function sendBack(
 ) {
   const {entity, id, record: ours} = entry;
   if (entity === 'appointment' && context.user().role === 'supervisor') {
-    return assignAgain(context, ours as Appointment, theirs as Appointment);
+    assignAgain(context, ours as Appointment, theirs as Appointment);
   }
-  if (!ours || !isOwnWork(context, entry)) {
+  const isOwnEdit = (ours as EditStamps)?.edit?.phone === context.vault.id;
+  if (!ours || !(isOwnWork(context, entry) || (theirs && isOwnEdit))) {
     return;
   }
   if ('answers' in ours && isAccepted(ours.status)) {
@@ -94,5 +93,14 @@ export function sendBack(
     lacksCheckIn(theirs, ours)
   ) {
     context.records.enqueue(entity, id, ours);
+  }
+}
+
+/** The last resort, since the server gives an applicant to whoever sends them first. */
+export function sendAnothersApplicant({records}: SyncContext, waiting: Entry) {
+  const id = applicantIdOf(waiting);
+  const applicant = id ? records.entry('applicant', id) : undefined;
+  if (applicant?.isWithdrawn && !applicant.item) {
+    records.enqueue('applicant', applicant.id, applicant.record);
   }
 }

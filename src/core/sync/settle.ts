@@ -3,8 +3,9 @@ import type {Page, SyncResult} from '@vereda/domain/wire/sync';
 import type {ProblemCode} from '../Fault';
 import {applicantIdOf, type Entry, type QueueItem} from '../records/entry';
 import type {SyncContext} from './context';
-import {afterFailure, isDefinite} from './delivery';
+import {afterFailure, isDefinite, needsAttention} from './delivery';
 import {forgetApplicant} from './forget';
+import {sendAnothersApplicant} from './sendBack';
 
 /** Undefined when the record was edited again while this item was in flight. */
 function entryOf({records}: SyncContext, sent: QueueItem) {
@@ -93,5 +94,8 @@ export function settle(
     });
   } else {
     backOff(context, sent, code ?? 'bad_reply');
+    if (code === 'missing_parent' && needsAttention(sent)) {
+      sendAnothersApplicant(context, entry);
+    }
   }
 }

@@ -1,4 +1,3 @@
-import {MINUTE_MS} from '@vereda/domain/time/units';
 import {publishTemplate} from '@vereda/domain/forms/wire';
 import {isOnOffer} from '@features/applicants/services/standing';
 import {reassignVisits} from '@features/supervision/services/reassignment';
@@ -145,16 +144,18 @@ describe('after the server is restored from a backup', () => {
       await phone.syncNow();
       const visit = phone.records.get('appointment', id);
       phone.records.save('appointment', {...visit, status: 'completed'});
+      phone.records.save('applicant', {...applicant, phone: '300'});
       const application = anApplication(agent, applicant, template);
       await until('approved', phone.records.save('application', application));
 
       await formerPhone.syncNow();
 
       await goBack();
-      await formerPhone.syncNow();
-      await phone.syncNow();
-      await office.syncNow();
-      await phone.wait(MINUTE_MS);
+      for (const each of [phone, formerPhone, phone, office, phone]) {
+        await each.syncNow();
+      }
+      expect([formerPhone.unsent, office.unsent]).toEqual([[], []]);
+      expect((await agent.find('applicant', applicant.id)).phone).toBe('300');
       expect(await agent.find('appointment', id)).toMatchObject({
         status: 'completed',
         checkIn: {flags: expect.any(Array)},
@@ -163,4 +164,24 @@ describe('after the server is restored from a backup', () => {
       expect([accountsOf(application).length, phone.unsent]).toEqual([1, []]);
     },
   );
+
+  it('an agent sends another’s applicant once it is clear that nobody else will', async () => {
+    const goBack = await backUp();
+    const {supervisor} = lender;
+    const applicant = await supervisor.save(
+      'applicant',
+      anApplicant(supervisor),
+    );
+    const {id} = await supervisor.save(
+      'appointment',
+      anAppointment(agent, applicant),
+    );
+    await phone.syncNow();
+
+    await goBack();
+    for (let tries = 0; tries < 10; tries++) {
+      await phone.syncNow();
+    }
+    expect(await agent.find('appointment', id)).toBeDefined();
+  });
 });
