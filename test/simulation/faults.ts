@@ -1,4 +1,8 @@
 import {DAY_MS, MINUTE_MS, SECOND_MS} from '@vereda/domain/time/units';
+import {MAX_PAGE_SIZE} from '@vereda/domain/wire/sync';
+import {endSessions} from '@vereda/server/accounts/sessions';
+import {signInClient} from '../../dev/apiClient';
+import {erase} from '../security/support/requests';
 import type {World} from './World';
 
 const lose = () => Promise.reject(new Error('Lost on the way'));
@@ -24,9 +28,56 @@ export function stormyLink(world: World) {
         body: Buffer.from('<html>Top up</html>'),
       }),
     ],
+    [
+      1,
+      async () => ({
+        status: 403,
+        redirected: true,
+        body: Buffer.from('{"code": "user_deactivated", "message": ""}'),
+      }),
+    ],
   ];
-  return (_request, deliver) =>
-    world.isStormy ? world.pickWeighted(fates)(deliver) : deliver();
+  return (request, deliver) => {
+    if (!world.isStormy || request.url.endsWith('/auth/login')) {
+      return deliver();
+    }
+    shrinkPage(request, world.pick([3, 10, MAX_PAGE_SIZE]));
+    return world.pickWeighted(fates)(deliver);
+  };
+}
+
+/** Makes a download take several calls, so that faults can fall between them. */
+function shrinkPage(request, limit: number) {
+  request.url = request.url.replace(/limit=\d+/, `limit=${limit}`);
+  if (request.url.endsWith('/sync')) {
+    request.body = JSON.stringify({...JSON.parse(request.body), limit});
+  }
+}
+
+function damageCursor(_world: World, {phone}) {
+  const sealed = phone.disk.stores
+    .get(phone.workspace.vault.id)
+    .get('download');
+  sealed?.fill(0);
+  phone.kill();
+}
+
+async function revokeTokens({lender, holders}: World, {user}) {
+  await lender.server.services.write(tx => endSessions(tx, user.id));
+  const client = await signInClient(lender, user.email, user.password);
+  holders
+    .filter(holder => holder.user === user)
+    .forEach(holder => (holder.user = client));
+}
+
+async function eraseApplicant(world: World, {phone}) {
+  const sent = world.pick(
+    phone.records.entries('applicant').filter(({item}) => !item),
+  );
+  if (sent && !world.erased.has(sent.id)) {
+    await erase(world.lender.admin, 'applicant', sent);
+    world.erased.add(sent.id);
+  }
 }
 
 function killSoon(world: World, {phone}) {
@@ -62,6 +113,9 @@ export const FAULTS = [
   [10, (world, {phone}) => (phone.isDiskFull = world.below(3) === 0)],
   [6, skewClock],
   [10, failNextCoreCall],
+  [3, damageCursor],
+  [2, revokeTokens],
+  [3, eraseApplicant],
   [
     1,
     (world, {phone}) => world.lender.restartServer(() => phone.wait(MINUTE_MS)),

@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import {isDecided} from '@vereda/domain/applications/status';
 import type {World} from './World';
 
 const ENTITIES = [
@@ -36,13 +37,33 @@ function expectOnlyOwnWork({phone: {records}, user}) {
   ).toEqual([]);
 }
 
-function expectNothingLost({
-  agents,
-  supervisor,
-  applications,
-  visits,
-  notes,
-}: World) {
+/** Nothing is stored in the clear, and no file outlasts its use. */
+function expectCleanStorage({phone}) {
+  expect(phone.rawStorage().includes('Cuéllar')).toBe(false);
+  const needed = phone.records
+    .all('application')
+    .filter(({status}) => !isDecided(status))
+    .flatMap(({attachments}) => attachments.map(({id}) => id));
+  const files = [...phone.disk.folders.values()].flatMap(folder => [
+    ...folder.keys(),
+  ]);
+  expect(needed).toEqual(expect.arrayContaining(files));
+}
+
+/** Holds at every step: no pull or reply takes a phone back to before its own last save. */
+export function expectSavesShown(world: World, {phone, user}) {
+  const saved = [...world.applications.values()].filter(
+    ({id, agentId}) => agentId === user.id && !world.isErased(id),
+  );
+  expect(
+    saved.map(({id}) => phone.records.get('application', id)?.answers),
+  ).toEqual(saved.map(({answers}) => answers));
+}
+
+function expectNothingLost(world: World) {
+  const {agents, supervisor, applications, visits, notes, isErased} = world;
+  const unerased = ledger =>
+    new Map([...ledger].filter(([id]) => !isErased(id)));
   const contentOf = ({id, answers, status}) => ({
     id,
     answers,
@@ -50,24 +71,43 @@ function expectNothingLost({
   });
   const held = agents.flatMap(({phone}) => phone.records.all('application'));
   expect(byId(held.map(contentOf))).toEqual(
-    byId([...applications.values()].map(contentOf)),
+    byId([...unerased(applications).values()].map(contentOf)),
   );
 
   const {records} = supervisor.phone;
   expect(
     new Map(records.all('appointment').map(({id, agentId}) => [id, agentId])),
-  ).toEqual(visits);
-  expect(new Set(records.all('note').map(({id}) => id))).toEqual(notes);
+  ).toEqual(unerased(visits));
+  expect(
+    new Map(records.all('applicant').map(({id, phone}) => [id, phone])),
+  ).toEqual(unerased(world.numbers));
+  expect(new Set(records.all('note').map(({id}) => id))).toEqual(
+    new Set([...notes].filter(id => !isErased(id))),
+  );
+  const hasLostConfirmation = ({id, status}) =>
+    world.confirmed.has(id) && !world.moved.has(id) && status !== 'confirmed';
+  expect(records.all('appointment').filter(hasLostConfirmation)).toEqual([]);
 }
 
-function expectOneAccountEach({lender: {core}, applications, photos}: World) {
+function expectOneAccountEach({
+  lender: {core},
+  applications,
+  photos,
+  isErased,
+}: World) {
   const firstOf = id =>
     applications.get(id).replaces ? firstOf(applications.get(id).replaces) : id;
-  const accounts = core.accounts.filter(({applicationId}) =>
+  const booked = core.accounts.filter(({applicationId}) =>
     applications.has(applicationId),
   );
+  expect(
+    new Set(booked.map(({applicationId}) => firstOf(applicationId))).size,
+  ).toBe(booked.length);
+
+  const accounts = booked.filter(({applicationId}) => !isErased(applicationId));
   const submitted = [...applications.values()].filter(
-    ({status, replaces}) => status !== 'draft' && !replaces,
+    ({id, status, replaces}) =>
+      status !== 'draft' && !replaces && !isErased(id),
   );
   expect(
     accounts.map(({applicationId}) => firstOf(applicationId)).sort(),
@@ -88,8 +128,9 @@ function expectOneAccountEach({lender: {core}, applications, photos}: World) {
 }
 
 export async function expectPromisesKept(world: World) {
-  for (const person of world.people) {
+  for (const person of world.holders) {
     await expectPhoneToAgree(person);
+    expectCleanStorage(person);
   }
   world.agents.forEach(expectOnlyOwnWork);
   expectNothingLost(world);

@@ -6,11 +6,11 @@ import {eventually} from '../support/eventually';
 import {startLender, type Lender} from '../support/lender';
 import {AMOUNT_FIELD} from '../support/records';
 import {FAULTS, stormyLink} from './faults';
-import {expectPromisesKept} from './promises';
+import {expectPromisesKept, expectSavesShown} from './promises';
 import {isRetryable, retry, WORK} from './work';
 import {World} from './World';
 
-const STEPS = 160;
+const STEPS = 180;
 
 // A seed fixes every choice, though not how real requests interleave.
 const [FIRST_SEED, LAST_SEED = FIRST_SEED] = (
@@ -37,17 +37,24 @@ beforeAll(async () => {
 });
 afterAll(() => lender.stop());
 
+const isUp = phone => phone.isRunning && phone.workspace;
+const isExpired = phone => phone.workspace.credentials.needsOnlineSignIn;
+
 async function step(world: World) {
-  const person = world.pick([...world.people, ...world.agents]);
+  const person = world.pick([...world.holders, ...world.agents]);
   const {phone, user} = person;
-  if (!phone.isRunning || !phone.workspace) {
+  if (!isUp(phone)) {
     return phone.launch();
   }
+  const doesWork = person !== world.spare;
+  if (doesWork) {
+    expectSavesShown(world, person);
+  }
+  const act = isExpired(phone)
+    ? () => phone.signIn(user)
+    : world.pickWeighted(doesWork && world.below(2) ? WORK[user.role] : FAULTS);
   try {
-    await world.pickWeighted(world.below(2) ? WORK[user.role] : FAULTS)(
-      world,
-      person,
-    );
+    await act(world, person);
   } catch (error) {
     if (codeOf(error) !== 'storage_full') {
       throw error;
@@ -58,25 +65,25 @@ async function step(world: World) {
 
 async function heal(world: World) {
   world.isStormy = false;
-  for (const {phone} of world.people) {
+  for (const {phone} of world.holders) {
     Object.assign(phone, {isDiskFull: false, beforeWrite: () => {}});
-    await (phone.isRunning && phone.workspace
-      ? phone.settle()
-      : phone.launch());
+    await (isUp(phone) ? phone.settle() : phone.launch());
     await phone.setSignal(true);
   }
   await eventually(async () => {
     await Promise.all(world.held.splice(0).map(release => release()));
     let isQuiet = true;
-    for (const person of world.people) {
-      const {phone} = person;
+    for (const person of world.holders) {
+      const {phone, user} = person;
       await phone.wait(SECOND_MS);
       await phone.syncNow();
+      if (isExpired(phone)) {
+        await phone.signIn(user);
+      }
       const applications = phone.records.all('application');
-      const failed =
-        person === world.supervisor
-          ? []
-          : applications.filter(held => isRetryable(held, phone));
+      const failed = world.agents.includes(person)
+        ? applications.filter(held => isRetryable(held, phone))
+        : [];
       failed.forEach(application => retry(world, person, application));
       isQuiet &&=
         phone.unsent.every(({delivery}) => delivery.isRefused) &&
@@ -84,7 +91,8 @@ async function heal(world: World) {
     }
     return isQuiet;
   });
-  await Promise.all(world.people.map(({phone}) => phone.syncNow()));
+  // A cold start, so that the promises are about what is stored.
+  await Promise.all(world.holders.map(({phone}) => phone.launch()));
 }
 
 it.each(SEEDS)(

@@ -11,8 +11,9 @@ import {
 import type {World} from './World';
 
 /** A save counts only if the app lived to show it as saved. */
-function save(phone, entity, record, remember = _saved => {}) {
+function save(world: World, phone, entity, record, remember = _saved => {}) {
   const saved = phone.records.save(entity, record);
+  world.applicantOf.set(saved.id, saved.applicantId ?? saved.id);
   if (phone.isRunning) {
     remember(saved);
   }
@@ -20,14 +21,19 @@ function save(phone, entity, record, remember = _saved => {}) {
 }
 
 const saveApplication = (world: World, phone, application) =>
-  save(phone, 'application', application, saved =>
+  save(world, phone, 'application', application, saved =>
     world.applications.set(saved.id, saved),
+  );
+
+const saveApplicant = (world: World, phone, applicant) =>
+  save(world, phone, 'applicant', applicant, saved =>
+    world.numbers.set(saved.id, saved.phone),
   );
 
 function someApplicant(world: World, {phone, user}) {
   const known =
     world.below(3) === 0 && world.pick(phone.records.all('applicant'));
-  return known || save(phone, 'applicant', anApplicant(user));
+  return known || saveApplicant(world, phone, anApplicant(user));
 }
 
 /** An action on one of the phone's records, if it has one that fits. */
@@ -52,6 +58,16 @@ export const retry = (world: World, {phone}, failed) =>
     status: 'queued',
     attempt: failed.attempt + 1,
   });
+
+const editApplicant = onSome(
+  'applicant',
+  ({createdBy}, phone) => createdBy === phone.workspace.user().id,
+  (world, {phone}, applicant) =>
+    saveApplicant(world, phone, {
+      ...applicant,
+      phone: String(world.below(1e9)),
+    }),
+);
 
 const startDraft = (world: World, person) =>
   saveApplication(
@@ -116,17 +132,20 @@ const submitCopy = onSome(
 function scheduleVisit(world: World, person) {
   const agent = person === world.supervisor ? world.pick(world.agents) : person;
   const visit = anAppointment(agent.user, someApplicant(world, person));
-  save(person.phone, 'appointment', visit, () =>
+  save(world, person.phone, 'appointment', visit, () =>
     world.visits.set(visit.id, visit.agentId),
   );
 }
 
-const confirmVisit = onVisit((_world, {phone}, visit) =>
-  save(phone, 'appointment', {...visit, status: 'confirmed'}),
+const confirmVisit = onVisit((world, {phone}, visit) =>
+  save(world, phone, 'appointment', {...visit, status: 'confirmed'}, () =>
+    world.confirmed.add(visit.id),
+  ),
 );
 
 const reassignVisit = onVisit((world, {phone}, {id}) => {
   const agentId = world.pick(world.agents).user.id;
+  world.moved.add(id);
   reassignVisits(phone.workspace, [id], agentId);
   if (phone.isRunning) {
     world.visits.set(id, agentId);
@@ -146,7 +165,7 @@ const noteOn = subjectType =>
         text: 'Call first',
         createdAt: phone.workspace.clock.stamp(),
       };
-      save(phone, 'note', note, () => world.notes.add(note.id));
+      save(world, phone, 'note', note, () => world.notes.add(note.id));
     },
   );
 
@@ -161,10 +180,12 @@ export const WORK = {
     [1, submitCopy],
     [1, scheduleVisit],
     [2, confirmVisit],
+    [1, editApplicant],
   ],
   supervisor: [
     [1, scheduleVisit],
     [2, reassignVisit],
+    [1, editApplicant],
     [1, noteOn('appointment')],
     [1, noteOn('application')],
   ],
