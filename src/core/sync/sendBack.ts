@@ -13,19 +13,23 @@ function isOwnWork({user}: SyncContext, {entity, record}: Entry) {
   const owners = record as Partial<
     Record<(typeof OWNER_FIELDS)[number], string>
   >;
-  return (
-    ENTITIES[entity].writers.includes(role) &&
-    OWNER_FIELDS.every(field => (owners[field] ?? id) === id)
-  );
+  // A former agent's applications wait in the queue, with their photos.
+  const mayQueue =
+    entity === 'application' || ENTITIES[entity].writers.includes(role);
+  return mayQueue && OWNER_FIELDS.every(field => (owners[field] ?? id) === id);
 }
 
 /** Whether its copy or its original went ahead instead, so that submitting it could book twice. */
-const hasGivenWay = ({records}: SyncContext, ours: Application) =>
-  ours.replacedBy ||
-  wasNeedless(ours) ||
-  records
-    .all('application')
-    .some(copy => copy.replaces === ours.id && copy.status === 'queued');
+function hasGivenWay({records}: SyncContext, ours: Application) {
+  const hasStopped = ours.status === 'error' || ours.status === 'declined';
+  const isItsUnsentCopy = ({replaces, status}: Application) =>
+    replaces === ours.id && status === 'queued';
+  return (
+    ours.replacedBy ||
+    wasNeedless(ours) ||
+    (hasStopped && records.all('application').some(isItsUnsentCopy))
+  );
+}
 
 function sendBackApplication(
   context: SyncContext,

@@ -62,7 +62,7 @@ export class SealedFiles {
     needed.forEach(id => this.release(id));
     const now = this.device.clock.now();
     const unneeded = [...this.writtenAt].filter(
-      ([id, at]) => !needed.has(id) && now - at > SPARED_FOR_MS,
+      ([id, at]) => !needed.has(id) && Math.abs(now - at) > SPARED_FOR_MS,
     );
     await Promise.all(unneeded.map(([id]) => this.remove(id)));
   }

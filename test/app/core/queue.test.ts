@@ -244,6 +244,15 @@ describe('the corrected clock', () => {
   );
 });
 
+it('purges an unused photo that was taken while the clock was ahead', async () => {
+  phone.clockErrorMs = 365 * DAY_MS;
+  const {attachments, files} = phone.workspace;
+  const {id} = await attachments.add(randomUUID(), 'photo', aJpeg());
+  phone.clockErrorMs = 0;
+  await phone.syncNow();
+  expect(files.has(id)).toBe(false);
+});
+
 it('sends no more of a photo once its agent has signed out', async () => {
   phone.link = async ({url}, deliver) => {
     if (url.endsWith('/attachments') && phone.workspace) {

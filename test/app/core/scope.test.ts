@@ -84,24 +84,30 @@ it('forgets the positions that a supervisor had kept of an agent who changes tea
   expect(readKeptReply(vault, path)).toBeUndefined();
 });
 
-it('keeps a promoted agent’s work and photos, and sends them once they are an agent again', async () => {
-  phone.link = ({url}, deliver) =>
-    url.endsWith('/attachments') ? Promise.reject() : deliver();
-  await capture(phone, template, {}, {id: aJpeg()});
-  await phone.settle();
-  await phone.setSignal(false);
-  phone.link = (_request, deliver) => deliver();
-  await capture(phone, template, {}, {id: aJpeg()});
+it.each(['supervisor', 'admin'])(
+  'keeps the work and photos of an agent made %s, and sends them once they are an agent again',
+  async role => {
+    phone.link = ({url}, deliver) =>
+      url.endsWith('/attachments') ? Promise.reject() : deliver();
+    await capture(phone, template, {}, {id: aJpeg()});
+    await phone.settle();
+    await phone.setSignal(false);
+    phone.link = (_request, deliver) => deliver();
+    await capture(phone, template, {}, {id: aJpeg()});
 
-  await change(agent, {role: 'supervisor'});
-  await phone.setSignal(true);
-  expect(phone.unsent).toMatchObject(
-    Array(2).fill({delivery: {lastError: 'forbidden'}}),
-  );
-  await change(agent, {role: 'agent'});
-  await phone.syncNow();
-  expect(phone.unsent).toEqual([]);
-});
+    await change(agent, {role});
+    await phone.setSignal(true);
+    expect(phone.unsent.filter(({files}) => files.length > 0)).toMatchObject(
+      Array(2).fill({delivery: {lastError: 'forbidden'}}),
+    );
+    await change(agent, {role: 'agent'});
+    await phone.syncNow();
+    expect(phone.unsent).toEqual([]);
+    expect(await agent.download('application')).toMatchObject(
+      Array(2).fill({attachments: [{remoteKey: expect.any(String)}]}),
+    );
+  },
+);
 
 it('tells an agent whose edit came after their other phone had submitted the draft', async () => {
   const draft = await capture(phone, template, {status: 'draft'});
