@@ -1,6 +1,7 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {awaitsDecision} from '@vereda/domain/applications/status';
 import {SECOND_MS} from '@vereda/domain/time/units';
+import {createLog} from '@vereda/server/platform/log';
 import {codeOf} from '@core/Fault';
 import {eventually} from '../support/eventually';
 import {startLender, type Lender} from '../support/lender';
@@ -26,7 +27,11 @@ const SEEDS = Array.from(
 let lender: Lender;
 let template;
 beforeAll(async () => {
-  lender = await startLender();
+  // Erasure receipts are logged at any level, and would bury the errors.
+  const log = createLog('error', {
+    write: line => line.includes('"receipts"') || process.stderr.write(line),
+  });
+  lender = await startLender({ports: {log}});
   await lender.connectCore();
   const photos = ['front', 'back'].map(key => ({
     key,
