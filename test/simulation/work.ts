@@ -118,7 +118,7 @@ const deleteDraft = onDraft((world, {phone}, {id}) => {
 
 const submitCopy = onSome(
   'application',
-  isRetryable,
+  (application, phone) => standingOf(phone.records, application).mayCopy,
   (world, {phone, user}, failed) =>
     saveApplication(
       world,
