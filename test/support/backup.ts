@@ -5,10 +5,14 @@ import {createDatabaseIfMissing, dropDatabase} from '../../dev/database';
 const run = promisify(execFile);
 
 /** The whole database as SQL. */
-export async function dump(databaseUrl: string) {
-  const {stdout} = await run('pg_dump', ['--no-owner', databaseUrl], {
-    maxBuffer: Infinity,
-  });
+export async function dump(databaseUrl: string, ...options: string[]) {
+  const {stdout} = await run(
+    'pg_dump',
+    ['--no-owner', ...options, databaseUrl],
+    {
+      maxBuffer: Infinity,
+    },
+  );
   return stdout;
 }
 
