@@ -48,19 +48,17 @@ export function RoleTabs() {
   const {role} = useUser();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      {TABS_OF[role]
-        .filter(name => name in SIGNED_IN_SCREENS)
-        .map(name => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            component={SIGNED_IN_SCREENS[name] as ComponentType}
-            options={{
-              title: t(`tabs.${TABS[name].label}`),
-              tabBarIcon: TABS[name].icon,
-            }}
-          />
-        ))}
+      {TABS_OF[role].map(name => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={SIGNED_IN_SCREENS[name] as ComponentType}
+          options={{
+            title: t(`tabs.${TABS[name].label}`),
+            tabBarIcon: TABS[name].icon,
+          }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

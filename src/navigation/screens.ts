@@ -1,4 +1,5 @@
 import {accountsScreens} from '@features/accounts';
+import {applicantsScreens} from '@features/applicants';
 import {applicationsScreens} from '@features/applications';
 import {appointmentsScreens} from '@features/appointments';
 import {auditScreens} from '@features/audit';
@@ -18,8 +19,9 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {RouteParams, Screens} from '@shared/types/navigation';
 
-export const SIGNED_IN_SCREENS: Screens = {
+export const SIGNED_IN_SCREENS = {
   ...todayScreens,
+  ...applicantsScreens,
   ...applicationsScreens,
   ...appointmentsScreens,
   ...routeScreens,

@@ -1,11 +1,9 @@
-import {applicantsScreens} from '@features/applicants';
 import type {Screens} from '@shared/types/navigation';
 import {ApplicationScreen} from './screens/ApplicationScreen';
 import {ApplicationsScreen} from './screens/ApplicationsScreen';
 import {NewApplicationScreen} from './screens/NewApplicationScreen';
 
 export const applicationsScreens = {
-  ...applicantsScreens,
   Applications: ApplicationsScreen,
   NewApplication: NewApplicationScreen,
   ApplicationForm: ApplicationScreen,
