@@ -6,6 +6,5 @@ import {NewApplicationScreen} from './screens/NewApplicationScreen';
 export const applicationsScreens = {
   Applications: ApplicationsScreen,
   NewApplication: NewApplicationScreen,
-  ApplicationForm: ApplicationScreen,
-  ApplicationDetail: ApplicationScreen,
+  Application: ApplicationScreen,
 } satisfies Screens;

@@ -26,8 +26,7 @@ export interface Routes extends Record<TabName, undefined> {
   AcceptInvitation: {email?: string};
   Sync: undefined;
   NewApplication: {productId?: string; applicantId?: string} | undefined;
-  ApplicationForm: {id: string};
-  ApplicationDetail: {id: string};
+  Application: {id: string};
   /** A supervisor names the agent. */
   NewAppointment:
     {day?: string; applicantId?: string; agentId?: string} | undefined;

@@ -4,15 +4,16 @@ import type {Application} from '@vereda/domain/records/application';
 /** Goes back to an application that is already open, since two forms would overwrite each other. */
 export function useOpenApplication() {
   const navigation = useNavigation();
-  return ({id, status}: Application) => {
-    const screen = status === 'draft' ? 'ApplicationForm' : 'ApplicationDetail';
+  return ({id}: Application) => {
     const depth = [...(navigation.getState()?.routes ?? [])]
       .reverse()
       .findIndex(({params}) => params && 'id' in params && params.id === id);
     // The second tap of a double tap finds its screen already covered.
     if (navigation.isFocused()) {
       navigation.dispatch(
-        depth > 0 ? StackActions.pop(depth) : StackActions.push(screen, {id}),
+        depth > 0
+          ? StackActions.pop(depth)
+          : StackActions.push('Application', {id}),
       );
     }
   };

@@ -5,10 +5,8 @@ import type {ScreenProps} from '@shared/types/navigation';
 import {ApplicationDetail} from '../components/ApplicationDetail';
 import {DraftPage} from '../components/DraftPage';
 
-/** A draft is a form and anything later is not, whichever route led here and however it changes. */
-export function ApplicationScreen({
-  route,
-}: ScreenProps<'ApplicationForm'> | ScreenProps<'ApplicationDetail'>) {
+/** A draft's form, which turns into the detail once it is submitted. */
+export function ApplicationScreen({route}: ScreenProps<'Application'>) {
   const {t} = useTranslation('applications');
   const {sync} = useWorkspace();
   const {id} = route.params;

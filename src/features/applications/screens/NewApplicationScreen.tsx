@@ -69,7 +69,7 @@ export function NewApplicationScreen({
         const consenting = recordConsent(workspace, applicant, consentText);
         const {id} = startDraft(workspace, consenting, template);
         allowLeaving();
-        navigation.replace('ApplicationForm', {id});
+        navigation.replace('Application', {id});
       });
     }
   }

@@ -24,7 +24,7 @@ export function useNextSteps(insight: Insight, dayShown?: string): Action[] {
   });
   const openApplication = (id: string) => ({
     label: t('steps.openApplication'),
-    onPress: () => navigate('ApplicationDetail', {id}),
+    onPress: () => navigate('Application', {id}),
   });
 
   switch (insight.kind) {

@@ -28,6 +28,18 @@ const ICONS: Partial<Record<Entity, IconName>> = {
   shift: 'location-arrow',
 };
 
+const SCREENS: Partial<
+  Record<
+    Entity,
+    'Application' | 'AppointmentDetail' | 'TemplateEditor' | 'Product'
+  >
+> = {
+  application: 'Application',
+  appointment: 'AppointmentDetail',
+  formTemplate: 'TemplateEditor',
+  product: 'Product',
+};
+
 const sumOf = (numbers: number[]) =>
   numbers.reduce((sum, number) => sum + number, 0);
 
@@ -61,22 +73,7 @@ export function UnsentCard({work}: {work: UnsentWork}) {
     : tone === 'error'
       ? 'failing'
       : 'waiting';
-  const screens: Partial<
-    Record<
-      Entity,
-      | 'ApplicationForm'
-      | 'ApplicationDetail'
-      | 'AppointmentDetail'
-      | 'TemplateEditor'
-      | 'Product'
-    >
-  > = {
-    application: isDraft ? 'ApplicationForm' : 'ApplicationDetail',
-    appointment: 'AppointmentDetail',
-    formTemplate: 'TemplateEditor',
-    product: 'Product',
-  };
-  const screen = record && screens[entity];
+  const screen = record && SCREENS[entity];
 
   return (
     <Stack gap="sm">
