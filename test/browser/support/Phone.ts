@@ -195,7 +195,12 @@ export class Phone {
 
 /** Fails on whatever axe finds against WCAG 2.2 AA. */
 export async function expectAccessible(page: Page) {
-  const {violations} = await new AxeBuilder({page}).withTags(WCAG).analyze();
+  const {violations} = await new AxeBuilder({page})
+    .options({resultTypes: ['violations']})
+    .withTags(WCAG)
+    // Else it opens another page for each run, which only frames of other origins need.
+    .setLegacyMode()
+    .analyze();
   expect(
     violations.flatMap(({id, nodes}) =>
       nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
