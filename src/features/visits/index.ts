@@ -2,7 +2,7 @@ export {CheckInFlags} from './components/CheckInFlags';
 export {GapNotice} from './components/GapNotice';
 export {LocationWarning} from './components/LocationWarning';
 export {NextVisitHero} from './components/NextVisitHero';
-export {PinMap} from './components/PinMap';
+export {PinMap, type Pin} from './components/PinMap';
 export {PositionDot} from './components/PositionDot';
 export {StopPin} from './components/StopPin';
 export {TrackingSign} from './components/TrackingSign';

@@ -15,6 +15,9 @@ export function ProductField({value, onChange}: ProductFieldProps) {
     .filter(({id, active}) => active || id === value)
     .map(({id, name}) => ({value: id, label: name}))
     .sort((a, b) => a.label.localeCompare(b.label));
+  if (offered.length === 0) {
+    return null;
+  }
   return (
     <SelectField
       label={t('form.product')}

@@ -37,10 +37,10 @@ export function SignOutSheet({onClose}: {onClose: () => void}) {
         </>
       }>
       {loss ? <Banner tone="warning" message={loss} /> : null}
+      <AppText tone="secondary">{t(`signOut.${state}.message`)}</AppText>
       {isOnShift && (
         <Banner icon="location-arrow" message={t('signOut.endsShift')} />
       )}
-      <AppText tone="secondary">{t(`signOut.${state}.message`)}</AppText>
     </Sheet>
   );
 }

@@ -2,20 +2,20 @@ import {Pressable, StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {AppText, Card} from '@shared/components';
 import {colors, radius, spacing} from '@shared/constants/theme';
-import {usePinLabel} from '../hooks/useAgentMarker';
+import {usePinText} from '../hooks/useAgentMarker';
 import type {Member} from '../hooks/useRoster';
 import {AgentPin} from './AgentPin';
 
 export function TeamAtAGlance({members}: {members: Member[]}) {
   const navigation = useNavigation();
-  const labelOf = usePinLabel();
+  const textOf = usePinText();
   return (
     <Card style={styles.grid}>
       {members.map(member => (
         <Pressable
           key={member.agent.id}
           role="button"
-          aria-label={labelOf(member)}
+          aria-label={textOf(member).label}
           onPress={() =>
             navigation.navigate('AgentDay', {agentId: member.agent.id})
           }

@@ -1,27 +1,31 @@
 import {useTranslation} from 'react-i18next';
-import type {MapMarker} from '@core/device/views';
+import type {Pin} from '@features/visits';
 import {AgentPin} from '../components/AgentPin';
 import type {Member} from './useRoster';
 
-export function usePinLabel() {
+export function usePinText() {
   const {t} = useTranslation('supervision');
-  return ({agent, position, insights}: Member) =>
-    [
-      agent.name,
+  return ({agent, position, insights}: Member) => {
+    const states = [
       position ? t(`freshness.${position.freshness}`) : t('map.noPosition'),
       ...(insights.length > 0 ? [t('team.attention')] : []),
-    ].join(', ');
+    ];
+    return {
+      label: [agent.name, ...states].join(', '),
+      row: {title: agent.name, meta: states.join(' · ')},
+    };
+  };
 }
 
 /** Gives an agent's marker, or none when they have no position. */
 export function useAgentMarker() {
-  const labelOf = usePinLabel();
-  return (member: Member): MapMarker[] => {
+  const textOf = usePinText();
+  return (member: Member): Pin[] => {
     if (!member.position) {
       return [];
     }
     const {lat, lng} = member.position;
     const view = <AgentPin member={member} />;
-    return [{id: member.agent.id, lat, lng, label: labelOf(member), view}];
+    return [{id: member.agent.id, lat, lng, view, ...textOf(member)}];
   };
 }

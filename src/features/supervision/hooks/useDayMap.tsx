@@ -33,6 +33,7 @@ export function useDayMap({agent, member, plan, trail, day}: AgentDay) {
       label: [number, nameOf(visit), t(`appointmentStatus.${visit.status}`)]
         .filter(Boolean)
         .join(', '),
+      row: {title: nameOf(visit), meta: t(`appointmentStatus.${visit.status}`)},
       view: <StopPin number={number} status={visit.status} />,
       onPress: () => navigation.navigate('AppointmentDetail', {id: visit.id}),
     }));

@@ -7,8 +7,17 @@ import {AppText, ListCard, Sheet, Stack} from '@shared/components';
 import {colors, radius, sizes, spacing} from '@shared/constants/theme';
 import {pileUp} from '../services/piles';
 
+export interface Pin extends MapMarker {
+  /** Its row in a list, where its label alone would be too long. */
+  row?: {title: string; meta: string};
+}
+
+interface PinMapProps extends MapProps {
+  markers: Pin[];
+}
+
 /** A map on which a pin that covers others counts them, and opens a list of them all. */
-export function PinMap({markers, ...map}: MapProps) {
+export function PinMap({markers, ...map}: PinMapProps) {
   const {t} = useTranslation('route');
   const {views} = useDevice();
   const [degreesPerPixel, setDegreesPerPixel] = useState(0);
@@ -16,7 +25,12 @@ export function PinMap({markers, ...map}: MapProps) {
   const listed = listedIds.flatMap(id => markers.filter(pin => pin.id === id));
   const close = () => setListedIds([]);
 
-  function toMarker(pile: [MapMarker, ...MapMarker[]]): MapMarker {
+  function open(pin: Pin) {
+    close();
+    pin.onPress?.();
+  }
+
+  function toMarker(pile: [Pin, ...Pin[]]): MapMarker {
     const [top] = pile;
     const count = pile.length - 1;
     if (count === 0) {
@@ -42,8 +56,8 @@ export function PinMap({markers, ...map}: MapProps) {
   if (!views.Map) {
     return null;
   }
-  const pins = markers.filter(({onPress}) => onPress);
-  const dots = markers.filter(({onPress}) => !onPress);
+  const pins = markers.filter(({onPress, row}) => onPress ?? row);
+  const dots = markers.filter(marker => !pins.includes(marker));
   return (
     <>
       <views.Map
@@ -65,10 +79,8 @@ export function PinMap({markers, ...map}: MapProps) {
                 </View>
               }
               title={pin.label}
-              onPress={() => {
-                close();
-                pin.onPress?.();
-              }}
+              {...pin.row}
+              onPress={pin.onPress && (() => open(pin))}
             />
           ))}
         </Stack>

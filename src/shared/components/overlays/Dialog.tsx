@@ -33,32 +33,30 @@ export function Dialog({
             aria-label={title}
             onAccessibilityEscape={cancel}
             style={styles.dialog}>
-            <ScrollView contentContainerStyle={styles.content}>
-              <Stack gap="sm">
-                <AppText role="heading" variant="header" align="center">
-                  {title}
+            <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+              <AppText role="heading" variant="header" align="center">
+                {title}
+              </AppText>
+              {message ? (
+                <AppText tone="secondary" align="center">
+                  {message}
                 </AppText>
-                {message ? (
-                  <AppText tone="secondary" align="center">
-                    {message}
-                  </AppText>
-                ) : null}
-              </Stack>
-              <Stack gap="xs">
-                <Button
-                  label={confirmLabel}
-                  variant={danger ? 'danger' : 'primary'}
-                  onPress={() => onAnswer(true)}
-                />
-                {cancelLabel !== null && (
-                  <Button
-                    label={cancelLabel ?? t('actions.cancel')}
-                    variant="quiet"
-                    onPress={cancel}
-                  />
-                )}
-              </Stack>
+              ) : null}
             </ScrollView>
+            <Stack gap="xs" style={styles.answers}>
+              <Button
+                label={confirmLabel}
+                variant={danger ? 'danger' : 'primary'}
+                onPress={() => onAnswer(true)}
+              />
+              {cancelLabel !== null && (
+                <Button
+                  label={cancelLabel ?? t('actions.cancel')}
+                  variant="quiet"
+                  onPress={cancel}
+                />
+              )}
+            </Stack>
           </View>
         </View>
       </Scrim>
@@ -77,10 +75,12 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: sizes.dialog,
-    maxHeight: '85%',
+    maxHeight: '90%',
+    paddingTop: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  content: {gap: spacing.xl, padding: spacing.xl, paddingBottom: spacing.lg},
+  words: {gap: spacing.sm, paddingHorizontal: spacing.xl},
+  answers: {padding: spacing.xl, paddingBottom: spacing.lg},
 });

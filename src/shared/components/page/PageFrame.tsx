@@ -104,7 +104,7 @@ export function PageFrame({
       </View>
       {footer ? (
         <View style={[styles.footer, {paddingBottom: homeBar}]}>
-          <View style={[column, styles.footerContent]}>{footer}</View>
+          <View style={[styles.column, styles.footerContent]}>{footer}</View>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -55,7 +55,6 @@ export const sync = {
     refused: 'Not accepted',
     tried_one: 'Tried once. Next try at {{time}}.',
     tried_other: 'Tried {{count}} times. Next try at {{time}}.',
-    open: 'Open',
     sendAgain: 'Send again',
     discardTitle: 'Discard this unsent work?',
     discardWithDependents_one:
@@ -71,7 +70,7 @@ export const sync = {
   dismiss: 'Got it',
   notices: {
     visitReassigned:
-      'Your supervisor gave one of your visits to another agent, so it has left your list.',
+      'Your supervisor gave one or more of your visits to another agent.',
     editSuperseded:
       'Someone changed a record after you did, so their version stands.',
     workErased:

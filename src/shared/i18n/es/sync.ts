@@ -59,7 +59,6 @@ export const sync: Translation<typeof english> = {
     refused: 'No se aceptó',
     tried_one: 'Un intento. El próximo es a las {{time}}.',
     tried_other: '{{count}} intentos. El próximo es a las {{time}}.',
-    open: 'Abrir',
     sendAgain: 'Reenviar',
     discardTitle: '¿Descartar este trabajo sin enviar?',
     discardWithDependents_one:
@@ -75,7 +74,7 @@ export const sync: Translation<typeof english> = {
   dismiss: 'Entendido',
   notices: {
     visitReassigned:
-      'Tu supervisor le pasó una de tus visitas a otro asesor, así que salió de tu lista.',
+      'Tu supervisor le pasó una o más de tus visitas a otro asesor.',
     editSuperseded:
       'Alguien cambió un registro después que tú, así que queda su versión.',
     workErased:
