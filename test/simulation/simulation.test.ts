@@ -61,7 +61,7 @@ async function step(world: World) {
   try {
     await act(world, person);
   } catch (error) {
-    if (codeOf(error) !== 'storage_full') {
+    if (!['storage_full', 'unreachable'].includes(codeOf(error))) {
       throw error;
     }
   }

@@ -100,7 +100,8 @@ export async function readPage(
       : writeCursor(db, streams, positions),
   ]);
   return {
-    changes: since ? changes : changes.filter(change => change.op === 'upsert'),
+    // An empty cursor is a phone that starts over. It would send back what it took for lost.
+    changes: changes.filter(({op}) => op === 'upsert' || since !== undefined),
     cursor,
     more: rows.length === limit,
     serverTime: toInstant(clock.now()),
