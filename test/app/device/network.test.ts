@@ -39,6 +39,18 @@ test('bytes travel both ways with a type, and forbid caching', async () => {
   });
 });
 
+test.each([
+  ['long text', 'a'.repeat(2000), 'gzip'],
+  ['short text', '{}', undefined],
+  ['bytes', new Uint8Array(2000), undefined],
+])(
+  '%s is marked for compression only where that helps',
+  async (_, body, encoding) => {
+    await send('/', {body});
+    expect(lastHeaders['content-encoding']).toBe(encoding);
+  },
+);
+
 test("the caller's own type is kept, in any letter case", async () => {
   await send('/', {body: '{}', headers: {'content-type': 'application/json'}});
   expect(lastHeaders['content-type']).toBe('application/json');

@@ -1,5 +1,7 @@
 import type {Network} from '../system';
 
+const WORTH_COMPRESSING = 1024;
+
 // The phone's HTTP client may spell a query differently from how it was asked.
 const withoutQuery = (url: string) => url.split('?')[0];
 
@@ -13,6 +15,13 @@ export function createNetwork(serverUrl: string): Network {
       // Android refuses to send a body that has no type.
       if (request.body !== undefined && !headers.has('Content-Type')) {
         headers.set('Content-Type', 'application/octet-stream');
+      }
+      // This header makes React Native compress a text body itself.
+      if (
+        typeof request.body === 'string' &&
+        request.body.length > WORTH_COMPRESSING
+      ) {
+        headers.set('Content-Encoding', 'gzip');
       }
       const reply = await fetch(url, {
         ...request,
