@@ -1,6 +1,8 @@
 const ESM_ONLY = '@noble|d3-|internmap';
 
 module.exports = {
+  // More would use up PostgreSQL's usual 100 connections.
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
     {

@@ -79,6 +79,15 @@ it('ignores a decision, a reference and an owner that the phone sends', async ()
   });
 });
 
+it('refuses answers past 256 KB', async () => {
+  const answers = Object.fromEntries(
+    Array.from({length: 70}, (_, key) => [key, 'a'.repeat(4000)]),
+  );
+  await expect(
+    lender.submit(template, {status: 'draft', answers}),
+  ).rejects.toMatchObject({code: 'too_large'});
+});
+
 it('shows a draft to its agent alone', async () => {
   const {id} = await lender.submit(template, {status: 'draft', answers: {}});
   expect(await lender.agent.find('application', id)).toBeDefined();

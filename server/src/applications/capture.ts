@@ -13,6 +13,8 @@ import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
 import {sealedForm} from './tables';
 
+const MAX_FORM_BYTES = 256 * 1024;
+
 interface Circumstances {
   agentId: string;
   key: Buffer;
@@ -101,6 +103,10 @@ export function capture(
     return contents;
   }
   const {form, attachments, figures} = contents;
+  const sealed = sealedForm.seal(key, id, form);
+  if (sealed.length > MAX_FORM_BYTES) {
+    return new Refusal('too_large', 'answers: May take 256 KB at most');
+  }
   const timeline: TimelineEntry[] = [{step: 'draft', at: createdAt}];
   if (!isDraft) {
     timeline.push(
@@ -121,7 +127,7 @@ export function capture(
       attempt: sent.attempt,
       replaces: sent.replaces ?? null,
       timeline: JSON.stringify(timeline),
-      sealedForm: sealedForm.seal(key, id, form),
+      sealedForm: sealed,
       amount: figures?.amount ?? null,
       term: figures?.term ?? null,
       numbers: figures?.numbers ?? null,
