@@ -2,7 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useRecord} from '@core/hooks';
-import {Button, FormProblem, IconButton, Page, Row} from '@shared/components';
+import {
+  Button,
+  FormProblem,
+  IconButton,
+  Page,
+  Row,
+  Stack,
+} from '@shared/components';
 import {sizes, spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import type {ScreenProps} from '@shared/types/navigation';
@@ -38,16 +45,10 @@ export function MetricEditorScreen({route}: ScreenProps<'MetricEditor'>) {
         )
       }
       footer={
-        <>
+        <Stack gap="sm" align={isTablet ? 'flex-end' : 'stretch'}>
           <FormProblem mistakes={editor.mistakes} />
-          <Row justify="flex-end">
-            <Button
-              label={t('editor.save')}
-              fill={!isTablet}
-              onPress={editor.save}
-            />
-          </Row>
-        </>
+          <Button label={t('editor.save')} onPress={editor.save} />
+        </Stack>
       }>
       {isTablet ? (
         <Row fill gap="none" align="stretch" style={styles.panes}>

@@ -120,7 +120,7 @@ export const institution = {
     name: 'Institution name',
     timeZone: 'Time zone',
     timeThere: 'Time there now: {{time}}',
-    timeZoneHelp: 'Visits and metrics count days in this zone.',
+    timeZoneHelp: 'Search by city. Visits and metrics count days in this zone.',
     needsTimeZone: 'Choose a city that keeps your time.',
     amounts: 'Amounts',
     currency: 'Currency code',
@@ -222,7 +222,8 @@ export const institution = {
     works: 'The core answered',
     products_one: 'It offers 1 product.',
     products_other: 'It offers {{count}} products.',
-    advice: 'Check what you entered, or pass this on to whoever runs the core.',
+    advice:
+      'Check the address and the credentials, or pass this on to whoever runs the core.',
   },
   failures: {
     title: 'Recent failures',

@@ -173,7 +173,7 @@ export const metrics = {
       'The rate is those that meet this, out of all that are included.',
     target: 'Target',
     agentTarget: 'Target for one agent',
-    agentTargetHelp: 'A team’s target is this times its active agents.',
+    agentTargetHelp: 'For a team, it is multiplied by its active agents.',
     targetPer: 'To reach each',
     better: 'Which is better?',
     changeSourceTitle: 'Change the source?',

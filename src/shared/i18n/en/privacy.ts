@@ -31,7 +31,7 @@ export const privacy = {
   },
   ask: {
     title: 'Data deletion',
-    action: {applicant: 'Request deletion', user: 'Request my deletion'},
+    action: 'Request deletion',
     confirm: {
       applicant: 'Ask to delete {{name}}’s data?',
       user: 'Ask to delete your data?',

@@ -121,7 +121,8 @@ export const institution: Translation<typeof english> = {
     name: 'Nombre de la institución',
     timeZone: 'Zona horaria',
     timeThere: 'Hora local: {{time}}',
-    timeZoneHelp: 'Las visitas y las métricas cuentan los días en esta zona.',
+    timeZoneHelp:
+      'Búscala por ciudad. Las visitas y las métricas cuentan los días en esta zona.',
     needsTimeZone: 'Elige una ciudad que tenga tu misma hora.',
     amounts: 'Montos',
     currency: 'Código de moneda',
@@ -225,7 +226,7 @@ export const institution: Translation<typeof english> = {
     products_one: 'Ofrece 1 producto.',
     products_other: 'Ofrece {{count}} productos.',
     advice:
-      'Revisa lo que escribiste o pásale esto a quien administra el core.',
+      'Revisa la dirección y las credenciales, o pásale esto a quien administra el core.',
   },
   failures: {
     title: 'Fallas recientes',

@@ -34,10 +34,7 @@ export const privacy: Translation<typeof english> = {
   },
   ask: {
     title: 'Eliminación de datos',
-    action: {
-      applicant: 'Pedir la eliminación',
-      user: 'Pedir la eliminación',
-    },
+    action: 'Pedir la eliminación',
     confirm: {
       applicant: '¿Pedir que se eliminen los datos de {{name}}?',
       user: '¿Pedir que se eliminen tus datos?',
