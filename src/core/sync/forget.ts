@@ -1,7 +1,7 @@
 import {ENTITY_NAMES, type Entity} from '@vereda/domain/sync/entities';
 import {applicantIdOf} from '../records/entry';
 import type {SyncContext} from './context';
-import {parentIdsOf} from './parents';
+import {dependentsOf, parentIdsOf} from './parents';
 
 /** What unsent work cannot be shown without. */
 export const KEPT_FOR_UNSENT_WORK: Entity[] = [
@@ -21,7 +21,9 @@ export function forgetApplicant(
   if (about.some(({item}) => item)) {
     notices.add('workErased');
   }
-  for (const {entity, id, record} of about.reverse()) {
+  // A reassignment names only its visit, and would wait for it for ever.
+  const dependents = about.flatMap(entry => dependentsOf(records, entry));
+  for (const {entity, id, record} of [...about, ...dependents].reverse()) {
     records.adopt(entity, id, undefined);
     if (record && 'attachments' in record) {
       record.attachments.forEach(attachment => files.release(attachment.id));
