@@ -143,6 +143,16 @@ describe('a copy', () => {
     });
   });
 
+  it('is taken once, and never refused, when repeats of its request race', async () => {
+    const copy = copyOf(await failedApplication());
+    const results = await Promise.all(
+      Array.from({length: 5}, () => send(copy)),
+    );
+    expect(results.flatMap(({code}) => code ?? [])).toEqual(
+      Array(4).fill('already_submitted'),
+    );
+  });
+
   it('is refused while its original is open or approved', async () => {
     expect(await send(copyOf(await lender.submit(template)))).toMatchObject({
       code: 'wrong_state',

@@ -37,7 +37,8 @@ export function checkReplacing(
   if (original && original.agentId !== agentId) {
     return new Refusal('forbidden');
   }
-  if (original && original.replacedBy) {
+  // A repeat of this request may have just replaced it. Storing the copy then finds that out.
+  if (original && (original.replacedBy ?? sent.id) !== sent.id) {
     return new Refusal('already_replaced');
   }
   if (original && !['draft', 'declined', 'error'].includes(original.status)) {
