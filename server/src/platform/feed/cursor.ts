@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Page} from '@vereda/domain/wire/sync';
 import type {Database} from '../database/connect';
+import {ADMINISTRATORS} from './streams';
 
 // Three digests (of the streams, their first two tokens, all tokens), then a position per stream.
 const CURSOR = /^[\w-]{8}(\.[\w-]{8}){2}(\.\d{1,15}){2,}$/;
@@ -61,6 +62,9 @@ export async function readCursor(
   if (scope === scopeNow && history === historyNow) {
     return {positions};
   }
-  const isOnlyNewScope = scope !== scopeNow && ownHistory === ownHistoryNow;
+  // A new administrator no longer reads their own stream, so it cannot be compared.
+  const isOwnHistoryKept =
+    ownHistory === ownHistoryNow || streams.includes(ADMINISTRATORS);
+  const isOnlyNewScope = scope !== scopeNow && isOwnHistoryKept;
   return {positions: start, reset: isOnlyNewScope ? 'scope' : 'restored'};
 }
