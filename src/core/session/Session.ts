@@ -79,9 +79,8 @@ export class Session {
     });
 
     await this.inTurn(async () => {
-      const vault =
-        (await this.vaults.open(user.id)) ??
-        (await this.vaults.create(user.id));
+      const existing = await this.vaults.open(user.id);
+      const vault = existing ?? (await this.vaults.create(user.id));
       await this.vaults.makeCurrent(user.id);
       const credentials = Credentials.afterSignIn(this.device, vault, {
         user,
@@ -89,7 +88,8 @@ export class Session {
         password: verifier,
       });
       this.idle.restart();
-      await this.enter('open', vault, credentials, page);
+      // A first page has no deletes, so only a new vault can use it.
+      await this.enter('open', vault, credentials, existing ? undefined : page);
     });
   }
 

@@ -59,7 +59,6 @@ export class SyncEngine {
     }));
   }
 
-  /** Sign-in brings a first page, which has no deletes, so only a new vault can use it. */
   start(firstPage?: Page) {
     this.stop();
     const {device, records, vault, notices} = this.context;
@@ -69,7 +68,7 @@ export class SyncEngine {
       this.download.startAfresh('restored');
       vault.isDamaged = false;
     }
-    if (firstPage && !this.download.hasCompleted) {
+    if (firstPage) {
       records.batch(() => this.exchange.receiveFirst(firstPage));
       this.status.setState(this.progress());
     }
