@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {judgeArrival} from '@vereda/domain/applications/arrival';
 import {canMove} from '@vereda/domain/applications/status';
 import {APPLICATION_STATUSES} from '@vereda/domain/records/application';
-import {isOlderEdit} from '@vereda/domain/sync/edits';
+import {isOlderEdit, nextEdit} from '@vereda/domain/sync/edits';
 import {correctStamps} from '@vereda/domain/sync/stamps';
 import {
   addDays,
@@ -52,6 +52,28 @@ it('orders two phones’ edits by time, and one phone’s by count', () => {
     isOlderEdit(early, late('a')),
     isOlderEdit(early, early),
   ]).toEqual([true, false, false]);
+});
+
+it('puts an edit after every edit that it builds on, whatever the clocks say', () => {
+  const turns = fc.array(fc.tuple(fc.constantFrom('a', 'b', 'c'), anyMs), {
+    minLength: 2,
+  });
+  fc.assert(
+    fc.property(turns, steps => {
+      let edit;
+      const [last, ...earlier] = steps
+        .map(([phone, ms]) => ({
+          edit: (edit = nextEdit(phone, edit)),
+          updatedAt: toInstant(ms),
+        }))
+        .reverse();
+      expect(
+        earlier.filter(
+          one => !isOlderEdit(one, last) || isOlderEdit(last, one),
+        ),
+      ).toEqual([]);
+    }),
+  );
 });
 
 describe('an application', () => {

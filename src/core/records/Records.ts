@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import type {EditStamps} from '@vereda/domain/sync/edits';
+import {nextEdit, type EditStamps} from '@vereda/domain/sync/edits';
 import type {Entity, RecordOf} from '@vereda/domain/sync/entities';
 import {toInstant} from '@vereda/domain/time/units';
 import type {Vault} from '../vault/Vault';
@@ -149,7 +149,7 @@ export class Records {
       updatedAt: toInstant(
         Math.max(this.clock.now(), updatedAt ? Date.parse(updatedAt) + 1 : 0),
       ),
-      edit: {phone: this.vault.id, count: (edit?.count ?? 0) + 1},
+      edit: nextEdit(this.vault.id, edit),
     };
   }
 
