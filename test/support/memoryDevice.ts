@@ -13,7 +13,7 @@ export const emptyDisk = () => ({
 const within = (maps: Map<string, Map<string, Uint8Array>>, name: string) =>
   maps.get(name) ?? maps.set(name, new Map()).get(name)!;
 
-/** One run of the app on a test phone. Once it is dead, nothing that it does has any effect. */
+/** One run of the app on a test phone. Once it is dead, nothing that it does takes effect. */
 export function memoryDevice(phone: TestPhone, run: {isDead: boolean}): Device {
   const {disk} = phone;
   const erase = (change: () => void) => {
