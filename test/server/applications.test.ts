@@ -104,6 +104,18 @@ it('deletes a draft for good, but nothing later', async () => {
   });
 });
 
+it('keeps a draft deleted when its deletion overtook it', async () => {
+  const applicant = await lender.agent.save(
+    'applicant',
+    anApplicant(lender.agent),
+  );
+  const draft = anApplication(lender.agent, applicant, template, {
+    status: 'draft',
+  });
+  await send(draft, 'delete');
+  expect(await send(draft)).toMatchObject({code: 'not_found'});
+});
+
 it('takes an application once when five copies of the request race', async () => {
   const applicant = await lender.agent.save(
     'applicant',

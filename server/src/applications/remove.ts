@@ -16,13 +16,10 @@ export async function deleteDraft(
   {id}: {id: string},
 ) {
   const stored = await lockApplication(tx, id);
-  if (!stored) {
-    return;
-  }
-  if (stored.agentId !== viewer.id) {
+  if (stored && stored.agentId !== viewer.id) {
     return new Refusal('forbidden');
   }
-  if (stored.status !== 'draft') {
+  if (stored && stored.status !== 'draft') {
     const [held] = await loadApplications(tx, [id]);
     return stored.key
       ? new Refusal('already_submitted', undefined, held)
