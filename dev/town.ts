@@ -19,6 +19,3 @@ export const offsetBy = (
     from.lng +
     eastM / (METERS_PER_DEGREE * Math.cos((from.lat * Math.PI) / 180)),
 });
-
-export const formatPoint = ({lat, lng}: Point) =>
-  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -36,8 +36,6 @@ function offer(
   return {product, template};
 }
 
-export type Offer = ReturnType<typeof offer>;
-
 const MOBILE = {regex: '3\\d{9}', help: 'Ten digits, starting with 3.'};
 const APPLICANT = [
   field('full_name', 'Full name', 'text', {meaning: 'name'}),

@@ -1,5 +1,5 @@
 import type {Links} from '@core/device/system';
-import {formatPoint} from '../../town';
+import {formatPoint} from '@vereda/domain/text/coordinates';
 import type {ConditionsStore} from './conditions';
 import {throughProxy} from './network';
 import {notify} from './systemUi';

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {pointSchema, type Point} from '@vereda/domain/records/values';
 import {useStore} from 'zustand';
-import {formatPoint, offsetBy, TOWN} from '../../town';
+import {formatPoint} from '@vereda/domain/text/coordinates';
+import {offsetBy, TOWN} from '../../town';
 import {StreetMap} from '../map/StreetMap';
 import {Card, Choice} from './controls';
 import type {Handset} from './handset';

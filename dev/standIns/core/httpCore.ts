@@ -206,5 +206,3 @@ export async function startHttpCore({tls}: {tls: Tls}) {
     },
   };
 }
-
-export type HttpCore = Awaited<ReturnType<typeof startHttpCore>>;
