@@ -1,4 +1,5 @@
 import type {MetricDefinition} from '../records/metricDefinition';
+import {byName} from '../text/order';
 
 /** A new institution starts with these. Its administrators may change or delete them. */
 export const BUILT_IN_METRICS = {
@@ -63,4 +64,4 @@ function placeOf({id}: Named) {
 }
 
 export const builtInsFirst = (a: Named, b: Named) =>
-  placeOf(a) - placeOf(b) || a.name.localeCompare(b.name);
+  placeOf(a) - placeOf(b) || byName(a, b);
