@@ -1,7 +1,7 @@
 import type {AddressInfo} from 'node:net';
 import {identify} from './accounts/sessions';
 import {identifyKey} from './integrations/readApi/keys';
-import {connect, createPool} from './platform/database/connect';
+import {connect, createPool, type Database} from './platform/database/connect';
 import {migrate} from './platform/database/migrate';
 import {Api, bearerOf, type Access} from './platform/http/Api';
 import {createHttp} from './platform/http/createHttp';
@@ -27,6 +27,8 @@ export async function openServices(
     ports.log,
   );
   const db = connect(pool);
+  const keyringIn = (trx: Database) =>
+    openKeyring(trx, settings.masterKey, settings.otherMasterKey);
   try {
     await migrate(
       db,
@@ -35,13 +37,10 @@ export async function openServices(
         platformMigrations,
         ...SUBJECTS.map(subject => subject.migrations),
       ),
+      keyringIn,
     );
     await migrateJobs(pool, ports.log);
-    const keyring = await openKeyring(
-      db,
-      settings.masterKey,
-      settings.otherMasterKey,
-    );
+    const keyring = await db.transaction().execute(keyringIn);
     const listeners = SUBJECTS.flatMap(subject => subject.onOutcomes ?? []);
     return {
       ...ports,

@@ -13,7 +13,13 @@ import {eventually} from '../support/eventually';
 import {anApplicant, anApplication} from '../support/records';
 import {TestPhone} from '../support/TestPhone';
 import {rowsOf} from './support/database';
-import {MARKED_FORM, MARKED_PERSON, MARKS, marksIn} from './support/marks';
+import {
+  MARKED_FORM,
+  MARKED_PERSON,
+  MARKED_PLACE,
+  MARKS,
+  marksIn,
+} from './support/marks';
 import {
   doMarkedWork,
   openedStorage,
@@ -55,6 +61,15 @@ async function connectOtherSystems() {
     coreSecret: core.connection.secret,
     masterKey: settings.masterKey.toString('hex'),
   };
+}
+
+/** The agent's own trail passes the household. */
+async function pingAtTheDoor(phone: TestPhone) {
+  const {tracker, clock} = phone.workspace;
+  tracker.startShift({title: 'On shift', body: 'Sharing your location'});
+  await phone.settle();
+  phone.events.emit('fix', {...MARKED_PLACE, accuracyM: 8, at: clock.stamp()});
+  await phone.settle();
 }
 
 async function failThenDecline(application) {
@@ -114,6 +129,7 @@ beforeAll(async () => {
   const [phone] = phones;
   await phone.setSignal(false);
   const {applicant, application, photo} = await doMarkedWork(phone, form);
+  await pingAtTheDoor(phone);
   whileQueued = {raw: phone.rawStorage(), opened: await openedStorage(phone)};
   await failThenDecline(application);
   await provokeErrors(applicant);
@@ -175,6 +191,9 @@ test('the marks went all the way, and are there for whoever holds the key', asyn
   expect(marksIn(await openedStorage(admin))).toEqual(
     Object.keys({rejectionReason}),
   );
+  expect(marksIn(await read(lender.supervisor, ['/agents/live']))).toEqual([
+    'place',
+  ]);
 });
 
 // The last column is something that must be there, so that no place passes by being empty.

@@ -5,28 +5,25 @@ import {readInstitution} from '../institution/settings';
 import {anyOf} from '../platform/database/rows';
 import type {Reader} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
+import {readLatestPings} from '../tracking/pings';
 import {readTrail} from '../tracking/read';
 
 export async function readLiveAgents(
-  {db}: Reader,
-  viewer: Viewer,
+  reader: Reader,
+  {agentIds}: Viewer,
 ): Promise<LiveAgent[]> {
-  const rows = await db
+  const agents = await reader.db
     .selectFrom('users')
-    .leftJoin('agentPositions', 'agentPositions.agentId', 'users.id')
-    .select(['id', 'lastSyncAt', 'at', 'lat', 'lng', 'accuracyM', 'battery'])
-    .where('id', '=', anyOf(viewer.agentIds))
+    .select(['id', 'lastSyncAt'])
+    .where('id', '=', anyOf(agentIds))
     .where('active', '=', true)
     .orderBy('id')
     .execute();
-  return rows.map(row => ({
-    agentId: row.id,
-    lat: row.lat ?? undefined,
-    lng: row.lng ?? undefined,
-    at: row.at ?? undefined,
-    accuracyM: row.accuracyM ?? undefined,
-    battery: row.battery ?? undefined,
-    lastSyncAt: row.lastSyncAt ?? undefined,
+  const latest = await readLatestPings(reader, agentIds);
+  return agents.map(({id, lastSyncAt}) => ({
+    agentId: id,
+    ...latest.get(id),
+    lastSyncAt: lastSyncAt ?? undefined,
   }));
 }
 

@@ -23,5 +23,6 @@ export const tracking: Subject = {
   },
   jobs: {pruneTrails},
   schedules: {pruneTrails: '30 7 * * *'},
+  wrappedColumns: [{table: 'trails', column: 'wrappedKey'}],
   eraseUser: eraseTrail,
 };

@@ -9,6 +9,7 @@ import {traceTrail} from '@vereda/domain/tracking/trail';
 import type {Tables} from '../platform/database/connect';
 import {anyOf} from '../platform/database/rows';
 import type {Reader} from '../platform/transaction';
+import {readPings} from './pings';
 
 /** From one cut-off to the next, on the night that the clocks go back. */
 const LONGEST_SHIFT_MS = 25 * HOUR_MS;
@@ -59,15 +60,7 @@ export async function readTrail(
 ) {
   const whole = spanOf(day, 'day', institution.timeZone);
   const shifts = await readShiftsDuring(reader, [agentId], whole, institution);
-  const pings = await reader.db
-    .selectFrom('pings')
-    .select(['at', 'lat', 'lng', 'accuracyM', 'battery', 'mocked'])
-    .where('agentId', '=', agentId)
-    .where('at', '>=', whole.from)
-    .where('at', '<', whole.to)
-    .orderBy('at')
-    .orderBy('id')
-    .execute();
+  const pings = await readPings(reader, agentId, whole);
   // Two phones can run overlapping shifts, so a ping belongs to the first that holds it.
   const places = pings.map(({at}) =>
     shifts.findIndex(({span}) => isWithin(at, span)),

@@ -7,8 +7,6 @@ import type {Services} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import {lockTrail} from './totals';
 
-const POSITION_TABLES = ['pings', 'agentPositions'] as const;
-
 /** Pings go a whole day at a time, so that no day is ever totalled from a part of it. */
 export function keptSince(now: string, institution: Institution) {
   const {timeZone, pingRetentionDays} = institution;
@@ -18,13 +16,11 @@ export function keptSince(now: string, institution: Institution) {
 
 async function pruneTrail(tx: Transaction, agentId: string) {
   const since = keptSince(tx.now, await readInstitution(tx));
-  for (const table of POSITION_TABLES) {
-    await tx.db
-      .deleteFrom(table)
-      .where('agentId', '=', agentId)
-      .where('at', '<', since)
-      .execute();
-  }
+  await tx.db
+    .deleteFrom('pings')
+    .where('agentId', '=', agentId)
+    .where('at', '<', since)
+    .execute();
   const longAgo = toInstant(Date.parse(tx.now) - DAYS_ON_PHONE * DAY_MS);
   const old = await tx.db
     .selectFrom('shifts')
@@ -51,9 +47,8 @@ export async function pruneTrails({db, write}: Services) {
 /** The daily totals hold no place, so they stay for metrics. */
 export async function eraseTrail(tx: Transaction, agentId: string) {
   await lockTrail(tx, agentId);
-  for (const table of POSITION_TABLES) {
-    await tx.db.deleteFrom(table).where('agentId', '=', agentId).execute();
-  }
+  await tx.db.deleteFrom('trails').where('id', '=', agentId).execute();
+  await tx.db.deleteFrom('pings').where('agentId', '=', agentId).execute();
   const shifts = await tx.db
     .deleteFrom('shifts')
     .where('agentId', '=', agentId)

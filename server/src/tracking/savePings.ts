@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import type {Institution} from '@vereda/domain/records/institution';
 import type {LocationPing} from '@vereda/domain/records/shift';
 import {correctStamps} from '@vereda/domain/sync/stamps';
@@ -9,6 +8,7 @@ import {Refusal} from '@vereda/domain/wire/errors';
 import {readInstitution} from '../institution/settings';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
+import {insertPings} from './pings';
 import {readShiftsDuring} from './read';
 import {keptSince} from './remove';
 import {saveShift} from './saveShift';
@@ -57,15 +57,6 @@ async function causesToDiscard(
   });
 }
 
-const insertNew = (agentId: string, pings: LocationPing[]) => sql<{at: string}>`
-  insert into pings (id, agent_id, at, lat, lng, accuracy_m, battery, mocked)
-  select id, ${agentId}, at, lat, lng, "accuracyM", battery, coalesce(mocked, false)
-  from json_to_recordset(${JSON.stringify(pings)}) as sent (
-    id uuid, at timestamptz, lat float8, lng float8, "accuracyM" float8, battery float8, mocked boolean
-  )
-  on conflict (id) do nothing
-  returning at`;
-
 export async function savePings(
   tx: Transaction,
   viewer: Viewer,
@@ -82,10 +73,10 @@ export async function savePings(
   const corrected = pings.map(ping => correctStamps(ping, clocks));
   const causes = await causesToDiscard(tx, viewer.id, corrected, institution);
   const kept = corrected.filter((_, place) => !causes[place]);
-  const {rows} = await insertNew(viewer.id, kept).execute(tx.db);
-  await retotal(tx, viewer.id, rows, institution);
+  const added = await insertPings(tx, viewer.id, kept);
+  await retotal(tx, viewer.id, added, institution);
   return {
-    stored: rows.length,
+    stored: added.length,
     discarded: pings.length - kept.length,
     message: [...new Set(causes.filter(Boolean))].join(' ') || undefined,
   };

@@ -1,13 +1,5 @@
 import type {Shift} from '@vereda/domain/records/shift';
-
-interface Position {
-  agentId: string;
-  at: string;
-  lat: number;
-  lng: number;
-  accuracyM: number;
-  battery: number | null;
-}
+import {sealOpenPings} from './sealOpenPings';
 
 declare module '../platform/database/connect' {
   interface Tables {
@@ -21,16 +13,14 @@ declare module '../platform/database/connect' {
       edit: NonNullable<Shift['edit']> | null;
     };
     /** All that was sent within a shift, plausible or not. */
-    pings: Position & {id: string; mocked: boolean};
-    /** Each agent's latest plausible ping. */
-    agentPositions: Position;
+    pings: {id: string; agentId: string; at: string; sealed: Buffer};
+    /** By the agent's id: the key that seals their pings, and the latest plausible one while it is kept. */
+    trails: {id: string; wrappedKey: Buffer; latestPingId: string | null};
     /** By the institution's day. These outlive the pings. */
     pingDays: {
       agentId: string;
       day: string;
       pings: number;
-      /** How many of them were mocked, too vague or impossible. */
-      implausible: number;
       mocked: number;
       jumps: number;
       distanceM: number;
@@ -87,4 +77,5 @@ export const migrations = {
     );
     create index on ping_days (day);
   `,
+  '002-i-tracking': sealOpenPings,
 };

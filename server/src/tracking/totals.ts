@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Institution} from '@vereda/domain/records/institution';
 import {dayOf, spanOf} from '@vereda/domain/time/calendar';
 import {sumTrips} from '@vereda/domain/tracking/speed';
@@ -22,10 +23,8 @@ async function totalDay(
   institution: Institution,
 ) {
   const trail = await readTrail(tx, agentId, day, institution);
-  const plausible = trail.segments.flat();
   const totals = {
     pings: trail.pings,
-    implausible: trail.pings - plausible.length,
     mocked: trail.mocked,
     jumps: trail.jumps,
     distanceM: trail.distanceM,
@@ -36,7 +35,7 @@ async function totalDay(
     .values({agentId, day, ...totals})
     .onConflict(row => row.columns(['agentId', 'day']).doUpdateSet(totals))
     .execute();
-  return plausible.at(-1);
+  return trail.segments.at(-1)?.at(-1);
 }
 
 /**
@@ -55,30 +54,15 @@ export async function retotal(
       continue;
     }
     const day = dayOf(instant, institution.timeZone);
-    const {from, to} = spanOf(day, 'day', institution.timeZone);
+    doneUntil = spanOf(day, 'day', institution.timeZone).to;
     const last = await totalDay(tx, agentId, day, institution);
-    doneUntil = to;
-
     if (last) {
-      const {at, lat, lng, accuracyM, battery} = last;
-      const position = {agentId, at, lat, lng, accuracyM, battery};
-      await tx.db
-        .insertInto('agentPositions')
-        .values(position)
-        .onConflict(row =>
-          row
-            .column('agentId')
-            .doUpdateSet(position)
-            .where('agentPositions.at', '<', to),
+      await sql`
+        update trails set latest_ping_id = ${last.id}
+        where id = ${agentId} and not exists (
+          select from pings where pings.id = latest_ping_id and at >= ${doneUntil}
         )
-        .execute();
-    } else {
-      await tx.db
-        .deleteFrom('agentPositions')
-        .where('agentId', '=', agentId)
-        .where('at', '>=', from)
-        .where('at', '<', to)
-        .execute();
+      `.execute(tx.db);
     }
   }
 }

@@ -1,5 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@vereda/domain/time/units';
 import {startLender, type Lender} from '../../support/lender';
+import {storedPings} from '../../support/pings';
 import {anApplicant, anApplication, TOWN} from '../../support/records';
 import {TestPhone} from '../../support/TestPhone';
 
@@ -25,13 +26,7 @@ const tracker = () => phone.workspace.tracker;
 const status = () => tracker().status.getState();
 const isWatching = () => phone.events.listenerCount('fix') > 0;
 const buffered = () => phone.workspace.vault.names('ping/');
-const stored = () =>
-  lender.server.services.db
-    .selectFrom('pings')
-    .selectAll()
-    .where('agentId', '=', agent.id)
-    .orderBy('at')
-    .execute();
+const stored = () => storedPings(lender, agent);
 
 async function startShift() {
   tracker().startShift(NOTICE);

@@ -1,12 +1,11 @@
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import type {Lender} from '../../support/lender';
+import {storedPings} from '../../support/pings';
 import {expect, test} from '../support';
 import {beginAt, book, kmNorth, seeStops, startRoute} from './day';
 
-const pingsOn = ({server}: Lender) =>
-  expect.poll(() =>
-    server.services.db.selectFrom('pings').selectAll().execute(),
-  );
+const pingsOn = (lender: Lender) =>
+  expect.poll(() => storedPings(lender, lender.agent));
 
 const shiftsOf = ({agent}: Lender) =>
   expect.poll(() => agent.download('shift'));

@@ -49,7 +49,6 @@ async function store({db}, work, applicantId: string) {
     history: '[]',
   }));
   await insert('pingDays', work.pings, () => ({
-    implausible: 0,
     mocked: 0,
     jumps: 0,
     tripM: 0,

@@ -1,7 +1,10 @@
+import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
+import {sendPings} from '@vereda/domain/tracking/wire';
 import {ApiClient} from '../../../dev/apiClient';
 import {startLender, type Lender} from '../../support/lender';
-import {anApplicant} from '../../support/records';
+import {storedPings} from '../../support/pings';
+import {anApplicant, TOWN} from '../../support/records';
 import {outcome, times} from '../accounts/support';
 import {aMasterKey, openSite, type Site} from './site';
 
@@ -79,8 +82,16 @@ it('is killed and resumed beside a working server, and loses nothing', async () 
   expect(await site.run([], before)).toMatchObject({code: 1});
 });
 
-it('keeps the core’s secret and the keyed hashes, and can be run twice', async () => {
+it('keeps the core’s secret, the trails and the keyed hashes, and can be run twice', async () => {
+  const {agent} = lender;
   await lender.connectCore();
+  const at = new Date().toISOString();
+  await agent.call(sendPings, {
+    body: {
+      shifts: [{id: randomUUID(), agentId: agent.id, startedAt: at}],
+      pings: [{id: randomUUID(), ...TOWN, accuracyM: 5, at}],
+    },
+  });
   const fingerprint = () =>
     lender.server.services.keyring.fingerprint('1077845120');
   const fingerprintBefore = fingerprint();
@@ -89,6 +100,7 @@ it('keeps the core’s secret and the keyed hashes, and can be run twice', async
 
   await restartWithNewKeyAlone();
   expect(fingerprint()).toEqual(fingerprintBefore);
+  expect(await storedPings(lender, agent)).toMatchObject([TOWN]);
   await lender.untilStatus(
     await lender.submit(await lender.publishForm()),
     'approved',

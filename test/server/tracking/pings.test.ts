@@ -7,6 +7,7 @@ import {
   saveInstitution,
 } from '@vereda/server/institution/settings';
 import {tracking} from '@vereda/server/tracking/index';
+import {readLatestPings} from '@vereda/server/tracking/pings';
 import {readTrail} from '@vereda/server/tracking/read';
 import {startLender, type Lender} from '../../support/lender';
 import {TOWN} from '../../support/records';
@@ -45,12 +46,14 @@ const aPing = (time, metresNorth = 0, changes = {}) => ({
 });
 const send = (pings, rest = {}) =>
   agent.call(sendPings, {body: {pings, ...rest}});
-const rowsOf = table =>
+const rowsOf = (table, column = 'agentId') =>
   lender.server.services.db
     .selectFrom(table)
     .selectAll()
-    .where('agentId', '=', agent.id)
+    .where(column, '=', agent.id)
     .execute();
+const latest = async () =>
+  (await readLatestPings(lender.server.services, [agent.id])).get(agent.id);
 
 describe('a ping', () => {
   it('is stored only from the start of a shift to its end or the cut-off', async () => {
@@ -82,7 +85,7 @@ describe('a ping', () => {
     await agent.save('shift', {...shift, endedAt: at('10:00')});
 
     expect(await rowsOf('pings')).toMatchObject([{at: at('09:00')}]);
-    expect(await rowsOf('agentPositions')).toMatchObject([{at: at('09:00')}]);
+    expect(await latest()).toMatchObject({at: at('09:00')});
     expect(await rowsOf('pingDays')).toMatchObject([{pings: 1, distanceM: 0}]);
   });
 
@@ -152,7 +155,16 @@ describe('a day', () => {
     expect(await rowsOf('pingDays')).toMatchObject([
       {day: DAY, pings: 4, distanceM: 2300},
     ]);
-    expect(await rowsOf('agentPositions')).toMatchObject([{at: at('19:30')}]);
+    expect(await latest()).toMatchObject({at: at('19:30')});
+  });
+
+  it('leaves the pin alone when its pings come after a later day’s', async () => {
+    const nextDay = new Date(Date.parse(at('09:00')) + DAY_MS).toISOString();
+    await send([aPing('09:00', 0, {at: nextDay})], {
+      shifts: [{...aShift('08:00'), startedAt: nextDay}],
+    });
+    await send([aPing('19:00')]);
+    expect(await latest()).toMatchObject({at: nextDay});
   });
 
   it('keeps impossible fixes out of the pin and the distance', async () => {
@@ -163,11 +175,9 @@ describe('a day', () => {
       aPing('09:06', 900, {mocked: true}),
       aPing('09:08', 900, {accuracyM: 3000}),
     ]);
-    expect(await rowsOf('agentPositions')).toMatchObject([
-      {at: at('09:02'), battery: 64},
-    ]);
+    expect(await latest()).toMatchObject({at: at('09:02'), battery: 64});
     expect(await rowsOf('pingDays')).toMatchObject([
-      {pings: 5, implausible: 3, distanceM: 500},
+      {pings: 5, mocked: 1, distanceM: 500},
     ]);
   });
 
@@ -228,7 +238,7 @@ describe('a day', () => {
       message: expect.stringContaining('retention'),
     });
     expect(await rowsOf('pings')).toEqual([]);
-    expect(await rowsOf('agentPositions')).toEqual([]);
+    expect(await latest()).toBeUndefined();
     expect(await rowsOf('pingDays')).toMatchObject([
       {pings: 2, distanceM: 500},
     ]);
@@ -237,8 +247,9 @@ describe('a day', () => {
   it('leaves no position behind when its agent is erased', async () => {
     await send([aPing('09:00')]);
     await lender.server.services.write(tx => tracking.eraseUser(tx, agent.id));
-    for (const table of ['pings', 'agentPositions', 'shifts']) {
+    for (const table of ['pings', 'shifts']) {
       expect(await rowsOf(table)).toEqual([]);
     }
+    expect(await rowsOf('trails', 'id')).toEqual([]);
   });
 });

@@ -1,14 +1,28 @@
 import {Migrator, sql} from 'kysely';
+import type {Keyring} from '../sealing/keyring';
+import type {Reader} from '../transaction';
 import type {Database} from './connect';
 
-/** SQL by migration name. Names sort in the order that they run. */
-export type Migrations = Record<string, string>;
+/** By name, which sorts in the order that they run: SQL, or code where values must be sealed. */
+export type Migrations = Record<
+  string,
+  string | ((reader: Reader) => Promise<void>)
+>;
 
-/** Safe when several processes start together: the migrator takes a lock. */
-export async function migrate(db: Database, migrations: Migrations) {
-  const steps = Object.entries(migrations).map(([name, statements]) => [
+/** All in one transaction, under a lock, so that several processes can start together. */
+export async function migrate(
+  db: Database,
+  migrations: Migrations,
+  openKeyring: (trx: Database) => Promise<Keyring>,
+) {
+  const steps = Object.entries(migrations).map(([name, step]) => [
     name,
-    {up: (target: Database) => sql.raw(statements).execute(target)},
+    {
+      up: async (trx: Database) =>
+        typeof step === 'string'
+          ? sql.raw(step).execute(trx)
+          : step({db: trx, keyring: await openKeyring(trx)}),
+    },
   ]);
   const {error} = await new Migrator({
     db,

@@ -26,7 +26,7 @@ const idOf = (masterKey: Buffer) =>
 
 /** Refuses to open unless it is given every master key that the database uses. */
 export async function openKeyring(
-  db: Database,
+  trx: Database,
   current: Buffer,
   other?: Buffer,
 ): Promise<Keyring> {
@@ -51,31 +51,29 @@ export async function openKeyring(
       rowId,
     );
 
-  const fingerprintKey = await db.transaction().execute(async trx => {
-    // A stronger lock would wait for a running backup to end.
-    await sql`lock table master_keys in exclusive mode`.execute(trx);
-    const inUse = await trx.selectFrom('masterKeys').select('id').execute();
-    inUse.forEach(({id}) => masterKey(id));
-    await trx
-      .insertInto('masterKeys')
-      .values({id: currentId})
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-    await trx
-      .insertInto('serverKeys')
-      .values({
-        id: FINGERPRINT_KEY_ID,
-        wrappedKey: wrap(newKey(), FINGERPRINT_KEY_ID),
-      })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-    const {wrappedKey} = await trx
-      .selectFrom('serverKeys')
-      .select('wrappedKey')
-      .where('id', '=', FINGERPRINT_KEY_ID)
-      .executeTakeFirstOrThrow();
-    return unwrap(wrappedKey, FINGERPRINT_KEY_ID);
-  });
+  // A stronger lock would wait for a running backup to end.
+  await sql`lock table master_keys in exclusive mode`.execute(trx);
+  const inUse = await trx.selectFrom('masterKeys').select('id').execute();
+  inUse.forEach(({id}) => masterKey(id));
+  await trx
+    .insertInto('masterKeys')
+    .values({id: currentId})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  await trx
+    .insertInto('serverKeys')
+    .values({
+      id: FINGERPRINT_KEY_ID,
+      wrappedKey: wrap(newKey(), FINGERPRINT_KEY_ID),
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  const {wrappedKey} = await trx
+    .selectFrom('serverKeys')
+    .select('wrappedKey')
+    .where('id', '=', FINGERPRINT_KEY_ID)
+    .executeTakeFirstOrThrow();
+  const fingerprintKey = unwrap(wrappedKey, FINGERPRINT_KEY_ID);
 
   return {
     currentId,
