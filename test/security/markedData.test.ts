@@ -1,4 +1,5 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import readWorkbook from 'read-excel-file/node';
 import {listFailures} from '@vereda/domain/coreBanking/wire';
 import {createApiKey} from '@vereda/domain/integrations/apiKeys';
 import {EXPORT_KINDS, orderExport} from '@vereda/domain/integrations/exports';
@@ -154,14 +155,22 @@ const read = async (client, paths) => {
   return (await Promise.all(replies.map(reply => reply.text()))).join();
 };
 
-async function readExports() {
+const TEXT_OF = {
+  csv: bytes => bytes.toString(),
+  // A workbook is zipped, so a search of its bytes would find nothing.
+  xlsx: async bytes => JSON.stringify(await readWorkbook(bytes)),
+};
+
+async function readExports(format) {
   const today = new Date().toISOString().slice(0, 10);
   const days = {from: addDays(today, -1), to: addDays(today, 1)};
   const files = [];
   for (const kind of EXPORT_KINDS) {
-    const body = {kind, format: 'csv', ...days};
+    const body = {kind, format, ...days};
     const {path} = await lender.admin.call(orderExport, {body});
-    files.push(await read(lender.nobody, [path]));
+    const reply = await lender.nobody.request('GET', path);
+    expect(reply.status).toBe(200);
+    files.push(await TEXT_OF[format](Buffer.from(await reply.arrayBuffer())));
   }
   return files.join();
 }
@@ -208,7 +217,8 @@ test.each([
   ['the server’s log', serverLog, 'sync item failed'],
   ['the crash reports', crashReports, 'invalid_answers'],
   ['the webhooks', () => JSON.stringify(receiver.calls), 'cancelled'],
-  ['the exports', readExports, '2500'],
+  ['the CSV exports', () => readExports('csv'), '2500'],
+  ['the Excel exports', () => readExports('xlsx'), '2500'],
   ['the read API', readWithApiKey, '2500'],
   ['the audit log', () => read(lender.admin, ['/audit']), 'attachmentViewed'],
   [
