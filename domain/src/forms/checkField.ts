@@ -1,4 +1,3 @@
-import {targetsOf} from '../coreBanking/coreFields';
 import {compareDecimals, isDecimal} from '../numbers/decimal';
 import type {NumberProblem} from '../numbers/parse';
 import type {Answer} from '../records/application';
@@ -84,14 +83,14 @@ function checkNumber(
 }
 
 function checkDate(
-  field: Field,
+  {field, isBirthDate}: CompiledField,
   answer: string,
   {today}: FormContext,
 ): FieldProblem | undefined {
   if (!isDay(answer)) {
     return {code: 'not_a_date'};
   }
-  if (!targetsOf(field).includes('dateOfBirth')) {
+  if (!isBirthDate) {
     return undefined;
   }
   if (answer > today) {
@@ -159,7 +158,7 @@ export function checkField(
     case 'currency':
       return checkNumber(compiled, answer, context);
     case 'date':
-      return checkDate(field, answer, context);
+      return checkDate(compiled, answer, context);
     case 'select':
       return options.has(answer) ? undefined : {code: 'not_an_option'};
     case 'photo':

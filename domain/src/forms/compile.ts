@@ -1,4 +1,5 @@
 import {comparisonsOf, type SubjectKind} from '../conditions/comparisons';
+import {targetsOf} from '../coreBanking/coreFields';
 import type {Field, Section} from '../records/formTemplate';
 import {dependencyOrder} from './dependencyOrder';
 import {
@@ -14,6 +15,7 @@ export interface CompiledField {
   field: Field;
   kind: SubjectKind;
   options: Set<string>;
+  isBirthDate: boolean;
   pattern: Pattern | undefined;
   formula: Formula | undefined;
   dependsOn: string[];
@@ -55,6 +57,7 @@ export const compileField = memoized((field: Field): CompiledField => {
     field,
     kind: SUBJECT_KINDS[field.type],
     options: new Set(field.options),
+    isBirthDate: targetsOf(field).includes('dateOfBirth'),
     pattern:
       field.regex && takesPattern(field.type)
         ? compilePattern(field.regex)

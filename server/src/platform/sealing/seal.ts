@@ -6,9 +6,25 @@ const TAG_BYTES = 16;
 
 export const newKey = () => randomBytes(32);
 
+let spareNonces = Buffer.alloc(0);
+
+// Drawing random bytes costs as much for hundreds of nonces as for one.
+function newNonce() {
+  if (spareNonces.length === 0) {
+    spareNonces = randomBytes(256 * NONCE_BYTES);
+  }
+  const nonce = spareNonces.subarray(0, NONCE_BYTES);
+  spareNonces = spareNonces.subarray(NONCE_BYTES);
+  return nonce;
+}
+
 /** The label binds a value to its place, so that it opens nowhere else. */
-export function seal(key: Buffer, plain: Buffer, label: string): Buffer {
-  const nonce = randomBytes(NONCE_BYTES);
+export function seal(
+  key: Buffer,
+  plain: Buffer | string,
+  label: string,
+): Buffer {
+  const nonce = newNonce();
   const cipher = createCipheriv(CIPHER, key, nonce).setAAD(Buffer.from(label));
   return Buffer.concat([
     nonce,
@@ -36,7 +52,7 @@ export function open(key: Buffer, sealed: Buffer, label: string): Buffer {
 /** Seals and opens one kind of value, each bound to its record's id. */
 export const sealedJson = <Value>(kind: string) => ({
   seal: (key: Buffer, id: string, value: Value) =>
-    seal(key, Buffer.from(JSON.stringify(value)), `${kind}/${id}`),
+    seal(key, JSON.stringify(value), `${kind}/${id}`),
   open: (key: Buffer, id: string, sealed: Buffer): Value =>
     JSON.parse(open(key, sealed, `${kind}/${id}`).toString()),
 });
