@@ -48,7 +48,7 @@ export async function openServices(
       db,
       keyring,
       subjects: SUBJECTS,
-      write: createWrite({db, keyring}, ports.clock, listeners),
+      write: createWrite(pool, keyring, ports.clock, listeners),
       entities: Object.assign({}, ...SUBJECTS.map(subject => subject.entities)),
     };
   } catch (error) {

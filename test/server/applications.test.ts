@@ -60,6 +60,19 @@ it('checks the answers again, and drops those that are hidden', async () => {
   ).toEqual(['amount', 'other']);
 });
 
+it('names an answer that it dropped because no field asks for it', async () => {
+  const {agent} = lender;
+  const applicant = await agent.save('applicant', anApplicant(agent));
+  const answers = {amount: '300', other: 'no', amonut: '900'};
+  expect(
+    await agent.send('application', [
+      anApplication(agent, applicant, template, {answers}),
+    ]),
+  ).toMatchObject([
+    {status: 200, message: 'answers: The form has no field amonut'},
+  ]);
+});
+
 it('ignores a decision, a reference and an owner that the phone sends', async () => {
   const forged = {
     status: 'draft',

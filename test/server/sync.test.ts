@@ -76,6 +76,19 @@ describe('a malformed request', () => {
     },
   );
 
+  it('may be gzipped, as a phone sends it', async () => {
+    const applicant = anApplicant(lender.agent);
+    await lender.agent.request(
+      'POST',
+      '/sync',
+      gzipSync(JSON.stringify({items: [itemOf('applicant', applicant)]})),
+      {...JSON_TYPE, 'content-encoding': 'gzip'},
+    );
+    expect(await lender.agent.find('applicant', applicant.id)).toMatchObject(
+      applicant,
+    );
+  });
+
   it('never gets a 5xx, whatever value stands in a record', async () => {
     const applicant = await lender.agent.save(
       'applicant',

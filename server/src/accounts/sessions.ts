@@ -4,6 +4,7 @@ import {sql} from 'kysely';
 import {DAY_MS, HOUR_MS, MINUTE_MS, toInstant} from '@vereda/domain/time/units';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {pullChanges, pushItems} from '@vereda/domain/wire/sync';
+import {PREPARED} from '../platform/database/statements';
 import {bearerOf} from '../platform/http/Api';
 import {hashToken, newToken} from '../platform/sealing/tokens';
 import type {Services} from '../platform/subject';
@@ -97,6 +98,7 @@ export async function identify(
         'revoked',
       ])
       .where('tokenHash', '=', hashToken(token))
+      .modifyEnd(PREPARED)
       .executeTakeFirst());
   if (found && !found.active) {
     return new Refusal('user_deactivated');

@@ -4,7 +4,8 @@ import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
-import {anyOf, byId, saveRows} from '../platform/database/rows';
+import {anyOf, byId} from '../platform/database/rows';
+import {saveRows} from '../platform/database/saveRows';
 import {reaches} from '../platform/feed/streams';
 import {newKey} from '../platform/sealing/seal';
 import type {Apply, Refusals} from '../platform/subject';
@@ -150,7 +151,7 @@ export const saveApplicants: Apply<Applicant> = async (tx, viewer, sent) => {
       tx.feed.publish(row.createdBy, 'applicant', row.id);
     }
   }
-  await saveRows(tx.db, 'applicants', rows, stored);
+  saveRows(tx, 'applicants', rows, stored);
   await tx.feed.tellHolders(
     'applicant',
     rows.map(({id}) => id).filter(id => stored.has(id)),

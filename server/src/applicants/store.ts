@@ -4,6 +4,7 @@ import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
 import {anyOf} from '../platform/database/rows';
+import {PREPARED} from '../platform/database/statements';
 import {streamsOf} from '../platform/feed/streams';
 import type {Keyring} from '../platform/sealing/keyring';
 import type {Reader, Transaction} from '../platform/transaction';
@@ -65,6 +66,7 @@ export async function lockApplicants(
     .where('id', '=', anyOf(ids))
     .orderBy('id')
     .forShare()
+    .modifyEnd(PREPARED)
     .execute();
   const found = new Map<string, ApplicantKey | Refusal>();
   for (const {id, createdBy, wrappedKey, isKnown} of rows) {

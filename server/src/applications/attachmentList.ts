@@ -1,6 +1,7 @@
 import type {Application} from '@vereda/domain/records/application';
 import {Refusal} from '@vereda/domain/wire/errors';
-import {anyOf, byId, saveRows} from '../platform/database/rows';
+import {anyOf, byId} from '../platform/database/rows';
+import {saveRows} from '../platform/database/saveRows';
 import type {Transaction} from '../platform/transaction';
 import type {Captured} from './capture';
 
@@ -54,7 +55,7 @@ export async function openAttachmentList(
         return attachment && attachment.received === attachment.bytes;
       }),
 
-    async save(captured: Captured[]) {
+    save(captured: Captured[]) {
       const listed = captured.flatMap(({row, attachments}) =>
         attachments.map(({id, kind, bytes}) => ({
           id,
@@ -70,13 +71,14 @@ export async function openAttachmentList(
         ({id, applicationId}) => saved.has(applicationId) && !kept.has(id),
       );
       if (dropped.length > 0) {
-        await tx.db
-          .deleteFrom('attachments')
-          .where('id', '=', anyOf(dropped.map(({id}) => id)))
-          .execute();
+        tx.send(
+          tx.db
+            .deleteFrom('attachments')
+            .where('id', '=', anyOf(dropped.map(({id}) => id))),
+        );
       }
-      await saveRows(
-        tx.db,
+      saveRows(
+        tx,
         'attachments',
         listed.filter(({id}) => !storedById.has(id)),
         storedById,

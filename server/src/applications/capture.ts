@@ -1,5 +1,5 @@
-import type {Insertable} from 'kysely';
 import {checkAnswers} from '@vereda/domain/forms/checkAnswers';
+import {compileForm} from '@vereda/domain/forms/compile';
 import {figuresOf} from '@vereda/domain/forms/figures';
 import type {
   Application,
@@ -10,7 +10,7 @@ import type {FormTemplate} from '@vereda/domain/records/formTemplate';
 import type {Institution} from '@vereda/domain/records/institution';
 import {dayOf} from '@vereda/domain/time/calendar';
 import {Refusal} from '@vereda/domain/wire/errors';
-import type {Tables} from '../platform/database/connect';
+import type {NewRow} from '../platform/database/saveRows';
 import {sealedForm} from './tables';
 
 const MAX_FORM_BYTES = 256 * 1024;
@@ -24,8 +24,10 @@ interface Circumstances {
 }
 
 export interface Captured {
-  row: Insertable<Tables['applications']>;
+  row: NewRow<'applications'>;
   attachments: Attachment[];
+  /** Of answers that were dropped because no field asks for them. */
+  unknownKeys: string[];
 }
 
 /** What goes into a row that depends on whether it is a draft. */
@@ -114,8 +116,12 @@ export function capture(
       {step: 'submitted', at: now},
     );
   }
+  const {byKey} = compileForm(template);
   return {
     attachments,
+    unknownKeys: isDraft
+      ? []
+      : Object.keys(sent.answers).filter(each => !byKey.has(each)),
     row: {
       id,
       applicantId: sent.applicantId,
@@ -126,7 +132,7 @@ export function capture(
       status: isDraft ? 'draft' : 'submitted',
       attempt: sent.attempt,
       replaces: sent.replaces ?? null,
-      timeline: JSON.stringify(timeline),
+      timeline,
       sealedForm: sealed,
       amount: figures?.amount ?? null,
       term: figures?.term ?? null,

@@ -9,7 +9,7 @@ import type {
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
 import type {Transaction} from '../platform/transaction';
-import {sealedReasons} from './tables';
+import {sealedReasons, type Standing} from './tables';
 
 declare module '../platform/transaction' {
   interface Jobs {
@@ -59,7 +59,7 @@ const timelineWith = (tx: Transaction, ...steps: TimelineStep[]) =>
 /** Adds a step to a locked application's timeline. */
 export async function recordStep(
   tx: Transaction,
-  {id, agentId}: ApplicationRow,
+  {id, agentId}: Standing,
   step: TimelineStep,
 ) {
   await tx.db
@@ -117,7 +117,7 @@ export async function moveApplication(
 /** Takes a locked application that `canRetry` back to submitted, and on to the core. */
 export async function retryApplication(
   tx: Transaction,
-  {id, agentId}: ApplicationRow,
+  {id, agentId}: Standing,
   attempt: number,
 ) {
   await tx.db
@@ -137,7 +137,7 @@ export async function retryApplication(
 
 export async function markReplaced(
   tx: Transaction,
-  original: ApplicationRow,
+  original: Standing,
   copyId: string,
 ) {
   await tx.db
@@ -149,7 +149,7 @@ export async function markReplaced(
 }
 
 /** Takes up a replaced application again, since its error hid an account. */
-export async function reinstate(tx: Transaction, original: ApplicationRow) {
+export async function reinstate(tx: Transaction, original: Standing) {
   await tx.db
     .updateTable('applications')
     .set({replacedBy: null})

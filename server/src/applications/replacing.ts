@@ -3,11 +3,11 @@ import type {Application} from '@vereda/domain/records/application';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
-import type {ApplicationRow} from './progress';
+import type {Standing} from './tables';
 
 interface Locked {
   agentId: string;
-  stored: Map<string, ApplicationRow>;
+  stored: Map<string, Standing>;
   /** The ids that a submitted copy names. */
   replaced: Set<string | null>;
 }

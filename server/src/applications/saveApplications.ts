@@ -2,73 +2,19 @@ import {judgeArrival} from '@vereda/domain/applications/arrival';
 import {canRetry} from '@vereda/domain/applications/status';
 import type {Application} from '@vereda/domain/records/application';
 import {Refusal, type ErrorCode} from '@vereda/domain/wire/errors';
-import {lockApplicants} from '../applicants/store';
 import {lineUp} from '../coreBanking/lineUp';
-import {readInstitution} from '../institution/settings';
-import {anyOf, byId, saveRows} from '../platform/database/rows';
-import type {Apply, Refusals} from '../platform/subject';
+import {byId} from '../platform/database/rows';
+import {saveRows} from '../platform/database/saveRows';
+import {remark, type Apply, type Refusals} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
-import type {Viewer} from '../platform/viewer';
-import {loadPublishedVersions} from '../templates/store';
-import {openAttachmentList} from './attachmentList';
 import {capture, type Captured} from './capture';
-import {markReplaced, retryApplication, type ApplicationRow} from './progress';
+import {openBatch, type Batch} from './openBatch';
+import {markReplaced, retryApplication} from './progress';
 import {loadApplications} from './read';
-import {findDeletedDrafts} from './remove';
 import {checkReplacing, originalOf, pastDrafts} from './replacing';
+import type {Standing} from './tables';
 
-/** Locks and reads all that decides what becomes of a set of applications. */
-async function openBatch(tx: Transaction, viewer: Viewer, sent: Application[]) {
-  const ids = anyOf(
-    sent.flatMap(application => [
-      application.id,
-      originalOf(application) ?? application.id,
-    ]),
-  );
-  const institution = await readInstitution(tx);
-  const templates = await loadPublishedVersions(
-    tx,
-    sent.map(({templateId}) => templateId),
-  );
-  const applicantOf = await lockApplicants(
-    tx,
-    viewer,
-    sent.map(({applicantId}) => applicantId),
-  );
-  const rows = await tx.db
-    .selectFrom('applications')
-    .selectAll()
-    .where(eb =>
-      eb('id', '=', ids).or(
-        eb('replaces', '=', ids).and('status', '<>', 'draft'),
-      ),
-    )
-    .orderBy('id')
-    .forUpdate()
-    .execute();
-  return {
-    agentId: viewer.id,
-    now: tx.now,
-    institution,
-    templates,
-    applicantOf,
-    stored: byId(rows),
-    replaced: new Set(
-      rows.filter(row => row.status !== 'draft').map(row => row.replaces),
-    ),
-    attachments: await openAttachmentList(
-      tx,
-      sent,
-      rows.map(({id}) => id),
-    ),
-    deleted: await findDeletedDrafts(tx, viewer, sent),
-  };
-}
-
-type Batch = Awaited<ReturnType<typeof openBatch>>;
-
-type Verdict =
-  Captured | Refusal | {retry: ApplicationRow} | {serverWins: ErrorCode};
+type Verdict = Captured | Refusal | {retry: Standing} | {serverWins: ErrorCode};
 
 function judge(sent: Application, batch: Batch): Verdict {
   const stored = batch.stored.get(sent.id);
@@ -122,13 +68,13 @@ function judge(sent: Application, batch: Batch): Verdict {
 }
 
 async function store(tx: Transaction, batch: Batch, captured: Captured[]) {
-  await saveRows(
-    tx.db,
+  saveRows(
+    tx,
     'applications',
     captured.map(({row}) => row),
     batch.stored,
   );
-  await batch.attachments.save(captured);
+  batch.attachments.save(captured);
   const complete: Captured['row'][] = [];
   for (const application of captured) {
     const {id, agentId, applicantId, status, replaces} = application.row;
@@ -153,7 +99,7 @@ async function store(tx: Transaction, batch: Batch, captured: Captured[]) {
       complete.push(application.row);
     }
   }
-  await lineUp(tx, complete);
+  lineUp(tx, batch.lines, complete);
 }
 
 const howToRetry = (held?: Application) =>
@@ -176,6 +122,14 @@ const saveSet: Apply<Application> = async (tx, viewer, sent) => {
       await retryApplication(tx, verdict.retry, application.attempt);
     } else {
       captured.push(verdict);
+      if (verdict.unknownKeys.length > 0) {
+        refusals.set(
+          application.id,
+          remark(
+            `answers: The form has no field ${verdict.unknownKeys.join(', ')}`,
+          ),
+        );
+      }
     }
   }
   await store(tx, batch, captured);

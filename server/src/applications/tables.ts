@@ -6,6 +6,7 @@ import type {
   CoreFailure,
   TimelineEntry,
 } from '@vereda/domain/records/application';
+import type {Tables} from '../platform/database/connect';
 import {sealedJson} from '../platform/sealing/seal';
 
 export const sealedForm =
@@ -56,6 +57,20 @@ declare module '../platform/database/connect' {
     attachmentPieces: {attachmentId: string; position: number; sealed: Buffer};
   }
 }
+
+/** As much of a stored application as decides what may be done to it. */
+export type Standing = Pick<
+  Tables['applications'],
+  | 'id'
+  | 'agentId'
+  | 'applicantId'
+  | 'status'
+  | 'attempt'
+  | 'replaces'
+  | 'replacedBy'
+  | 'updatedAt'
+  | 'edit'
+>;
 
 export const migrations = {
   '001-f-applications': `

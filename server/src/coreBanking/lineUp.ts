@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {connectionFor} from '@vereda/domain/coreBanking/connection';
 import {anyOf, byId} from '../platform/database/rows';
+import {PREPARED} from '../platform/database/statements';
 import type {Transaction} from '../platform/transaction';
 
 interface Arrival {
@@ -9,7 +10,7 @@ interface Arrival {
   replaces?: string | null;
 }
 
-async function readLines(tx: Transaction, arrivals: Arrival[]) {
+export async function readLines(tx: Transaction, arrivals: Arrival[]) {
   const rows = await tx.db
     .selectFrom(['products', 'coreConnections as line'])
     .select([
@@ -22,6 +23,7 @@ async function readLines(tx: Transaction, arrivals: Arrival[]) {
       ) <= ${tx.now}`.as('hasWaiting'),
     ])
     .where('products.id', '=', anyOf(arrivals.map(({productId}) => productId)))
+    .modifyEnd(PREPARED)
     .execute();
   return {
     products: byId(rows.map(({product}) => product)),
@@ -38,11 +40,11 @@ async function readLines(tx: Transaction, arrivals: Arrival[]) {
  * connection free get a job. The rest join its line, where a job would only have
  * put them: each case that ends wakes the next, and the sweep restarts a stalled line.
  */
-export async function lineUp(tx: Transaction, arrivals: Arrival[]) {
-  if (arrivals.length === 0) {
-    return;
-  }
-  const {products, lines} = await readLines(tx, arrivals);
+export function lineUp(
+  tx: Transaction,
+  {products, lines}: Awaited<ReturnType<typeof readLines>>,
+  arrivals: Arrival[],
+) {
   for (const {id, productId, replaces} of arrivals) {
     const product = products.get(productId);
     const line = product && connectionFor(product, lines);
@@ -55,9 +57,8 @@ export async function lineUp(tx: Transaction, arrivals: Arrival[]) {
   }
 
   for (const {id, joining} of lines.filter(line => line.joining.length > 0)) {
-    await sql`
+    tx.send(sql`
       insert into core_cases (application_id, connection_id, due_at)
-      select unnest(${joining}::uuid[]), ${id}, ${tx.now}
-    `.execute(tx.db);
+      select unnest(${joining}::uuid[]), ${id}, ${tx.now} ${PREPARED}`);
   }
 }

@@ -3,6 +3,7 @@ import {
   NEW_INSTITUTION,
   type Institution,
 } from '@vereda/domain/records/institution';
+import {PREPARED} from '../platform/database/statements';
 import {EVERYONE} from '../platform/feed/streams';
 import type {Reader, Transaction} from '../platform/transaction';
 
@@ -24,6 +25,7 @@ export async function readInstitution({db}: Reader): Promise<Institution> {
   const {settings} = await db
     .selectFrom('institution')
     .select('settings')
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   const unchosen = FIRST_CHOICES.filter(name => !(name in settings));
   return {...NEW_INSTITUTION, ...settings, unchosen};

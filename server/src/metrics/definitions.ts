@@ -11,7 +11,8 @@ import {
 import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';
-import {byId, saveRows} from '../platform/database/rows';
+import {byId} from '../platform/database/rows';
+import {saveRows} from '../platform/database/saveRows';
 import {EVERYONE} from '../platform/feed/streams';
 import type {Reader, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
@@ -72,7 +73,7 @@ export async function saveDefinition(
   if (refusal) {
     return refusal;
   }
-  await saveRows(tx.db, 'metricDefinitions', [{id, record}], locked);
+  saveRows(tx, 'metricDefinitions', [{id, record}], locked);
   await audit(tx, viewer.id, 'metricChanged', id);
   tx.feed.publish(EVERYONE, 'metricDefinition', id);
 }

@@ -82,27 +82,30 @@ function toSets(edits: Edit[]) {
 }
 
 const applyTogether = (services: Services, viewer: Viewer, batch: Edit[]) =>
-  services.write(async tx => {
-    const refused: [Edit, Verdict][] = [];
-    for (const {entity, op, edits} of toSets(batch)) {
-      const apply = services.entities[entity]?.[op] as
-        Apply<Edit['record']> | undefined;
-      const refusals = await apply?.(
-        tx,
-        viewer,
-        Array.from(edits.values(), edit => edit.record),
-      );
-      for (const [id, edit] of edits) {
-        const refusal = refusals
-          ? refusals.get(id)
-          : new Refusal('invalid_request', `op: Cannot ${op} this entity`);
-        if (refusal) {
-          refused.push([edit, refusal]);
+  services.write(
+    async tx => {
+      const refused: [Edit, Verdict][] = [];
+      for (const {entity, op, edits} of toSets(batch)) {
+        const apply = services.entities[entity]?.[op] as
+          Apply<Edit['record']> | undefined;
+        const refusals = await apply?.(
+          tx,
+          viewer,
+          Array.from(edits.values(), edit => edit.record),
+        );
+        for (const [id, edit] of edits) {
+          const refusal = refusals
+            ? refusals.get(id)
+            : new Refusal('invalid_request', `op: Cannot ${op} this entity`);
+          if (refusal) {
+            refused.push([edit, refusal]);
+          }
         }
       }
-    }
-    return refused;
-  });
+      return refused;
+    },
+    {byIndex: true},
+  );
 
 /** Halves a batch that fails, until the edit at fault fails alone. */
 async function applyEdits(

@@ -1,6 +1,6 @@
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
 import {Refusal} from '@vereda/domain/wire/errors';
-import {saveRows} from '../platform/database/rows';
+import {saveRows} from '../platform/database/saveRows';
 import {ADMINISTRATORS} from '../platform/feed/streams';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
@@ -31,8 +31,8 @@ export async function saveDraft(
   if (!product) {
     return new Refusal('missing_parent', 'The product has not arrived yet.');
   }
-  await saveRows(
-    tx.db,
+  saveRows(
+    tx,
     'formTemplates',
     [
       {

@@ -3,7 +3,8 @@ import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';
 import type {Tables} from '../platform/database/connect';
-import {anyOf, byId, saveRows} from '../platform/database/rows';
+import {anyOf, byId} from '../platform/database/rows';
+import {saveRows} from '../platform/database/saveRows';
 import {EVERYONE} from '../platform/feed/streams';
 import type {Reader, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
@@ -58,8 +59,8 @@ export async function saveProduct(
   }
   const revision =
     Math.max(stored?.record.revision ?? 0, product.revision ?? 0) + 1;
-  await saveRows(
-    tx.db,
+  saveRows(
+    tx,
     'products',
     [
       {

@@ -3,7 +3,8 @@ import {isWithin} from '@vereda/domain/time/calendar';
 import {cutoffAfter} from '@vereda/domain/tracking/shifts';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {readInstitution} from '../institution/settings';
-import {anyOf, byId, saveRows} from '../platform/database/rows';
+import {anyOf, byId} from '../platform/database/rows';
+import {saveRows} from '../platform/database/saveRows';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
 import {loadShifts, readShiftsDuring} from './read';
@@ -59,7 +60,7 @@ export async function saveShift(tx: Transaction, viewer: Viewer, sent: Shift) {
     updatedAt: sent.updatedAt ?? tx.now,
     edit: sent.edit ?? null,
   };
-  await saveRows(tx.db, 'shifts', [row], stored);
+  saveRows(tx, 'shifts', [row], stored);
   if (before && endedAt) {
     await dropPingsAfter(tx, before, endedAt);
   }

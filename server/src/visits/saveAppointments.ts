@@ -10,7 +10,8 @@ import {
 } from '@vereda/domain/visits/steps';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {lockApplicants} from '../applicants/store';
-import {anyOf, byId, saveRows} from '../platform/database/rows';
+import {anyOf, byId} from '../platform/database/rows';
+import {saveRows} from '../platform/database/saveRows';
 import {remark, type Apply, type Refusals} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
@@ -86,7 +87,7 @@ function toRow(visit: Visit, key: Buffer) {
     checkedInAt: checkIn?.at ?? null,
     checkInDistanceM: checkIn?.distanceM ?? null,
     checkInFlags: checkIn?.flags ?? [],
-    history: JSON.stringify(visit.history),
+    history: visit.history,
     sealedDetails: sealedDetails.seal(key, id, details),
     sealedFix: checkIn?.fix ? sealedFix.seal(key, id, checkIn.fix) : null,
     updatedAt: visit.updatedAt,
@@ -178,6 +179,6 @@ export const saveAppointments: Apply<Appointment> = async (
       refusals.set(visit.id, AGENT_KEPT);
     }
   }
-  await saveRows(tx.db, 'appointments', rows, batch.stored);
+  saveRows(tx, 'appointments', rows, batch.stored);
   return refusals;
 };

@@ -1,6 +1,13 @@
-import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+} from 'kysely';
 import pg from 'pg';
 import type {Log} from '../log';
+import type {Run} from './pipeline';
+import {toStatement} from './statements';
 
 /** Each subject adds its own tables to this interface. */
 export interface Tables {}
@@ -24,6 +31,7 @@ export function createPool(connectionString: string, size: number, log: Log) {
     max: size,
     connectionTimeoutMillis: 15_000,
     types: columnTypes(),
+    pipeline: true,
     // Compiling a query takes longer than running any of ours.
     onConnect: client => client.query('set jit = off'),
   });
@@ -34,8 +42,29 @@ export function createPool(connectionString: string, size: number, log: Log) {
   return pool;
 }
 
-export const connect = (pool: pg.Pool): Database =>
+const plugins = [new CamelCasePlugin({maintainNestedObjectKeys: true})];
+
+/** Kysely's own type of pool also has cursors, which nothing here uses. */
+const databaseOver = (pool: {
+  connect(): Promise<{query: Run; release(isBroken?: boolean): void}>;
+  end?(): Promise<void>;
+}): Database =>
   new Kysely({
-    dialect: new PostgresDialect({pool}),
-    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+    dialect: new PostgresDialect({pool: pool as unknown as PostgresPool}),
+    plugins,
   });
+
+export const connect = (pool: pg.Pool) =>
+  databaseOver({
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: (text, values) => client.query(toStatement(text, values)),
+        release: client.release,
+      };
+    },
+    end: () => pool.end(),
+  });
+
+export const connectWithin = (transaction: Run) =>
+  databaseOver({connect: async () => ({query: transaction, release() {}})});

@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import type {Entity} from '@vereda/domain/sync/entities';
 import type {Database} from '../database/connect';
 import {anyOf} from '../database/rows';
+import {PREPARED} from '../database/statements';
 import type {FeedState} from '../tables';
 
 interface Entry {
@@ -53,16 +54,17 @@ export class FeedWriter {
     }
   }
 
+  get hasEntries() {
+    return this.entries.size > 0;
+  }
+
   /**
    * A stream's counter stays locked until the commit, so its numbers follow commit
    * order. Counters are locked last and in a fixed order, or writers would deadlock.
    * Each step's random token lets a cursor notice a restored backup.
    */
-  async flush(now: string) {
-    if (this.entries.size === 0) {
-      return;
-    }
-    await sql`
+  toStatement(now: string) {
+    return sql`
       with entries as (
         select * from rows from (
           json_to_recordset(${JSON.stringify([...this.entries.values()])})
@@ -83,6 +85,6 @@ export class FeedWriter {
       from entries join heads using (stream)
       on conflict (entity_id, stream, entity)
         do update set seq = excluded.seq, state = excluded.state
-    `.execute(this.db);
+      ${PREPARED}`;
   }
 }
