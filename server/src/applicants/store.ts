@@ -4,7 +4,7 @@ import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
 import {anyOf} from '../platform/database/rows';
-import {PREPARED} from '../platform/database/statements';
+import {anyOfUnseen, PREPARED} from '../platform/database/statements';
 import {streamsOf} from '../platform/feed/streams';
 import type {Keyring} from '../platform/sealing/keyring';
 import type {Reader, Transaction} from '../platform/transaction';
@@ -63,7 +63,7 @@ export async function lockApplicants(
   const rows = await tx.db
     .selectFrom('applicants')
     .select(['id', 'createdBy', 'wrappedKey', isKnownTo(viewer).as('isKnown')])
-    .where('id', '=', anyOf(ids))
+    .where('id', '=', anyOfUnseen(ids))
     .orderBy('id')
     .forShare()
     .modifyEnd(PREPARED)

@@ -4,7 +4,7 @@ import {lockApplicants} from '../applicants/store';
 import {readLines} from '../coreBanking/lineUp';
 import {readInstitution} from '../institution/settings';
 import {byId} from '../platform/database/rows';
-import {PREPARED} from '../platform/database/statements';
+import {anyOfUnseen, PREPARED} from '../platform/database/statements';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
 import {loadPublishedVersions} from '../templates/store';
@@ -23,7 +23,7 @@ async function lockStored(tx: Transaction, sent: Application[]) {
     select id, agent_id, applicant_id, status, attempt, replaces, replaced_by, updated_at, edit
     from applications
     where id = any(${ids}::uuid[] || array(
-      select id from applications where replaces = any(${ids}::uuid[]) and status <> 'draft'
+      select id from applications where replaces = ${anyOfUnseen(ids)} and status <> 'draft'
     ))
     order by id for update ${PREPARED}`.execute(tx.db);
   return rows;

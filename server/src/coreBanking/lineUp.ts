@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {connectionFor} from '@vereda/domain/coreBanking/connection';
-import {anyOf, byId} from '../platform/database/rows';
-import {PREPARED} from '../platform/database/statements';
+import {byId} from '../platform/database/rows';
+import {anyOfUnseen, PREPARED} from '../platform/database/statements';
 import type {Transaction} from '../platform/transaction';
 
 interface Arrival {
@@ -22,7 +22,11 @@ export async function readLines(tx: Transaction, arrivals: Arrival[]) {
         where connection_id = line.id and not is_follow_up and lease is null
       ) <= ${tx.now}`.as('hasWaiting'),
     ])
-    .where('products.id', '=', anyOf(arrivals.map(({productId}) => productId)))
+    .where(
+      'products.id',
+      '=',
+      anyOfUnseen(arrivals.map(({productId}) => productId)),
+    )
     .modifyEnd(PREPARED)
     .execute();
   return {

@@ -9,6 +9,10 @@ const MARK = '/* prepared */';
  */
 export const PREPARED = sql.raw(MARK);
 
+/** `anyOf` for a prepared statement. A planner that saw the list would plan afresh for a short one. */
+export const anyOfUnseen = (ids: string[]) =>
+  sql<string>`any((select ${[...new Set(ids)]}::uuid[])::uuid[])`;
+
 const names = new Map<string, string>();
 
 export function toStatement(text: string, values?: readonly unknown[]) {
