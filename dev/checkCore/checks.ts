@@ -60,9 +60,13 @@ export async function* checkCore(
   assert.equal((await adapter.submit(first)).coreRef, coreRef);
   yield 'An application sent twice has one account.';
 
-  await assert.rejects(adapter.submit(copyOf(first)), {
-    code: 'original_has_account',
-  });
+  for (const call of [adapter.status, adapter.submit]) {
+    await assert.rejects(
+      call(copyOf(first)),
+      {code: 'original_has_account'},
+      'A copy must get original_has_account, both when asked about and when sent',
+    );
+  }
   yield 'A copy of an application that has an account is refused.';
 
   for (let step = 1; step <= steps; step++) {

@@ -101,16 +101,19 @@ export async function startHttpCore({tls}: {tls: Tls}) {
     );
   }
 
-  function open(received: Received, verdict?: Verdict): Reply {
-    const known = accountOf.get(received.id);
+  /** What the core already holds of an application, or of another version of it. */
+  function lookUp(id: string, originalId: string) {
+    const known = accountOf.get(id);
     if (known) {
       return decisionOf(known);
     }
-    const sibling = latestByOriginal.get(received.originalId);
-    if (sibling && sibling.status !== 'declined') {
-      return refusal(409, 'original_has_account');
-    }
+    const rival = latestByOriginal.get(originalId);
+    return rival && rival.status !== 'declined'
+      ? refusal(409, 'original_has_account')
+      : undefined;
+  }
 
+  function open(received: Received, verdict?: Verdict): Reply {
     if (!clients.some(({ref}) => ref === received.client.ref)) {
       clients.push(received.client);
     }
@@ -133,8 +136,9 @@ export async function startHttpCore({tls}: {tls: Tls}) {
     if (!parsed.success) {
       return refusal(422, 'invalid', z.prettifyError(parsed.error));
     }
-    return headers['idempotency-key'] === parsed.data.id
-      ? open(parsed.data, verdict)
+    const {id, originalId} = parsed.data;
+    return headers['idempotency-key'] === id
+      ? (lookUp(id, originalId) ?? open(parsed.data, verdict))
       : refusal(400, 'wrong_idempotency_key');
   }
 
@@ -160,16 +164,14 @@ export async function startHttpCore({tls}: {tls: Tls}) {
       return new Promise<Reply>(() => {});
     }
     const [, , id = '', , documentId = ''] = call.url.pathname.split('/');
-    const account = accountOf.get(id);
+    const originalId = call.url.searchParams.get('originalId') ?? id;
     switch (`${call.method} ${call.url.pathname}`) {
       case 'GET /products':
         return {status: 200, body: {products: PRODUCTS}};
       case 'POST /applications':
         return submit(call, mode === 'recommendation' ? undefined : mode);
       case `GET /applications/${id}`:
-        return account
-          ? decisionOf(account)
-          : {status: 200, body: {status: 'none'}};
+        return lookUp(id, originalId) ?? {status: 200, body: {status: 'none'}};
       case `PUT /applications/${id}/documents/${documentId}`:
         return keepDocument(id, documentId, call.body);
       default:

@@ -9,7 +9,6 @@ export function memoryJournal(): Journal {
     entries.get(name)?.spentKeys === spentKeys;
 
   return {
-    find: async name => entries.get(name),
     async open(name) {
       const entry = entries.get(name) ?? {spentKeys: 0};
       entries.set(name, entry);

@@ -40,7 +40,14 @@ export async function consultCore(
   /** An error may hide a loan that was booked. */
   async function confirmOriginalsHaveNoAccount() {
     for (const original of originals.filter(({isDeclined}) => !isDeclined)) {
-      const found = await statusAt(original.sentTo ?? sentTo, original.id);
+      const found = await statusAt(
+        original.sentTo ?? sentTo,
+        original.id,
+      ).catch(error => {
+        if (error.code !== 'original_has_account') {
+          throw error;
+        }
+      });
       if (found && found.status !== 'declined') {
         throw new OriginalHasAccount(original.id);
       }

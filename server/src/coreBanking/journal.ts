@@ -14,14 +14,6 @@ export function openJournal(
     sql<boolean>`entry @> ${{spentKeys}}`;
 
   return {
-    async find(name) {
-      const row = await db
-        .selectFrom('coreJournal')
-        .select('entry')
-        .where(named(name))
-        .executeTakeFirst();
-      return row?.entry;
-    },
     async open(name) {
       const entry = {spentKeys: 0};
       const row = await db

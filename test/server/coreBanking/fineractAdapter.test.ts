@@ -305,7 +305,9 @@ describe('idempotency keys', () => {
     await adapter.submit(copy);
     await core.deliverLate();
 
-    expect(core.accounts).toMatchObject([{externalId: copy.id}]);
+    expect(core.accounts).toMatchObject([
+      {externalId: `${original.id}_${copy.id}`},
+    ]);
   });
 
   test('an original that lands just before its copy is sent stops the copy', async () => {
@@ -321,11 +323,12 @@ describe('idempotency keys', () => {
     expect(core.accounts).toMatchObject([{externalId: original.id}]);
   });
 
-  test('an original retried from a restored backup is stopped by the copy that the backup lacks', async () => {
+  test('an original retried from a restored backup is stopped by the copy that the backup lacks, with the command log purged', async () => {
     const original = coreApplication();
     core.mishaps.set('CREATE_LOAN', 'exception');
     await expectFailure(adapter.submit(original), 'core_unavailable');
     await adapter.submit(copyOf(original));
+    core.purgeCommands();
 
     await expectFailure(connect().submit(original), 'original_has_account');
     expect(core.accounts).toHaveLength(1);
@@ -390,13 +393,15 @@ describe('idempotency keys', () => {
     expect((await adapter.submit(application)).status).toBe('declined');
   });
 
-  test('a held copy is not mistaken for its original', async () => {
+  test('a held copy stops its original, also for a server restored from a backup', async () => {
     const original = coreApplication();
     core.ledger.checked.add('CREATE_LOAN');
 
     await adapter.submit(copyOf(original));
 
-    expect(await adapter.status(original)).toBeNull();
+    await expectFailure(connect().submit(original), 'original_has_account');
+    await expectFailure(connect().status(original), 'original_has_account');
+    expect(core.checker.held()).toHaveLength(1);
   });
 });
 

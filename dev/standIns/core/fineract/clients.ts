@@ -76,22 +76,6 @@ export function clientRoutes(ledger: Ledger, commands: Commands): Route[] {
     return {clientId, resourceId: ledger.nextId()};
   }
 
-  function search({url}: Call) {
-    const like = (url.searchParams.get('query') ?? '')
-      .replace(/[^\w%]/g, '\\$&')
-      .replaceAll('_', '.')
-      .replaceAll('%', '.*');
-    return ok(
-      identifiers
-        .filter(({documentKey}) => new RegExp(`^${like}$`).test(documentKey))
-        .map(({documentKey, clientId}) => ({
-          entityId: 0,
-          entityName: documentKey,
-          parentId: clientId,
-        })),
-    );
-  }
-
   function show(is: (client: Client) => boolean) {
     const {id, status, displayName} = clientWhere(ledger, is);
     return ok({id, status: {id: status}, displayName});
@@ -130,7 +114,6 @@ export function clientRoutes(ledger: Ledger, commands: Commands): Route[] {
             })),
         ),
     ],
-    [/^GET \/search$/, search],
     [
       /^GET \/codes\/name\/Customer%20Identifier\/codevalues$/,
       () => ok(ID_TYPES),

@@ -17,7 +17,7 @@ const REPLAYED = {'x-served-from-cache': 'true'};
 
 /** Fineract's command log: idempotency keys, cached failures and maker-checker. */
 export function createCommands(ledger: Ledger) {
-  const log: Command[] = [];
+  let log: Command[] = [];
   const mishaps = new Map<string, 'crash' | 'exception'>();
 
   const held = () =>
@@ -102,6 +102,10 @@ export function createCommands(ledger: Ledger) {
     routes,
     /** A crash leaves the next such command's key busy; an exception is cached. */
     mishaps,
+    /** What the job "Purge Processed Commands" does to old ones. */
+    purge() {
+      log = log.filter(command => command.processingResult !== 'Processed');
+    },
     checker: {
       held,
       approveAll: () => held().forEach(command => complete(command)),

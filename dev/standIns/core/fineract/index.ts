@@ -21,6 +21,7 @@ import {
   SAVINGS_PRODUCTS,
 } from './ledger';
 import {dateParts, ok, replyTo, type Route} from './protocol';
+import {search} from './search';
 
 const BASE_PATH = '/fineract-provider/api/v1';
 const TENANT = 'default';
@@ -53,6 +54,7 @@ export async function startFineract({
     [/^GET \/loanproducts$/, () => ok(LOAN_PRODUCTS)],
     [/^GET \/savingsproducts$/, () => ok(SAVINGS_PRODUCTS)],
     [/^GET \/businessdate$/, () => ok(businessDates())],
+    [/^GET \/search$/, call => search(ledger, call)],
     ...commands.routes,
     ...clientRoutes(ledger, commands),
     ...accountRoutes('loans', ledger, commands),
@@ -103,6 +105,7 @@ export async function startFineract({
     documents: ledger.documents,
     mishaps: commands.mishaps,
     checker: commands.checker,
+    purgeCommands: commands.purge,
 
     /** What an officer does later with a pending application. */
     decide(
@@ -110,7 +113,9 @@ export async function startFineract({
       verdict: keyof typeof VERDICTS,
       note?: string,
     ) {
-      const account = ledger.accounts.find(a => a.externalId === applicationId);
+      const account = ledger.accounts.find(a =>
+        a.externalId?.endsWith(applicationId),
+      );
       if (!account) {
         throw new Error(`Fineract holds no application ${applicationId}.`);
       }

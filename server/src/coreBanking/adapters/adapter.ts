@@ -23,6 +23,10 @@ export interface ApplicationRef {
   replaces: string[];
 }
 
+/** What every version of an application has in common. */
+export const originalIdOf = ({id, replaces}: ApplicationRef) =>
+  replaces.at(-1) ?? id;
+
 export interface CoreApplication extends ApplicationRef {
   submittedAt: string;
   agentId: string;
@@ -52,6 +56,7 @@ export interface CoreDecision {
 
 export type CoreStep = 'clientReady' | 'accountCreated' | 'documentsSent';
 
+/** `submit` and `status` fail with `original_has_account` when another version has the open account. */
 export interface CoreAdapter {
   /**
    * Puts the client, the account and the documents in the core. However often
@@ -79,7 +84,6 @@ export interface JournalEntry {
 
 /** Durable, and shared by every server process. It holds nothing personal. */
 export interface Journal {
-  find(name: string): Promise<JournalEntry | undefined>;
   /** The entry of this name, made if there is none. */
   open(name: string): Promise<JournalEntry>;
   /** These two do nothing if the entry has moved on to another key since it was seen. */

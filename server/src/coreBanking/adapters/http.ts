@@ -7,7 +7,12 @@ import type {CoreFailure} from '@vereda/domain/records/application';
 import {optional, requiredText, text} from '@vereda/domain/records/values';
 import {SECOND_MS} from '@vereda/domain/time/units';
 import {z} from 'zod';
-import type {AdapterPorts, CoreAdapter, CoreApplication} from './adapter';
+import {
+  originalIdOf,
+  type AdapterPorts,
+  type CoreAdapter,
+  type CoreApplication,
+} from './adapter';
 import {
   createTransport,
   isPassingFault,
@@ -136,8 +141,7 @@ export function createHttpAdapter(
 
   return {
     async submit(application, reached) {
-      const {replaces, ...sent} = application;
-      const originalId = replaces.at(-1) ?? application.id;
+      const originalId = originalIdOf(application);
       const documents = application.documents.map(({id, kind, label}) => ({
         id,
         kind,
@@ -148,7 +152,7 @@ export function createHttpAdapter(
           method: 'POST',
           path: '/applications',
           headers: {'idempotency-key': application.id},
-          json: {...sent, originalId, documents},
+          json: {...application, replaces: undefined, originalId, documents},
         },
         application,
       );
@@ -162,8 +166,12 @@ export function createHttpAdapter(
       return decision;
     },
 
-    async status({id}) {
-      const reply = await call({method: 'GET', path: `/applications/${id}`});
+    async status(application) {
+      const reply = await call({
+        method: 'GET',
+        path: `/applications/${application.id}`,
+        query: {originalId: originalIdOf(application)},
+      });
       const found = parseReply(statusSchema, reply);
       return found.status === 'none' ? null : found;
     },

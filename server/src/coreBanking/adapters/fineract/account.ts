@@ -1,26 +1,24 @@
 import {z} from 'zod';
 import {
   CoreError,
+  originalIdOf,
   type ApplicationRef,
-  type CoreApplication,
   type CoreDecision,
 } from '../adapter';
 import {fineractDay, withId, type Fineract} from './api';
-import {readHeldCommand, searchHeldCommands} from './heldCommands';
 import {loanTerms, savingsTerms} from './terms';
-import {writeOnce} from './writeOnce';
 
 const KINDS = {
   loan: {
     entity: 'LOAN',
     path: '/loans',
-    filesPath: '/loans',
+    resource: 'loans',
     terms: loanTerms,
   },
   savings: {
     entity: 'SAVINGSACCOUNT',
     path: '/savingsaccounts',
-    filesPath: '/savings',
+    resource: 'savings',
     terms: savingsTerms,
   },
 };
@@ -30,8 +28,6 @@ export const WITHDRAWN = 400;
 const REJECTED = 500;
 /** Approved, and all that only an approved account can become. */
 const APPROVED = [200, 300, 303, 304, 600, 601, 602, 700, 800];
-
-const createdSchema = z.object({resourceId: z.int()});
 
 const accountSchema = withId.extend({
   accountNo: z.string(),
@@ -67,76 +63,36 @@ export function kindOf({product}: ApplicationRef) {
   return KINDS[product.type];
 }
 
+/** A copy's starts with its original's, so that one search finds every version. */
+export function externalIdOf(application: ApplicationRef) {
+  const {id, replaces} = application;
+  return replaces.length > 0 ? `${originalIdOf(application)}_${id}` : id;
+}
+
 export const findAccount = (fineract: Fineract, application: ApplicationRef) =>
   fineract.find(
     accountSchema,
-    `${kindOf(application).path}/external-id/${application.id}`,
+    `${kindOf(application).path}/external-id/${externalIdOf(application)}`,
   );
 
-/**
- * A copy writes under its original's name, and so under the same key. Fineract
- * compares no bodies, so it performs only one of the two.
- */
-const creationOf = (application: ApplicationRef) => ({
-  name: `account:${application.replaces.at(-1) ?? application.id}`,
-  entity: kindOf(application).entity,
-  marker: application.id,
-});
+const searchSchema = z.array(z.object({entityId: z.int()}));
 
-/** Whether the account's creation is waiting in maker-checker. */
-export async function isAccountHeld(
+/** Also finds the account of a copy that a restored backup knows nothing of. */
+export async function findOpenVersion(
   fineract: Fineract,
   application: ApplicationRef,
 ) {
-  const creation = creationOf(application);
-  const entry = await fineract.journal.find(creation.name);
-  if (!entry?.heldAs) {
-    return Boolean(entry && (await searchHeldCommands(fineract, creation)));
-  }
-  const {ours, waiting} = await readHeldCommand(fineract, entry, creation);
-  return ours && waiting;
-}
-
-function refuseIfOpen(account: Account | undefined) {
-  if (account && outcomeOf(account) !== 'declined') {
-    throw new CoreError(
-      'original_has_account',
-      `Another version of it is in the core as ${account.accountNo}`,
-    );
-  }
-}
-
-async function refuseIfOriginalIsOpen(
-  fineract: Fineract,
-  application: ApplicationRef,
-) {
-  for (const id of application.replaces) {
-    refuseIfOpen(await findAccount(fineract, {...application, id}));
+  const {path, resource} = kindOf(application);
+  const matches = await fineract.get(searchSchema, '/search', {
+    query: `${originalIdOf(application)}%`,
+    resource,
+    exactMatch: 'true',
+  });
+  for (const {entityId} of matches) {
+    const account = await fineract.get(accountSchema, `${path}/${entityId}`);
+    if (outcomeOf(account) !== 'declined') {
+      return account;
+    }
   }
   return undefined;
-}
-
-export function ensureAccount(
-  fineract: Fineract,
-  application: CoreApplication,
-  clientId: number,
-) {
-  const {path, terms} = kindOf(application);
-  return writeOnce(fineract, {
-    ...creationOf(application),
-    find: async () =>
-      (await findAccount(fineract, application)) ??
-      refuseIfOriginalIsOpen(fineract, application),
-    request: async () => ({
-      path,
-      json: await terms(fineract, application, clientId),
-    }),
-    async checkReplay({json}) {
-      const id = createdSchema.safeParse(json).data?.resourceId;
-      const made = id && (await fineract.find(accountSchema, `${path}/${id}`));
-      if (made && made.externalId !== application.id) {
-        refuseIfOpen(made);
-      }
-    },
-  });
 }

@@ -35,7 +35,7 @@ async function whyDeclined(
   if (rejectedByUsername === fineract.settings.username) {
     return STOCK_REASONS.rejected;
   }
-  const path = `${kindOf(application).filesPath}/${id}/notes`;
+  const path = `/${kindOf(application).resource}/${id}/notes`;
   const reason = (await fineract.get(notesSchema, path)).find(
     ({createdByUsername}) => createdByUsername === rejectedByUsername,
   );
@@ -83,10 +83,8 @@ async function decide(
   const expected = account.timeline.expectedDisbursementDate;
   // Approval may not follow the expected disbursement, as it would on a late retry.
   const moved = expected && expected < today ? firstOpenDay(today) : undefined;
-  const note = [
-    `Vereda ${application.id}`,
-    ...application.recommendation.reasons,
-  ]
+  const marker = `Vereda ${application.id}`;
+  const note = [marker, ...application.recommendation.reasons]
     .join('\n')
     .slice(0, MAX_NOTE_LENGTH);
   const dates = () =>
@@ -97,7 +95,7 @@ async function decide(
   return writeOnce(fineract, {
     name: `decision:${application.id}`,
     entity: kindOf(application).entity,
-    marker: application.id,
+    marker,
     async find() {
       const now = await findAccount(fineract, application);
       return now && outcomeOf(now) !== 'referred' ? now : undefined;

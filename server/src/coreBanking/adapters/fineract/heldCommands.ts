@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {JournalEntry} from '../adapter';
+import {CoreError, type JournalEntry} from '../adapter';
 import {withId, type Fineract} from './api';
 
 const PAGE_SIZE = 100;
@@ -16,7 +16,15 @@ export interface CommandMark {
   entity: string;
   /** Text that this write's body holds and no other does. */
   marker: string;
+  /** Text that it shares with the writes that it must not be added to. */
+  rivalMarker?: string;
 }
+
+export const rivalIsHeld = (commandId?: number) =>
+  new CoreError(
+    'original_has_account',
+    `Another version of it awaits a checker as command ${commandId}`,
+  );
 
 /**
  * Reads /audits, since /makercheckers silently leaves out whatever the API
@@ -24,8 +32,8 @@ export interface CommandMark {
  */
 export async function searchHeldCommands(
   fineract: Fineract,
-  {entity, marker}: CommandMark,
-): Promise<number | undefined> {
+  {entity, marker, rivalMarker = marker}: CommandMark,
+) {
   for (let offset = 0; ; offset += PAGE_SIZE) {
     const {pageItems} = await fineract.get(pageSchema, '/audits', {
       entityName: entity,
@@ -35,9 +43,11 @@ export async function searchHeldCommands(
       limit: String(PAGE_SIZE),
       offset: String(offset),
     });
-    const held = pageItems.find(item => item.commandAsJson?.includes(marker));
+    const held = pageItems.find(item =>
+      item.commandAsJson?.includes(rivalMarker),
+    );
     if (held || pageItems.length < PAGE_SIZE) {
-      return held?.id;
+      return held && {id: held.id, ours: held.commandAsJson?.includes(marker)};
     }
   }
 }

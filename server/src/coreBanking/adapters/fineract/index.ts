@@ -2,17 +2,12 @@ import type {FineractSettings} from '@vereda/domain/coreBanking/connection';
 import {STOCK_REASONS} from '@vereda/domain/coreBanking/reasons';
 import {z} from 'zod';
 import {CoreError, type AdapterPorts, type CoreAdapter} from '../adapter';
-import {
-  ensureAccount,
-  findAccount,
-  isAccountHeld,
-  isOffered,
-  kindOf,
-} from './account';
+import {findAccount, isOffered, kindOf} from './account';
 import {EarlyDecision, connectToFineract, withId} from './api';
 import {ensureClient, findIdType} from './client';
 import {applyRecommendation, readDecision} from './decision';
 import {ensureDocuments} from './documents';
+import {ensureAccount, findOrRefuseRival, isOpeningHeld} from './opening';
 
 const HEAD_OFFICE = '.';
 
@@ -41,7 +36,7 @@ export function createFineractAdapter(
     account ??= await ensureAccount(fineract, application, clientId);
     reached?.('accountCreated');
 
-    const path = `${kindOf(application).filesPath}/${account.id}/documents`;
+    const path = `/${kindOf(application).resource}/${account.id}/documents`;
     await ensureDocuments(fineract, path, application.documents);
     reached?.('documentsSent');
 
@@ -83,11 +78,12 @@ export function createFineractAdapter(
       if (!isOffered(application)) {
         return null;
       }
-      // In this order, so that a checker who approves in between is not missed.
-      if (await isAccountHeld(fineract, application)) {
+      let account = await findAccount(fineract, application);
+      if (!account && (await isOpeningHeld(fineract, application))) {
         return {status: 'referred', reasons: [STOCK_REASONS.awaitingChecker]};
       }
-      const account = await findAccount(fineract, application);
+      // Last, so that a checker who approves in between is not missed.
+      account ??= await findOrRefuseRival(fineract, application);
       return account ? readDecision(fineract, application, account) : null;
     },
 

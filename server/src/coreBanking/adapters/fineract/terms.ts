@@ -100,7 +100,6 @@ function commonTerms(
     ...FORMATS,
     clientId,
     productId: Number(application.product.code),
-    externalId: application.id,
     charges: charges.map(({chargeTimeType, ...charge}) =>
       CHARGE_TIMES_WITH_DUE_DATE.includes(chargeTimeType.id)
         ? {...charge, dueDate}

@@ -7,6 +7,7 @@ import type {CoreReply, CoreRequest} from '../transport';
 import {EarlyDecision, errorCodes, refusalError, type Fineract} from './api';
 import {
   readHeldCommand,
+  rivalIsHeld,
   searchHeldCommands,
   type CommandMark,
 } from './heldCommands';
@@ -28,8 +29,6 @@ interface Write<Result> extends CommandMark {
   request(): Promise<Pick<CoreRequest, 'path' | 'query' | 'json'>>;
   /** True when the next `request()` will have mended what Fineract refused. */
   amend?(refusal: CoreReply): boolean;
-  /** Throws if what the key did earlier forbids going on to the next. */
-  checkReplay?(replay: CoreReply): Promise<void>;
 }
 
 /** Derived, so that a server restored from a backup meets its own later writes. */
@@ -63,20 +62,15 @@ export async function writeOnce<Result>(
   const spendKey = (entry: JournalEntry) =>
     journal.save(write.name, entry, {spentKeys: entry.spentKeys + 1});
 
-  async function awaitChecker(entry: JournalEntry, heldAs: number) {
-    await journal.save(write.name, entry, {...entry, heldAs});
-    throw new EarlyDecision('referred', 'awaitingChecker');
-  }
+  const noteHeld = (entry: JournalEntry, heldAs: number) =>
+    journal.save(write.name, entry, {...entry, heldAs});
 
   async function followHeld(entry: JournalEntry) {
     const command = await readHeldCommand(fineract, entry, write);
     if (command.waiting) {
       throw command.ours
         ? new EarlyDecision('referred', 'awaitingChecker')
-        : new CoreError(
-            'original_has_account',
-            `The original awaits a checker as command ${entry.heldAs}`,
-          );
+        : rivalIsHeld(entry.heldAs);
     }
     await spendKey(entry);
     if (command.ours && command.turnedDown) {
@@ -85,9 +79,9 @@ export async function writeOnce<Result>(
   }
 
   async function waitWhileBusy(entry: JournalEntry, reply: CoreReply) {
-    const heldAs = await searchHeldCommands(fineract, write);
-    if (heldAs) {
-      return awaitChecker(entry, heldAs);
+    const held = await searchHeldCommands(fineract, write);
+    if (held) {
+      return noteHeld(entry, held.id);
     }
     const busySince = entry.busySince ?? clock.now();
     if (clock.now() - busySince >= STUCK_AFTER_MS) {
@@ -109,9 +103,8 @@ export async function writeOnce<Result>(
     });
     const held = heldSchema.safeParse(reply.json).data;
     if (reply.ok && held) {
-      await awaitChecker(entry, held.commandId);
+      await noteHeld(entry, held.commandId);
     } else if (isReplay(reply) || (reply.ok && key === acceptedKey)) {
-      await write.checkReplay?.(reply);
       await spendKey(entry);
     } else if (isBusy(reply)) {
       await waitWhileBusy(entry, reply);
