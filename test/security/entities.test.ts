@@ -61,7 +61,6 @@ const RULES = [
     kind: 'draft ',
     readers: ADMIN,
     writers: ADMIN,
-    deleters: ADMIN,
     make: aDraftForm,
   },
   {

@@ -107,6 +107,10 @@ export const ROUTE_RULES: Record<string, Rule> = {
     ADMIN,
     async cast => cast.admin.save('formTemplate', await make.aDraftForm(cast)),
   ],
+  'DELETE /templates/:id': [
+    ADMIN,
+    async cast => cast.admin.save('formTemplate', await make.aDraftForm(cast)),
+  ],
   'POST /templates/:id/retire': [ADMIN, ({lender}) => lender.publishForm()],
 
   'GET /core/connections': [ADMIN],

@@ -1,6 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {currentVersion} from '@vereda/domain/forms/versions';
-import {publishTemplate, retireTemplate} from '@vereda/domain/forms/wire';
+import {
+  publishTemplate,
+  removeDraft,
+  retireTemplate,
+} from '@vereda/domain/forms/wire';
 import {startLender, type Lender} from '../support/lender';
 import {AMOUNT_FIELD, aProduct, aTemplate} from '../support/records';
 
@@ -23,6 +27,8 @@ const publish = ({id}, body?, by = lender.admin) =>
   by.call(publishTemplate, {params: {id}, body});
 const retire = ({id}, by = lender.admin) =>
   by.call(retireTemplate, {params: {id}});
+const remove = ({id, revision}) =>
+  lender.admin.call(removeDraft, {params: {id}, query: {revision}});
 const retitled = (draft, title) => ({
   ...draft,
   sections: [{...draft.sections[0], title}],
@@ -106,12 +112,8 @@ describe('publishing', () => {
     const [edit] = await lender.admin.send('formTemplate', [
       retitled(version, 'Changed'),
     ]);
-    const [removal] = await lender.admin.send(
-      'formTemplate',
-      [version],
-      'delete',
-    );
-    expect([edit.status, removal.status]).toEqual([409, 409]);
+    expect(edit.status).toBe(409);
+    await expect(remove(version)).rejects.toMatchObject({code: 'wrong_state'});
     expect(await stored(version)).toEqual(version);
   });
 
@@ -159,9 +161,17 @@ describe('a draft', () => {
     ).rejects.toMatchObject({code: 'invalid_request'});
   });
 
+  it('is not deleted when a colleague has changed it since it was seen', async () => {
+    const draft = await addDraft();
+    await colleague.save('formTemplate', retitled(draft, 'Theirs'));
+    await expect(remove(draft)).rejects.toMatchObject({code: 'edit_conflict'});
+    await lender.admin.send('formTemplate', [draft], 'delete');
+    expect((await stored(draft)).sections[0].title).toBe('Theirs');
+  });
+
   it('leaves a colleague’s phone once it is deleted', async () => {
     const draft = await addDraft();
-    await lender.admin.send('formTemplate', [draft], 'delete');
+    await remove(draft);
     expect(await colleague.find('formTemplate', draft.id)).toBeUndefined();
   });
 });

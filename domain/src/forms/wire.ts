@@ -15,6 +15,16 @@ export const publishTemplate = endpoint({
   reply: formTemplateSchema,
 });
 
+export const removeDraft = endpoint({
+  method: 'DELETE',
+  path: '/templates/:id',
+  summary: 'Delete a draft',
+  params,
+  /** Given a revision, it refuses a draft that has been saved since. */
+  query: z.object({revision: optional(z.coerce.number().int().min(0))}),
+  reply: z.object({}),
+});
+
 export const retireTemplate = endpoint({
   method: 'POST',
   path: '/templates/:id/retire',

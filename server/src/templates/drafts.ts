@@ -53,16 +53,18 @@ export async function saveDraft(
 
 export async function deleteDraft(
   tx: Transaction,
-  _viewer: Viewer,
-  {id}: {id: string},
+  id: string,
+  seenRevision?: number,
 ) {
   const stored = await lockTemplate(tx, id);
-  if (stored && stored.status !== 'draft') {
-    return new Refusal(
-      'superseded',
-      'A published version cannot be deleted.',
-      toTemplate(stored),
-    );
+  if (!stored) {
+    return;
+  }
+  if (stored.status !== 'draft') {
+    throw new Refusal('wrong_state', 'A published version cannot be deleted.');
+  }
+  if (seenRevision !== undefined && seenRevision !== stored.revision) {
+    throw new Refusal('edit_conflict');
   }
   await tx.db.deleteFrom('formTemplates').where('id', '=', id).execute();
   tx.feed.withdraw(ADMINISTRATORS, 'formTemplate', id);

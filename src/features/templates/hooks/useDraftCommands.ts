@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useWorkspace} from '@core/hooks';
 import {useErrorText} from '@shared/hooks/useErrorText';
-import {useTrySaving} from '@shared/hooks/useTrySaving';
 import {useConfirm, useToast} from '@shared/components';
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
-import {publishTemplate} from '@vereda/domain/forms/wire';
+import {publishTemplate, removeDraft} from '@vereda/domain/forms/wire';
 import {contentOf, nextVersion} from '../services/drafts';
 import {isEqual} from '../services/isEqual';
 
@@ -12,7 +11,6 @@ import {isEqual} from '../services/isEqual';
 export function useDraftCommands(seen: FormTemplate, onDone: () => void) {
   const {t} = useTranslation('templates');
   const {records, sync, api} = useWorkspace();
-  const trySaving = useTrySaving();
   const errorText = useErrorText();
   const confirm = useConfirm();
   const toast = useToast();
@@ -61,22 +59,27 @@ export function useDraftCommands(seen: FormTemplate, onDone: () => void) {
     });
   }
 
-  async function publish() {
-    const draft = await agreedDraft();
-    if (!draft || !(await confirmPublishing(draft))) {
-      return;
-    }
+  async function endWith(command: () => Promise<void>) {
     try {
-      const published = await api.call(publishTemplate, {
-        params: {id},
-        body: {revision: draft.revision},
-      });
-      records.adopt('formTemplate', id, published);
-      toast(t('publish.done', {version: published.version}));
+      await command();
       onDone();
     } catch (error) {
       toast(errorText(error), 'error');
       await sync.run();
+    }
+  }
+
+  async function publish() {
+    const draft = await agreedDraft();
+    if (draft && (await confirmPublishing(draft))) {
+      await endWith(async () => {
+        const published = await api.call(publishTemplate, {
+          params: {id},
+          body: {revision: draft.revision},
+        });
+        records.adopt('formTemplate', id, published);
+        toast(t('publish.done', {version: published.version}));
+      });
     }
   }
 
@@ -87,12 +90,15 @@ export function useDraftCommands(seen: FormTemplate, onDone: () => void) {
       confirmLabel: t('actions.delete'),
       danger: true,
     };
-    if (
-      (await confirm(question)) &&
-      (await agreedDraft()) &&
-      trySaving(() => records.remove('formTemplate', id))
-    ) {
-      onDone();
+    const draft = (await confirm(question)) && (await agreedDraft());
+    if (draft) {
+      await endWith(async () => {
+        await api.call(removeDraft, {
+          params: {id},
+          query: {revision: draft.revision},
+        });
+        records.adopt('formTemplate', id, undefined);
+      });
     }
   }
 
