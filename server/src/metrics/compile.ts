@@ -53,6 +53,16 @@ function conditionSql(source: MetricSource, condition: Condition | undefined) {
   )})`;
 }
 
+export const readsAnswers = ({
+  source,
+  field = '',
+  filter,
+  numerator,
+}: Formula) =>
+  [{key: field}, ...comparisonsOf(filter), ...comparisonsOf(numerator)].some(
+    ({key}) => answerOf(source, key),
+  );
+
 /** The two aggregates that make up a formula's tally. */
 export function tallySql(formula: Formula) {
   const {source, aggregate, field = ''} = formula;

@@ -8,8 +8,11 @@ import type {Days} from '@vereda/domain/metrics/periods';
 import {spanOf} from '@vereda/domain/time/calendar';
 import {anyOf} from '../platform/database/rows';
 import type {Reader} from '../platform/transaction';
-import {tallySql} from './compile';
+import {readsAnswers, tallySql} from './compile';
 import {SOURCES, type Source} from './sources';
+
+/** No index holds the answers, so a whole institution's are read on several connections. */
+const ANSWER_READERS = 4;
 
 interface Question {
   formulas: Formula[];
@@ -32,16 +35,19 @@ const aggregatesSql = (formulas: Formula[]) => {
   `;
 };
 
-/** Asks each source once for all of its formulas, and gives a way to look a tally up. */
+/** Asks each source for all of its formulas at once, and gives a way to look a tally up. */
 async function tally(
   {db}: Reader,
   formulas: Formula[],
-  query: (source: Source, aggregates: RawBuilder<unknown>) => RawBuilder<Row>,
+  queries: (source: Source, formulas: Formula[]) => RawBuilder<Row>[],
 ) {
   const found = new Map<Formula, Map<string, Tally>>();
   const ask = async (name: Formula['source']) => {
     const asked = formulas.filter(({source}) => source === name);
-    const {rows} = await query(SOURCES[name], aggregatesSql(asked)).execute(db);
+    const results = await Promise.all(
+      queries(SOURCES[name], asked).map(query => query.execute(db)),
+    );
+    const rows = results.flatMap(result => result.rows);
     asked.forEach((formula, place) => {
       const entries = rows.map(({key, totals, counts}): [string, Tally] => [
         key,
@@ -58,37 +64,52 @@ async function tally(
 const ofAgents = ({agentIds}: Question) =>
   agentIds ? sql`agent_id = ${anyOf(agentIds)}` : sql`true`;
 
-export function tallyByDay(reader: Reader, question: Question, days: string[]) {
+function byDaySql(
+  {table, isInSpan}: Source,
+  question: Question,
+  days: string[],
+) {
   // Days are cut here, not in SQL, so that they follow the same zone rules as on phones.
   const spans = days.map(day => spanOf(day, 'day', question.timeZone));
-  return tally(
-    reader,
-    question.formulas,
-    ({table, isInSpan}, aggregates) => sql`
-      select first_day as key, totals, counts
-      from unnest(
-        ${days}::date[],
-        ${days}::date[],
-        ${spans.map(({from}) => from)}::timestamptz[],
-        ${spans.map(({to}) => to)}::timestamptz[]
-      ) span (first_day, last_day, starts, ends), lateral (
-        select ${aggregates} from ${sql.table(table)}
-        where ${isInSpan} and ${ofAgents(question)}
-      ) tallies
-    `,
-  );
+  return sql<Row>`
+    select first_day as key, totals, counts
+    from unnest(
+      ${days}::date[],
+      ${days}::date[],
+      ${spans.map(({from}) => from)}::timestamptz[],
+      ${spans.map(({to}) => to)}::timestamptz[]
+    ) span (first_day, last_day, starts, ends), lateral (
+      select ${aggregatesSql(question.formulas)} from ${sql.table(table)}
+      where ${isInSpan} and ${ofAgents(question)}
+    ) tallies
+  `;
 }
+
+export const tallyByDay = (
+  reader: Reader,
+  question: Question,
+  days: string[],
+) =>
+  tally(reader, question.formulas, (source, formulas) => {
+    const isHeavy = !question.agentIds && formulas.some(readsAnswers);
+    const shares = isHeavy ? ANSWER_READERS : 1;
+    return Array.from({length: shares}, (_, share) =>
+      byDaySql(
+        source,
+        {...question, formulas},
+        days.filter((_day, index) => index % shares === share),
+      ),
+    );
+  });
 
 export const tallyByAgent = (
   reader: Reader,
   question: Question,
   {from, to}: Days,
 ) =>
-  tally(
-    reader,
-    question.formulas,
-    ({table, isInSpan}, aggregates) => sql`
-      select agent_id as key, ${aggregates}
+  tally(reader, question.formulas, ({table, isInSpan}, formulas) => [
+    sql`
+      select agent_id as key, ${aggregatesSql(formulas)}
       from ${sql.table(table)}, (values (
         ${from}::date,
         ${to}::date,
@@ -98,4 +119,4 @@ export const tallyByAgent = (
       where ${isInSpan} and ${ofAgents(question)}
       group by agent_id
     `,
-  );
+  ]);
