@@ -27,7 +27,12 @@ export const id = z.guid().toLowerCase();
 
 /** An instant, in UTC with milliseconds, so that two compare as text. */
 export const instant = z.iso
-  .datetime({offset: true, abort: true})
+  .datetime({
+    offset: true,
+    abort: true,
+    error:
+      'Expected a time with seconds and a zone, such as 2027-01-09T10:00:00-05:00',
+  })
   .overwrite(value => new Date(value).toJSON() ?? value)
   .regex(/^(19|2\d)\d\d-/, 'The year must be from 1900 to 2999');
 
