@@ -135,6 +135,16 @@ describe('tracking', () => {
     expect(onTaskEnd).toHaveBeenCalled();
   });
 
+  test("Android's service is given time to stop before it starts again", async () => {
+    const location = locationOn('android');
+    (await location.track(NOTICE, jest.fn()))();
+    void location.track(NOTICE, jest.fn());
+    await jest.advanceTimersByTimeAsync(500);
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+    await jest.advanceTimersByTimeAsync(500);
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(2);
+  });
+
   test('iOS shows its indicator, and never calls the unlinked library', async () => {
     (await locationOn('ios').track(NOTICE, jest.fn()))();
     expect(gps.watchPosition.mock.calls[0][2]).toMatchObject({

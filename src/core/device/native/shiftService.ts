@@ -2,10 +2,16 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from 'react-native-notify-kit';
+import {SECOND_MS} from '@vereda/domain/time/units';
 import type {TrackingNotice} from '../sensors';
 import type {Stop} from '../system';
+import {clock} from './clock';
 
 const NOTICE_ID = 'shift';
+
+// The library reports a stop before Android acts on it, and the stop then also
+// ends a service that was started in between.
+const STOPPING_MS = SECOND_MS;
 
 /**
  * Android's foreground service. Its headless task also keeps timers, and so
@@ -13,6 +19,7 @@ const NOTICE_ID = 'shift';
  */
 export function createShiftService() {
   let shift = Promise.resolve();
+  let stopped = Promise.resolve();
   notifee.registerForegroundService(() => shift);
   // A tap opens the app by itself, but the library wants a handler all the same.
   notifee.onBackgroundEvent(async () => {});
@@ -22,6 +29,7 @@ export function createShiftService() {
     askToShowNotice: () => notifee.requestPermission(),
 
     async start({title, body}: TrackingNotice): Promise<Stop> {
+      await stopped;
       let endShift: Stop;
       shift = new Promise(resolve => {
         endShift = resolve;
@@ -50,6 +58,7 @@ export function createShiftService() {
       });
       return () => {
         void notifee.stopForegroundService().finally(endShift);
+        stopped = new Promise(resolve => clock.after(STOPPING_MS, resolve));
       };
     },
   };
