@@ -20,4 +20,8 @@ export const nodeCiphers = createCiphers(
     },
   },
   Buffer,
+  {
+    toBytes: (text, encoding) => new Uint8Array(Buffer.from(text, encoding)),
+    toText: (bytes, encoding) => Buffer.from(bytes).toString(encoding),
+  },
 );

@@ -1,17 +1,14 @@
-import type {Ciphers, Encoding} from '../storage';
+import type {Ciphers} from '../storage';
 
 const ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 const DERIVED_KEY_BYTES = 32;
 
-interface Bytes extends Uint8Array {
-  toString(encoding?: Encoding): string;
-}
+export type Encodings = Pick<Ciphers, 'toBytes' | 'toText'>;
 
-interface BufferClass<B extends Bytes> {
+interface BufferClass<B> {
   from(bytes: Uint8Array): B;
-  from(text: string, encoding: Encoding): B;
   concat(parts: Uint8Array[]): B;
 }
 
@@ -52,11 +49,16 @@ interface NodeCrypto<B> {
 // A Buffer's `slice` shares memory and its JSON differs, so none gets out.
 const plain = (bytes: Uint8Array) => new Uint8Array(bytes);
 
-export function createCiphers<B extends Bytes>(
+export function createCiphers<B extends Uint8Array>(
   crypto: NodeCrypto<B>,
   Buffer: BufferClass<B>,
+  encodings: Encodings,
 ): Ciphers {
+  const bytesOf = (label: string) =>
+    Buffer.from(encodings.toBytes(label, 'utf8'));
+
   return {
+    ...encodings,
     randomBytes: length => plain(crypto.randomBytes(length)),
     randomUuid: () => crypto.randomUUID(),
 
@@ -65,7 +67,7 @@ export function createCiphers<B extends Bytes>(
       const cipher = crypto.createCipheriv(ALGORITHM, key, nonce, {
         authTagLength: TAG_BYTES,
       });
-      cipher.setAAD(Buffer.from(label, 'utf8'));
+      cipher.setAAD(bytesOf(label));
       const ciphertext = [cipher.update(bytes), cipher.final()];
       return plain(Buffer.concat([nonce, ...ciphertext, cipher.getAuthTag()]));
     },
@@ -78,7 +80,7 @@ export function createCiphers<B extends Bytes>(
       const decipher = crypto.createDecipheriv(ALGORITHM, key, nonce, {
         authTagLength: TAG_BYTES,
       });
-      decipher.setAAD(Buffer.from(label, 'utf8'));
+      decipher.setAAD(bytesOf(label));
       decipher.setAuthTag(Buffer.from(sealed.subarray(-TAG_BYTES)));
       const bytes = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
       return plain(Buffer.concat([bytes, decipher.final()]));
@@ -101,8 +103,5 @@ export function createCiphers<B extends Bytes>(
           (error, key) => (error ? reject(error) : resolve(plain(key))),
         ),
       ),
-
-    toBytes: (text, encoding) => plain(Buffer.from(text, encoding)),
-    toText: (bytes, encoding) => Buffer.from(bytes).toString(encoding),
   };
 }

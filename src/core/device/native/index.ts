@@ -8,6 +8,7 @@ import {createCiphers} from './ciphers';
 import {clock} from './clock';
 import {createConnectivity} from './connectivity';
 import {createCrashReporter} from './crashes';
+import {encodings} from './encodings';
 import {createFiles} from './files';
 import {GoogleMap} from './GoogleMap';
 import {createKeychain} from './keychain';
@@ -26,7 +27,7 @@ interface Build {
 
 export function createNativeDevice({serverUrl, hasMapsKey}: Build): Device {
   const crashes = createCrashReporter();
-  const ciphers = createCiphers(QuickCrypto, QuickCrypto.Buffer);
+  const ciphers = createCiphers(QuickCrypto, QuickCrypto.Buffer, encodings);
   const preferences = createPreferences();
 
   return {
