@@ -3,6 +3,11 @@
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Or else a browser scrolls a sheet's host to reach what is still sliding in. */
 [role='dialog'] > *,
 :has(> [role='dialog']),

@@ -1,5 +1,6 @@
 export {AnswersSummary} from './components/AnswersSummary';
 export {AttachmentImage} from './components/AttachmentImage';
+export {OpenSettingsButton} from './components/fields/OpenSettingsButton';
 export {SignatureSheet} from './components/fields/SignatureSheet';
 export {FormPage} from './components/FormPage';
 export {PointSheet} from './components/PointSheet';

@@ -70,6 +70,7 @@ export const sizes = {
   header: 56,
   actionButton: 56,
   tabBar: 70,
+  thumbnail: 360,
   dialog: 400,
   content: 640,
   wideContent: 1120,

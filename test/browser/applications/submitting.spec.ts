@@ -172,3 +172,31 @@ test('the list is searched and filtered, and only a draft can be deleted', async
     .poll(() => lender.agent.download('application'))
     .toMatchObject([{id: approved.id}]);
 });
+
+test('a form fits long words, a turned device and the room above a keyboard', async ({
+  lender,
+  openPhone,
+}) => {
+  const title = 'The applicant, their household and their farm';
+  await lender.publishForm({
+    sections: [
+      {key: 'one', title, fields: [{key: 'use', label: 'Use', type: 'text'}]},
+      {key: 'two', title: 'Request', fields: [AMOUNT_FIELD]},
+    ],
+  });
+  const phone = await openPhone(lender.agent, {size: 'tablet'});
+  const step = phone.page.getByRole('radio', {checked: true});
+  await startApplication(phone);
+  await phone.press('Next');
+
+  await phone.page.setViewportSize({width: 360, height: 640});
+  await expect(step).toBeInViewport({ratio: 1});
+  await phone.press('Previous');
+  await expect(step).toBeInViewport({ratio: 1});
+  await phone.fill('Use', 'Fertilizer for two hectares of coffee. '.repeat(3));
+  expect((await phone.field('Use').boundingBox()).height).toBeGreaterThan(70);
+
+  await phone.page.setViewportSize({width: 360, height: 360});
+  await phone.seeNo('Step 1 of 3');
+  await expect(phone.field('Use')).toBeFocused();
+});

@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 import {AppText, Button, Icon, Sheet} from '@shared/components';
-import {colors, radius, spacing} from '@shared/constants/theme';
+import {colors, radius, sizes, spacing} from '@shared/constants/theme';
 import type {Attachment} from '@vereda/domain/records/application';
 import {useAttachmentImage} from '../hooks/useAttachmentImage';
 import type {LoadAttachment} from '../services/attachmentLoader';
@@ -84,7 +84,7 @@ export function AttachmentImage({id, kind, label, load}: AttachmentImageProps) {
 
 const styles = StyleSheet.create({
   frame: {
-    maxWidth: 360,
+    maxWidth: sizes.thumbnail,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,

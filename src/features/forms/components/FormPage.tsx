@@ -52,6 +52,7 @@ export function FormPage({
     <Page
       {...header}
       scrollRef={scroller}
+      toolbarYields
       toolbar={
         <>
           {notice}

@@ -1,11 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDevice} from '@core/device/context';
 import {Button, Sheet, TextField} from '@shared/components';
 import {colors, radius} from '@shared/constants/theme';
 import type {Point} from '@vereda/domain/records/values';
 import {formatPoint, parsePoint} from '@vereda/domain/text/coordinates';
+
+const MAP_SHARE = 0.45;
 
 interface PointSheetProps {
   title: string;
@@ -26,6 +28,7 @@ export function PointSheet({
 }: PointSheetProps) {
   const {t} = useTranslation('forms');
   const {views} = useDevice();
+  const {height} = useWindowDimensions();
   const initialText = initial ? formatPoint(initial) : '';
   const [text, setText] = useState(initialText);
   const [framed, setFramed] = useState(initial ?? near);
@@ -53,7 +56,7 @@ export function PointSheet({
       onClose={onClose}
       footer={<Button label={t('geo.save')} onPress={save} />}>
       {views.Map && (
-        <View style={styles.map}>
+        <View style={[styles.map, {height: height * MAP_SHARE}]}>
           <views.Map
             label={t('geo.map')}
             markers={
@@ -91,7 +94,7 @@ export function PointSheet({
 }
 
 const styles = StyleSheet.create({
-  map: {height: 220, overflow: 'hidden', borderRadius: radius.group},
+  map: {overflow: 'hidden', borderRadius: radius.group},
   pin: {
     width: 22,
     height: 22,

@@ -27,6 +27,8 @@ interface ListCardProps {
   value?: string;
   /** Buttons of its own, beside the part that is pressed. */
   actions?: ReactNode;
+  /** Buttons with words, under the part that is pressed. */
+  footer?: ReactNode;
   onPress?: () => void;
   /** More lines, under the meta line. */
   children?: ReactNode;
@@ -42,6 +44,7 @@ export function ListCard({
   pill,
   value,
   actions,
+  footer,
   onPress,
   children,
 }: ListCardProps) {
@@ -67,10 +70,8 @@ export function ListCard({
           </AppText>
         ) : null}
         {pill ? (
-          <Row wrap justify="space-between" style={styles.status}>
-            <Row wrap gap="xs" style={styles.pills}>
-              {pill}
-            </Row>
+          <Row wrap gap="xs" style={styles.status}>
+            {pill}
             {figure}
           </Row>
         ) : null}
@@ -87,19 +88,26 @@ export function ListCard({
 
   return (
     <View style={styles.card}>
-      {onPress ? (
-        <Pressable
-          role="button"
-          onPress={() => onPress()}
-          style={({pressed}) => [main, pressed && styles.pressed]}>
-          {content}
-        </Pressable>
-      ) : (
-        <View style={main}>{content}</View>
-      )}
-      {actions ? (
-        <Row gap="none" style={styles.actions}>
-          {actions}
+      <Row gap="none" align="stretch" style={styles.body}>
+        {onPress ? (
+          <Pressable
+            role="button"
+            onPress={() => onPress()}
+            style={({pressed}) => [main, pressed && styles.pressed]}>
+            {content}
+          </Pressable>
+        ) : (
+          <View style={main}>{content}</View>
+        )}
+        {actions ? (
+          <Row gap="none" style={styles.actions}>
+            {actions}
+          </Row>
+        ) : null}
+      </Row>
+      {footer ? (
+        <Row wrap justify="flex-end" style={styles.footer}>
+          {footer}
         </Row>
       ) : null}
     </View>
@@ -108,11 +116,11 @@ export function ListCard({
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  body: {flexGrow: 1},
   main: {
     flex: 1,
     flexDirection: 'row',
@@ -129,8 +137,13 @@ const styles = StyleSheet.create({
     minHeight: sizes.tile,
   },
   status: {marginTop: 6},
-  pills: {flexShrink: 1},
   value: {flexShrink: 0, maxWidth: '100%', marginLeft: 'auto'},
   chevron: {justifyContent: 'center'},
   actions: {paddingRight: spacing.xs},
+  footer: {
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

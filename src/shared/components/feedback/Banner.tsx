@@ -2,8 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {radius, spacing, tones} from '@shared/constants/theme';
 import {AppText} from '../base/AppText';
 import {Icon, type IconName} from '../base/Icon';
-import {Stack} from '../base/layout';
 import {Button, type Action} from '../buttons/Button';
+
+const ICON_ROOM = 26;
 
 const ICONS = {
   info: 'info-circle',
@@ -32,10 +33,10 @@ export function Banner({
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, {backgroundColor: tones[tone].tint}]}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={16} color={tones[tone].text} />
-      </View>
-      <Stack gap="xxs" fill>
+      <View style={styles.words}>
+        <View style={styles.icon}>
+          <Icon name={icon} size={16} color={tones[tone].text} />
+        </View>
         {title ? (
           <AppText variant="strong" tone={tone}>
             {title}
@@ -44,25 +45,26 @@ export function Banner({
         <AppText tone={tone} style={styles.message}>
           {message}
         </AppText>
-        {action && (
-          <View style={styles.action}>
-            <Button {...action} variant="inverse" compact />
-          </View>
-        )}
-      </Stack>
+      </View>
+      {action && <Button {...action} variant="inverse" compact />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The action sits beside the words, or under them when they do not both fit.
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 10,
-    paddingHorizontal: 14,
+    paddingLeft: 14 + ICON_ROOM,
+    paddingRight: 14,
     paddingVertical: spacing.md,
     borderRadius: radius.group,
   },
-  icon: {paddingTop: spacing.xxs},
+  words: {gap: spacing.xxs, maxWidth: '100%'},
+  icon: {position: 'absolute', top: spacing.xxs, left: -ICON_ROOM},
   message: {fontSize: 14, lineHeight: 20},
-  action: {alignItems: 'flex-start', marginTop: spacing.sm},
 });

@@ -1,12 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatWithMask, type Mask} from 'react-native-mask-input';
 import {AppText} from '../base/AppText';
 import {IconButton} from '../buttons/IconButton';
 import {BareInput, type BareInputProps} from './BareInput';
 import {boxStyles} from './boxStyles';
 import {Field, type FieldProps} from './Field';
+
+const WRAPPING = {
+  multiline: true,
+  scrollEnabled: false,
+  blurOnSubmit: true,
+  enterKeyHint: 'done',
+} as const;
 
 export interface TextFieldProps
   extends FieldProps, Omit<BareInputProps, 'style'> {
@@ -14,7 +20,8 @@ export interface TextFieldProps
   onChangeText: (text: string) => void;
   prefix?: string;
   suffix?: string;
-  mask?: Mask;
+  /** One line of text, which grows taller instead of running out of sight. */
+  wraps?: boolean;
   /** Hides the text, with a button to show it. */
   password?: boolean;
 }
@@ -26,7 +33,7 @@ export function TextField({
   optional,
   prefix,
   suffix,
-  mask,
+  wraps,
   password,
   onChangeText,
   onFocus,
@@ -61,9 +68,10 @@ export function TextField({
             autoCapitalize: 'none',
             autoCorrect: false,
           })}
+          {...(wraps && WRAPPING)}
           {...input}
           onChangeText={text =>
-            onChangeText(formatWithMask({text, mask}).masked)
+            onChangeText(wraps ? text.replace(/[\r\n]+/g, ' ') : text)
           }
           onFocus={event => {
             setFocused(true);

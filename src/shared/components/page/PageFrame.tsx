@@ -13,6 +13,8 @@ import {ActionButton} from '../buttons/ActionButton';
 import type {Action} from '../buttons/Button';
 import {PageHeader} from './PageHeader';
 
+const SHORT_BELOW = 400;
+
 export interface PageOptions {
   /** Without one, the page has no header. */
   title?: string;
@@ -22,6 +24,8 @@ export interface PageOptions {
   right?: ReactNode;
   /** Stays under the header: a search field, filters, progress. */
   toolbar?: ReactNode;
+  /** The toolbar leaves a page that the keyboard, or a phone on its side, makes short. */
+  toolbarYields?: boolean;
   /** Stays above the keyboard and the home bar. */
   footer?: ReactNode;
   /** The round button. */
@@ -31,7 +35,10 @@ export interface PageOptions {
 
 type ScrollProps = Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'tabIndex'
+  | 'contentContainerStyle'
+  | 'keyboardShouldPersistTaps'
+  | 'tabIndex'
+  | 'onScroll'
 >;
 
 interface PageFrameProps extends PageOptions {
@@ -44,6 +51,7 @@ export function PageFrame({
   onBack,
   right,
   toolbar,
+  toolbarYields,
   footer,
   action,
   wide,
@@ -55,6 +63,9 @@ export function PageFrame({
   // Read once, since it also turns true when another screen covers this one.
   const [pushed] = useState(() => !inTab && navigation?.canGoBack());
   const goBack = onBack ?? (pushed ? navigation?.goBack : undefined);
+  const [isShort, setIsShort] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasToolbar = Boolean(toolbar) && !(toolbarYields && isShort);
 
   const homeBar = inTab ? 0 : insets.bottom;
   const bottomInset = footer ? 0 : homeBar;
@@ -70,43 +81,57 @@ export function PageFrame({
         styles.page,
         {paddingLeft: insets.left, paddingRight: insets.right},
       ]}>
-      {title === undefined ? (
-        <View style={{height: insets.top}} />
-      ) : (
-        <PageHeader
-          title={title}
-          subtitle={subtitle}
-          centred={!goBack}
-          onBack={goBack}
-          right={right}
-        />
-      )}
-      {toolbar ? <View style={[column, styles.toolbar]}>{toolbar}</View> : null}
-      <View style={styles.body}>
-        {children(
-          {
-            keyboardShouldPersistTaps: 'handled',
-            tabIndex: 0,
-            contentContainerStyle: [
-              column,
-              styles.content,
-              Boolean(toolbar) && styles.underToolbar,
-              {paddingBottom: spacing.xl + bottomInset + actionRoom},
-            ],
-          },
-          bottomInset,
+      <View
+        style={styles.body}
+        onLayout={({nativeEvent: {layout}}) =>
+          setIsShort(layout.height > 0 && layout.height < SHORT_BELOW)
+        }>
+        {title === undefined ? (
+          <View style={{height: insets.top}} />
+        ) : (
+          <PageHeader
+            title={title}
+            subtitle={subtitle}
+            brief={isShort}
+            onBack={goBack}
+            right={right}
+          />
         )}
-        {action && (
-          <View style={[styles.action, {marginBottom: bottomInset}]}>
-            <ActionButton {...action} />
+        {hasToolbar && (
+          <View style={[styles.edge, isScrolled && styles.edgeShown]}>
+            <View style={[column, styles.toolbar]}>{toolbar}</View>
           </View>
         )}
-      </View>
-      {footer ? (
-        <View style={[styles.footer, {paddingBottom: homeBar}]}>
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+        <View style={styles.body}>
+          {children(
+            {
+              keyboardShouldPersistTaps: 'handled',
+              tabIndex: 0,
+              ...(hasToolbar && {
+                onScroll: ({nativeEvent}) =>
+                  setIsScrolled(nativeEvent.contentOffset.y > spacing.sm),
+              }),
+              contentContainerStyle: [
+                column,
+                styles.content,
+                hasToolbar && styles.underToolbar,
+                {paddingBottom: spacing.xl + bottomInset + actionRoom},
+              ],
+            },
+            bottomInset,
+          )}
+          {action && (
+            <View style={[styles.action, {marginBottom: bottomInset}]}>
+              <ActionButton {...action} />
+            </View>
+          )}
         </View>
-      ) : null}
+        {footer ? (
+          <View style={[styles.footer, {paddingBottom: homeBar}]}>
+            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -121,6 +146,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  edge: {borderBottomWidth: 1, borderBottomColor: colors.clear},
+  edgeShown: {borderBottomColor: colors.border},
   body: {flex: 1},
   content: {flexGrow: 1, padding: spacing.lg},
   underToolbar: {paddingTop: spacing.sm},

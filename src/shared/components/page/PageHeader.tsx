@@ -8,10 +8,14 @@ import {AppText} from '../base/AppText';
 import {Row} from '../base/layout';
 import {IconButton} from '../buttons/IconButton';
 
+// Enough for any real name, and a bound on one that is not.
+const MOST_LINES = 4;
+
 interface PageHeaderProps {
   title: string;
   subtitle?: string;
-  centred: boolean;
+  /** One line, to leave a short page its room. */
+  brief: boolean;
   onBack?: () => void;
   right?: ReactNode;
 }
@@ -19,13 +23,14 @@ interface PageHeaderProps {
 export function PageHeader({
   title,
   subtitle,
-  centred,
+  brief,
   onBack,
   right,
 }: PageHeaderProps) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const [actions, measureActions] = useMeasure();
+  const centred = !onBack;
   const text = {
     align: centred ? 'center' : undefined,
     maxFontSizeMultiplier: subtitle ? 1.2 : 1.4,
@@ -44,20 +49,20 @@ export function PageHeader({
         {centred && right ? (
           <View style={[styles.counterweight, {maxWidth: actions.width}]} />
         ) : null}
-        <View style={[styles.titles, !onBack && styles.titlesAlone]}>
+        <View style={[styles.titles, centred && styles.titlesAlone]}>
           <AppText
             {...text}
             role="heading"
             variant={subtitle && !centred ? 'title' : 'header'}
-            numberOfLines={2}>
+            numberOfLines={brief ? 1 : MOST_LINES}>
             {title}
           </AppText>
-          {subtitle ? (
+          {subtitle && !brief ? (
             <AppText
               {...text}
               variant="meta"
               tone="secondary"
-              numberOfLines={1}>
+              numberOfLines={MOST_LINES}>
               {subtitle}
             </AppText>
           ) : null}

@@ -107,7 +107,7 @@ export const forms = {
     tapOrType: 'Tap the map, or type the latitude and longitude.',
     type: 'Type or paste the latitude and longitude.',
     notCoordinates:
-      'Give the latitude and then the longitude, like 4.60971, -74.08175.',
+      'Give the latitude and then the longitude, like 4.60971,\u00a0-74.08175.',
     save: 'Use this place',
   },
 } as const;

@@ -110,7 +110,7 @@ export const forms: Translation<typeof english> = {
     tapOrType: 'Toca el mapa o escribe la latitud y la longitud.',
     type: 'Escribe o pega la latitud y la longitud.',
     notCoordinates:
-      'Indica la latitud y luego la longitud, como 4.60971, -74.08175.',
+      'Indica la latitud y luego la longitud, como 4.60971,\u00a0-74.08175.',
     save: 'Usar este lugar',
   },
 };

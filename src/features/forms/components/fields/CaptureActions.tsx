@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Button,
   IconButton,
@@ -6,6 +7,7 @@ import {
   useConfirm,
   type Action,
 } from '@shared/components';
+import {sizes} from '@shared/constants/theme';
 import type {FieldInputProps} from '../../hooks/useField';
 
 /** Under a photo, signature or location: do it again, or remove it. */
@@ -29,7 +31,7 @@ export function CaptureActions({
   }
 
   return (
-    <Row justify="space-between">
+    <Row wrap justify="space-between" style={styles.actions}>
       <Button
         {...again}
         aria-label={`${again.label}: ${field.label}`}
@@ -44,3 +46,5 @@ export function CaptureActions({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({actions: {maxWidth: sizes.thumbnail}});

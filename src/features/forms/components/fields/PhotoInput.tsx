@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {useDevice} from '@core/device/context';
-import {Button, Field} from '@shared/components';
+import {Field, Stack} from '@shared/components';
 import {MAX_PHOTOS} from '@vereda/domain/records/application';
 import {useField, type FieldInputProps} from '../../hooks/useField';
 import {usePhoto} from '../../hooks/usePhoto';
 import {AttachmentSlot} from './AttachmentSlot';
+import {OpenSettingsButton} from './OpenSettingsButton';
 
 export function PhotoInput({form, field}: FieldInputProps) {
   const {t} = useTranslation('forms');
-  const {links} = useDevice();
   const {text: id, frame} = useField({form, field});
   const {take, failure} = usePhoto({form, field});
   const error = failure
@@ -16,23 +15,18 @@ export function PhotoInput({form, field}: FieldInputProps) {
     : frame.error;
 
   return (
-    <Field {...frame} error={error}>
-      <AttachmentSlot
-        form={form}
-        field={field}
-        kind="photo"
-        id={id}
-        invalid={Boolean(error)}
-        onCapture={take}
-      />
-      {failure === 'denied' && (
-        <Button
-          variant="quiet"
-          compact
-          label={t('actions.openSettings')}
-          onPress={() => links.openSettings()}
+    <Stack gap="xs">
+      <Field {...frame} error={error}>
+        <AttachmentSlot
+          form={form}
+          field={field}
+          kind="photo"
+          id={id}
+          invalid={Boolean(error)}
+          onCapture={take}
         />
-      )}
-    </Field>
+      </Field>
+      {failure === 'denied' && <OpenSettingsButton />}
+    </Stack>
   );
 }

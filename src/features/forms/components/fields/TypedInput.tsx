@@ -42,6 +42,7 @@ export function TypedInput({form, field}: FieldInputProps) {
       // The keyboard must neither learn an applicant's details nor offer the agent's.
       autoCorrect={false}
       autoComplete="off"
+      wraps={field.type === 'text'}
       maxLength={MAX_ANSWER_LENGTH}
       prefix={field.type === 'currency' ? institution.currency : undefined}
       value={typed ?? toTyped(field, text, institution)}
