@@ -79,7 +79,8 @@ test('an ID number that the phone already holds leads to that person, not to a t
   await phone.fill('Full name', 'Rosa Cuellar');
   await phone.fill('ID number', ' 1 075-222.333');
 
-  await phone.press(`Continue with ${NAME}`);
+  await phone.see(`${NAME} already has this ID number`);
+  await phone.press('Continue with this person');
   await consentAndStart(phone);
 
   await expect.poll(() => lender.agent.download('application')).toHaveLength(2);
@@ -165,4 +166,30 @@ test('an ID number corrected in the form is the one that the core gets', async (
 
   await seeOutcome(phone, 'Referred');
   expect(JSON.stringify([...lender.core.clients])).toContain('55111222');
+});
+
+test('an applicant whom the server refused is corrected from Sync, where Discard names what else would go', async ({
+  lender,
+  openPhone,
+}) => {
+  const phone = await openPhone(lender.agent);
+  await phone.page.route('**/sync', route =>
+    route.continue({
+      postData: route.request().postData().replace('"fullName"', '"name"'),
+    }),
+  );
+  await startApplication(phone, {name: 'Luz Rivera', idNumber: '55111222'});
+  await phone.press('Back');
+  await phone.press('Sync status: Check sync');
+
+  await phone.press('Discard');
+  await phone.see('Draft: Business loan');
+  await phone.press('Cancel');
+  await phone.page.unroute('**/sync');
+  await phone.press(/^Luz Rivera Applicant/);
+  await phone.press('Correct details');
+  await phone.fill('Full name', 'Luz Dary Rivera');
+  await phone.press('Save');
+
+  await expect.poll(() => lender.agent.download('applicant')).toHaveLength(3);
 });

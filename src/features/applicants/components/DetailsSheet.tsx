@@ -101,7 +101,7 @@ export function DetailsSheet({
       footer={
         returning ? (
           <Button
-            label={t('details.continueWith', {name: returning.fullName})}
+            label={t('details.continueWith')}
             onPress={() => onDone(returning)}
           />
         ) : (
@@ -111,7 +111,7 @@ export function DetailsSheet({
           />
         )
       }>
-      {DETAIL_FIELDS.map(({key, required}, position) => (
+      {DETAIL_FIELDS.map(({key, type, required}, position) => (
         <Fragment key={key}>
           <TextField
             {...KEYPADS[key]}
@@ -122,6 +122,7 @@ export function DetailsSheet({
             submitBehavior="submit"
             onSubmitEditing={() => moveOn(position)}
             label={t(`fields.${key}`)}
+            wraps={type === 'text'}
             optional={!required}
             value={typed[key]}
             maxLength={maxLengthOf(key)}

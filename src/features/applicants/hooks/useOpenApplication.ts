@@ -2,7 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {Application} from '@vereda/domain/records/application';
 
 /** Goes back to an application that is already open, since two forms would overwrite each other. */
-export function useOpenApplication() {
+export function useOpenApplication(by: 'push' | 'replace' = 'push') {
   const navigation = useNavigation();
   return ({id}: Application) => {
     const depth = [...(navigation.getState()?.routes ?? [])]
@@ -13,7 +13,7 @@ export function useOpenApplication() {
       navigation.dispatch(
         depth > 0
           ? StackActions.pop(depth)
-          : StackActions.push('Application', {id}),
+          : StackActions[by]('Application', {id}),
       );
     }
   };

@@ -36,7 +36,7 @@ export const applicants = {
     correct: 'Correct details',
     taken: '{{name}} already has this ID number',
     takenHint: 'Continue with them, or check the number.',
-    continueWith: 'Continue with {{name}}',
+    continueWith: 'Continue with this person',
   },
   row: {
     unknownProduct: 'Application',
@@ -46,6 +46,7 @@ export const applicants = {
   privacy: {
     title: 'Privacy',
     given: 'Consent given',
+    wording: 'What they agreed to: “{{consentText}}”',
     notGiven: 'No consent recorded yet',
     notGivenHint: 'It is asked for when an application starts.',
     requestDeletion: 'Request data deletion',

@@ -57,10 +57,10 @@ export const sync = {
     tried_other: 'Tried {{count}} times. Next try at {{time}}.',
     sendAgain: 'Send again',
     discardTitle: 'Discard this unsent work?',
-    discardWithDependents_one:
-      'One more unsent item needs it and goes with it. Neither can be brought back.',
-    discardWithDependents_other:
-      '{{count}} more unsent items need it and go with it. None can be brought back.',
+    discardWithDependents:
+      'It is lost for good, along with the unsent work that needs it:\n\n{{list}}',
+    discardChange:
+      'Your latest changes are lost for good, and the server’s version comes back.',
     discardMessage: 'It exists only on this phone, and cannot be brought back.',
   },
   clockWrong:

@@ -38,8 +38,8 @@ export const applicants: Translation<typeof english> = {
     add: 'Nuevo solicitante',
     correct: 'Corregir datos',
     taken: '{{name}} ya tiene este documento',
-    takenHint: 'Continúa con esa persona, o revisa el número.',
-    continueWith: 'Continuar con {{name}}',
+    takenHint: 'Continúa con esta persona o revisa el número.',
+    continueWith: 'Continuar con esta persona',
   },
   row: {
     unknownProduct: 'Solicitud',
@@ -49,6 +49,7 @@ export const applicants: Translation<typeof english> = {
   privacy: {
     title: 'Privacidad',
     given: 'Dio su autorización',
+    wording: 'Lo que autorizó: “{{consentText}}”',
     notGiven: 'Aún no ha dado su autorización',
     notGivenHint: 'Se pide al iniciar una solicitud.',
     requestDeletion: 'Pedir eliminación de datos',

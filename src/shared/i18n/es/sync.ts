@@ -61,10 +61,10 @@ export const sync: Translation<typeof english> = {
     tried_other: '{{count}} intentos. El próximo es a las {{time}}.',
     sendAgain: 'Reenviar',
     discardTitle: '¿Descartar este trabajo sin enviar?',
-    discardWithDependents_one:
-      'También se descartará otro registro sin enviar que depende de este. No se podrán recuperar.',
-    discardWithDependents_other:
-      'También se descartarán {{count}} registros sin enviar que dependen de este. No se podrán recuperar.',
+    discardWithDependents:
+      'Se perderá para siempre, junto con el trabajo que depende de él:\n\n{{list}}',
+    discardChange:
+      'Tus últimos cambios se perderán para siempre y quedará la versión del servidor.',
     discardMessage: 'Solo existe en este teléfono y no se podrá recuperar.',
   },
   clockWrong:
