@@ -8,6 +8,7 @@ import {
   picture,
   reviewAndSubmit,
   seeOutcome,
+  seePending,
   startApplication,
   WITH_DOCUMENTS,
 } from './steps';
@@ -46,6 +47,29 @@ test('a declined application is copied to a new draft, with files of its own', a
     new Set(both.flatMap(({attachments}) => attachments.map(({id}) => id)))
       .size,
   ).toBe(4);
+});
+
+test('the copy of a refused application takes its place, also on the way back', async ({
+  lender,
+  openPhone,
+}) => {
+  await lender.publishForm();
+  const phone = await openPhone(lender.agent);
+  await phone.page.route('**/sync', route =>
+    route.continue({
+      postData: route.request().postData().replace('"2500"', '"1"'),
+    }),
+  );
+  await apply(phone);
+  await seeOutcome(phone, 'Not accepted');
+
+  await phone.press('Copy to a new draft');
+  await phone.fill('Amount', '1200');
+  await reviewAndSubmit(phone);
+  await seeOutcome(phone, 'Approved');
+  await phone.press('Back');
+
+  await seePending(phone, 0);
 });
 
 test('Retry is gone as soon as a copy is queued, offline too', async ({

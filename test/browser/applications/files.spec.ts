@@ -104,10 +104,14 @@ test('files lost after Submit are taken again, and the application then gets its
   await onFiles(phone, 'clear');
   await phone.goOnline();
 
-  await phone.see('“ID card” is no longer on this phone');
-  await phone.press('Take it again');
+  await phone.see('2 pictures are no longer on this phone');
+  await phone.set({isCameraAllowed: false});
+  await phone.press('ID card Take it again');
+  await phone.press('Open phone settings');
+  await phone.set({isCameraAllowed: true});
+  await phone.press('ID card Take it again');
   await phone.takePhoto();
-  await phone.press('Sign again');
+  await phone.press('Signature Sign again');
   await phone.sign();
   await phone.press('Save signature');
 
@@ -133,6 +137,7 @@ test('pictures that have left the phone are fetched on request, and a copy made 
 
   await openFromList(phone);
   await phone.press('Show 2 pictures');
+  await phone.page.setViewportSize({width: 1024, height: 768});
   await expect(picture(phone, 'ID card')).toBeVisible();
 
   await phone.goOffline();

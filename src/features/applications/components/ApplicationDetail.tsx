@@ -5,19 +5,17 @@ import {ApplicantCard} from '@features/applicants';
 import {AnswersSummary} from '@features/forms';
 import {Notes} from '@features/notes';
 import {SyncTrouble} from '@features/sync';
-import {Banner, GroupLabel, Page, Row, Stack} from '@shared/components';
-import {useIsTablet} from '@shared/hooks/useIsTablet';
+import {Banner, Columns, Page} from '@shared/components';
 import {useStanding} from '../hooks/useStanding';
 import {labelledFiles} from '../services/files';
 import {AttachmentsCard} from './AttachmentsCard';
 import {DecisionCard} from './DecisionCard';
-import {LostFile} from './LostFile';
+import {LostFiles} from './LostFiles';
 import {RecordFacts} from './RecordFacts';
 import {TimelineCard} from './TimelineCard';
 
 export function ApplicationDetail({application}: {application: Application}) {
   const {t} = useTranslation('applications');
-  const isTablet = useIsTablet();
   const {id} = application;
   const isOwn = useUser().id === application.agentId;
   const applicant = useRecord('applicant', application.applicantId);
@@ -27,27 +25,14 @@ export function ApplicationDetail({application}: {application: Application}) {
   const files = template ? labelledFiles(template, application) : [];
   const lost = files.filter(({file}) => standing.lostIds.includes(file.id));
 
-  const answers = template && (
-    <>
-      {!isTablet && <GroupLabel title={t('detail.answers')} />}
-      <AnswersSummary template={template} answers={application.answers} />
-      <AttachmentsCard
-        listed={files.filter(each => !lost.includes(each))}
-        isOwn={isOwn}
-      />
-    </>
-  );
-
   return (
     <Page
-      wide={isTablet}
+      wide
       title={applicant?.fullName || t('detail.title')}
       subtitle={product?.name}>
-      <Row gap="lg" align="flex-start">
-        <Stack fill>
-          {lost.map(each => (
-            <LostFile key={each.file.id} {...each} />
-          ))}
+      <Columns>
+        <>
+          {lost.length > 0 && <LostFiles lost={lost} />}
           <DecisionCard
             application={application}
             standing={standing}
@@ -69,14 +54,21 @@ export function ApplicationDetail({application}: {application: Application}) {
             application={application}
             isRefused={Boolean(standing.refusal)}
           />
-          {!isTablet && answers}
           {!standing.refusal && (
             <Notes subjectType="application" subjectId={id} />
           )}
+        </>
+        <>
+          {template && (
+            <AnswersSummary template={template} answers={application.answers} />
+          )}
+          <AttachmentsCard
+            listed={files.filter(each => !lost.includes(each))}
+            isOwn={isOwn}
+          />
           <RecordFacts application={application} />
-        </Stack>
-        {isTablet && <Stack fill>{answers}</Stack>}
-      </Row>
+        </>
+      </Columns>
     </Page>
   );
 }

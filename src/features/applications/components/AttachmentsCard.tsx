@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {Attachment} from '@vereda/domain/records/application';
 import {useWorkspace} from '@core/hooks';
 import {AttachmentImage} from '@features/forms';
 import {AppText, Button, Card, Pill, Row, Stack} from '@shared/components';
+import type {LabelledFile} from '../services/files';
 
 interface AttachmentsCardProps {
-  listed: {file: Attachment; label: string}[];
+  listed: LabelledFile[];
   isOwn: boolean;
 }
 

@@ -9,7 +9,7 @@ import {colors, radius, sizes, spacing, tones} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 import {useOutcome} from '../hooks/useOutcome';
 import type {Standing} from '../hooks/useStanding';
-import {Fact} from './Fact';
+import {Facts} from './Facts';
 import {NextSteps} from './NextSteps';
 
 interface DecisionCardProps {
@@ -31,14 +31,6 @@ export function DecisionCard({
   const {answers, decisionReasons, coreRef, submittedAt} = application;
   const {amount, term} = figuresOf(template ?? {sections: []}, answers);
 
-  const facts = [
-    [t('detail.amount'), amount && format.money(amount)],
-    [t('detail.term'), term && t('detail.months', {count: term})],
-    [t('detail.coreRef'), coreRef],
-    [t('detail.date'), submittedAt && format.day(submittedAt)],
-    [t('roles.agent'), !isOwn && agent?.name],
-  ] as const;
-
   function reasonText(reason: string) {
     const stock = stockReasonOf(reason);
     return stock ? t(`reasons.${stock}`) : reason;
@@ -56,7 +48,11 @@ export function DecisionCard({
           <View style={[styles.seal, {backgroundColor: tones[tone].text}]}>
             <Icon name={icon} size={18} color={colors.onPrimary} />
           </View>
-          <AppText role="heading" variant="figure" tone={tone}>
+          <AppText
+            role="heading"
+            variant="figure"
+            tone={tone}
+            maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
         </Row>
@@ -81,11 +77,18 @@ export function DecisionCard({
           <Divider />
         </>
       )}
-      <Row wrap gap="md" align="flex-start">
-        {facts.map(([label, value]) =>
-          value ? <Fact key={label} label={label} value={value} /> : null,
-        )}
-      </Row>
+      <Facts
+        facts={[
+          [t('detail.amount'), amount && format.money(amount)],
+          [
+            t('detail.term'),
+            term ? t('detail.months', {count: term}) : undefined,
+          ],
+          [t('detail.coreRef'), coreRef],
+          [t('detail.date'), submittedAt && format.day(submittedAt)],
+          [t('roles.agent'), isOwn ? undefined : agent?.name],
+        ]}
+      />
       <NextSteps application={application} standing={standing} isOwn={isOwn} />
     </Card>
   );

@@ -3,8 +3,8 @@ import type {Application} from '@vereda/domain/records/application';
 import {useRecords, useWorkspace} from '@core/hooks';
 import {useOpenApplication} from '@features/applicants';
 import {Banner} from '@shared/components';
-import {useWarmGps} from '../hooks/useWarmGps';
 import {rivalOf} from '@features/applicants/services/standing';
+import {useWarmGps} from '../hooks/useWarmGps';
 import {LoanEstimate} from './LoanEstimate';
 
 /** What the review step adds to the answers. */

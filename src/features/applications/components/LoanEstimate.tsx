@@ -4,10 +4,10 @@ import {figuresOf} from '@vereda/domain/forms/figures';
 import {estimateLoan} from '@vereda/domain/loans/estimate';
 import type {Application} from '@vereda/domain/records/application';
 import {useInstitution, useRecord} from '@core/hooks';
-import {AppText, Card, Divider, Pill, Row, Stack} from '@shared/components';
+import {AppText, Card, Divider, Pill, Stack} from '@shared/components';
 import {useFormat} from '@shared/format';
 import {useRateText} from '../hooks/useRateText';
-import {Fact} from './Fact';
+import {Facts} from './Facts';
 
 export function LoanEstimate({application}: {application: Application}) {
   const {t} = useTranslation('applications');
@@ -38,7 +38,7 @@ export function LoanEstimate({application}: {application: Application}) {
       title={t('estimate.title')}
       right={<Pill tone="info" icon="calculator" label={t('estimate.mark')} />}>
       <Stack gap="none">
-        <AppText variant="display" tabular>
+        <AppText variant="display" tabular maxFontSizeMultiplier={1.15}>
           {format.money(instalment)}
         </AppText>
         <AppText tone="secondary">
@@ -48,13 +48,12 @@ export function LoanEstimate({application}: {application: Application}) {
         </AppText>
       </Stack>
       <Divider />
-      <Row wrap gap="md">
-        <Fact
-          label={t('estimate.interest')}
-          value={format.money(totalInterest)}
-        />
-        <Fact label={t('estimate.total')} value={format.money(totalRepaid)} />
-      </Row>
+      <Facts
+        facts={[
+          [t('estimate.interest'), format.money(totalInterest)],
+          [t('estimate.total'), format.money(totalRepaid)],
+        ]}
+      />
       <AppText variant="meta" tone="secondary">
         {t('estimate.note', {rate: rateText(rate)})}
       </AppText>

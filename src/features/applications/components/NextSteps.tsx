@@ -23,7 +23,9 @@ export function NextSteps({application, standing, isOwn}: NextStepsProps) {
   const trySaving = useTrySaving();
   const errorText = useErrorText();
   const open = useOpenApplication();
-  const copy = useCopy(application);
+  // A refused application goes when its copy is submitted, so Back must not lead to it.
+  const openCopy = useOpenApplication(standing.refusal ? 'replace' : 'push');
+  const copy = useCopy(application, openCopy);
   const serverRetry = useServerCommand(retryFailedApplication);
   const original = useRecord('application', application.replaces);
   const {id, status, failure} = application;
@@ -46,7 +48,7 @@ export function NextSteps({application, standing, isOwn}: NextStepsProps) {
         ? {
             icon: 'pencil',
             label: t('copy.continue'),
-            onPress: () => open(draftCopy),
+            onPress: () => openCopy(draftCopy),
           }
         : {icon: 'clone', label: t('copy.action'), onPress: copy},
     );

@@ -1,15 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import type {Application} from '@vereda/domain/records/application';
 import {useWorkspace} from '@core/hooks';
-import {useOpenApplication} from '@features/applicants';
 import {useConfirm, useToast} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
 import {prepareCopy, saveCopy} from '../services/copy';
 
-export function useCopy(original: Application) {
+export function useCopy(
+  original: Application,
+  open: (copy: Application) => void,
+) {
   const {t} = useTranslation('applications');
   const workspace = useWorkspace();
-  const open = useOpenApplication();
   const confirm = useConfirm();
   const toast = useToast();
   const errorText = useErrorText();

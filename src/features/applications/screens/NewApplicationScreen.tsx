@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {currentVersion} from '@vereda/domain/forms/versions';
+import {byName} from '@vereda/domain/text/order';
 import {useInstitution, useRecord, useRecords, useWorkspace} from '@core/hooks';
 import {
   ApplicantField,
@@ -35,7 +36,7 @@ export function NewApplicationScreen({
   const templates = useRecords('formTemplate');
   const products = useRecords('product')
     .filter(each => isOnOffer(each, templates))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(byName);
 
   const [productId, setProductId] = useState(params?.productId);
   const [picked, setPicked] = useState(

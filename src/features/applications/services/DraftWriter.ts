@@ -3,8 +3,8 @@ import type {Point} from '@vereda/domain/records/values';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Workspace} from '@core/session/workspace';
 import type {AttachmentsPort, FormDraft} from '@features/forms';
-import {heldDraft} from './commands';
 import {refusedBefore, rivalOf} from '@features/applicants/services/standing';
+import {heldDraft} from './commands';
 
 /** Carries an open form into its record, for as long as that record is a draft. */
 export class DraftWriter {

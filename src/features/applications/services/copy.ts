@@ -3,8 +3,8 @@ import {currentVersion} from '@vereda/domain/forms/versions';
 import type {Answer, Application} from '@vereda/domain/records/application';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Workspace} from '@core/session/workspace';
-import {newDraft} from './commands';
 import {idToReplace, standingOf} from '@features/applicants/services/standing';
+import {newDraft} from './commands';
 
 /**
  * A draft on the product's current form, with the answers that still have a field and

@@ -136,7 +136,6 @@ export const applications: Translation<typeof english> = {
     duplicateId: 'Este documento se registró dos veces',
     duplicateIdHint:
       'Verifica que la misma persona no haya hecho otra solicitud con otro asesor.',
-    answers: 'Respuestas',
     version: 'Versión del formulario',
     place: 'Ubicación del asesor',
     noGps: 'Sin GPS',
@@ -146,9 +145,10 @@ export const applications: Translation<typeof english> = {
     show_one: 'Ver {{count}} imagen',
     show_other: 'Ver {{count}} imágenes',
     onItsWay: 'En camino',
-    lost: '“{{label}}” ya no está en este teléfono',
-    lostHint:
-      'La solicitud no puede pasar al core hasta que repongas esta imagen.',
+    lost_one: 'Una imagen ya no está en este teléfono',
+    lost_other: '{{count}} imágenes ya no están en este teléfono',
+    lostHint_one: 'No habrá decisión hasta que la repongas.',
+    lostHint_other: 'No habrá decisión hasta que las repongas.',
     retake: {photo: 'Tomarla de nuevo', signature: 'Firmar de nuevo'},
     retaken: 'Listo. Se enviará sola.',
   },
