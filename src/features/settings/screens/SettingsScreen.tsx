@@ -14,6 +14,7 @@ import {SyncBadge} from '@features/sync';
 import {
   AppText,
   Banner,
+  Columns,
   GroupLabel,
   Page,
   PersonCard,
@@ -36,52 +37,58 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
-    <Page title={t('tabs.settings')} right={<SyncBadge />}>
-      <PersonCard user={user} teams={teamsOf(user, teams)}>
-        {user.role === 'agent' && !user.teamId && (
-          <Banner message={t('noTeam')} />
-        )}
-      </PersonCard>
-      <GroupLabel title={t('language')} />
-      <SegmentedControl
-        label={t('language')}
-        options={LANGUAGES.map(value => ({
-          value,
-          label: t(`languages.${value}`),
-        }))}
-        value={i18n.language}
-        onChange={language => i18n.changeLanguage(language)}
-      />
-      <SettingsGroup title={t('security')}>
-        <SettingsRow
-          icon="lock"
-          label={t('lockNow')}
-          onPress={() => session.lock()}
-        />
-        <SettingsRow
-          icon="th"
-          label={t(pin ? 'changePin' : 'setPin')}
-          onPress={() => navigation.navigate('Pin')}
-        />
-        <SettingsRow
-          icon="key"
-          label={t('changePassword')}
-          onPress={() => navigation.navigate('ChangePassword')}
-        />
-      </SettingsGroup>
-      <SettingsGroup title={t('account')}>
-        <SettingsRow
-          icon="eraser"
-          label={t('requestDeletion')}
-          onPress={() => navigation.navigate('RequestDeletion')}
-        />
-        <SettingsRow
-          icon="sign-out"
-          tone="error"
-          label={t('signOut.sent.action')}
-          onPress={() => setIsSigningOut(true)}
-        />
-      </SettingsGroup>
+    <Page wide title={t('tabs.settings')} right={<SyncBadge />}>
+      <Columns>
+        <>
+          <PersonCard user={user} teams={teamsOf(user, teams)}>
+            {user.role === 'agent' && !user.teamId && (
+              <Banner message={t('noTeam')} />
+            )}
+          </PersonCard>
+          <GroupLabel title={t('language')} />
+          <SegmentedControl
+            label={t('language')}
+            options={LANGUAGES.map(value => ({
+              value,
+              label: t(`languages.${value}`),
+            }))}
+            value={i18n.language}
+            onChange={language => i18n.changeLanguage(language)}
+          />
+        </>
+        <>
+          <SettingsGroup title={t('security')}>
+            <SettingsRow
+              icon="lock"
+              label={t('lockNow')}
+              onPress={() => session.lock()}
+            />
+            <SettingsRow
+              icon="th"
+              label={t(pin ? 'changePin' : 'setPin')}
+              onPress={() => navigation.navigate('Pin')}
+            />
+            <SettingsRow
+              icon="key"
+              label={t('changePassword')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+          </SettingsGroup>
+          <SettingsGroup title={t('account')}>
+            <SettingsRow
+              icon="eraser"
+              label={t('requestDeletion')}
+              onPress={() => navigation.navigate('RequestDeletion')}
+            />
+            <SettingsRow
+              icon="sign-out"
+              tone="error"
+              label={t('signOut.sent.action')}
+              onPress={() => setIsSigningOut(true)}
+            />
+          </SettingsGroup>
+        </>
+      </Columns>
       <AppText variant="meta" tone="secondary" align="center">
         {t('about', {institution: institution.name, version: appVersion})}
       </AppText>

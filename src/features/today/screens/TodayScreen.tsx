@@ -1,9 +1,19 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {useNow, useUser} from '@core/hooks';
 import {SyncNotices} from '@features/sync';
 import {NextVisitHero, useTodayVisits} from '@features/visits';
-import {Button, ListCard, Page, Row, Stack, StatTile} from '@shared/components';
+import {
+  Button,
+  Card,
+  Columns,
+  EmptyState,
+  ListCard,
+  Page,
+  Row,
+  StatTile,
+} from '@shared/components';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import type {ScreenProps} from '@shared/types/navigation';
 import {Greeting} from '../components/Greeting';
@@ -21,14 +31,23 @@ export function TodayScreen({navigation}: ScreenProps<'Today'>) {
   const lists = LISTS.filter(list => digest[list].length > 0).map(list => (
     <Shortlist key={list} title={t(list)} applications={digest[list]} />
   ));
-  const hasColumns = useIsTablet() && lists.length > 0;
+  const isTablet = useIsTablet();
+  const figures = (
+    <ListCard
+      icon="line-chart"
+      tone="accent"
+      title={t('figures')}
+      meta={t('figuresHint')}
+      onPress={() => navigation.navigate('AgentMetrics', {agentId})}
+    />
+  );
 
   return (
-    <Page wide={hasColumns}>
+    <Page wide>
       <Greeting now={now} />
       <SyncNotices />
-      <Row gap="xl" align="flex-start">
-        <Stack fill>
+      <Columns>
+        <>
           <NextVisitHero />
           <Row align="stretch">
             <StatTile
@@ -57,17 +76,24 @@ export function TodayScreen({navigation}: ScreenProps<'Today'>) {
             label={t('newApplication')}
             onPress={() => navigation.navigate('NewApplication')}
           />
-          {!hasColumns && lists}
-          <ListCard
-            icon="line-chart"
-            tone="accent"
-            title={t('figures')}
-            meta={t('figuresHint')}
-            onPress={() => navigation.navigate('AgentMetrics', {agentId})}
-          />
-        </Stack>
-        {hasColumns && <Stack fill>{lists}</Stack>}
-      </Row>
+          {isTablet && figures}
+        </>
+        <>
+          {lists}
+          {isTablet && lists.length === 0 && (
+            <Card style={styles.calm}>
+              <EmptyState
+                icon="file-text-o"
+                title={t('calm')}
+                message={t('calmHint')}
+              />
+            </Card>
+          )}
+          {!isTablet && figures}
+        </>
+      </Columns>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({calm: {flexGrow: 1}});

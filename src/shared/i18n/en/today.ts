@@ -11,6 +11,8 @@ export const today = {
   troubled: 'Needs your attention',
   drafts: 'Drafts to continue',
   decisions: 'Fresh decisions',
+  calm: 'No drafts or fresh decisions',
+  calmHint: 'They will appear here as you take applications.',
   figures: 'My figures',
   figuresHint: 'How you are doing against your targets',
 } as const;

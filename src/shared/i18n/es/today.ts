@@ -14,6 +14,8 @@ export const today: Translation<typeof english> = {
   troubled: 'Requieren tu atención',
   drafts: 'Borradores por terminar',
   decisions: 'Decisiones recientes',
+  calm: 'Sin borradores ni decisiones recientes',
+  calmHint: 'Aparecerán aquí a medida que tomes solicitudes.',
   figures: 'Mis cifras',
   figuresHint: 'Cómo vas frente a tus metas',
 };
