@@ -17,5 +17,7 @@ export const diskFromJson = json =>
     if (value.map) {
       return new Map(Object.entries(value.map));
     }
-    return value.base64 ? Buffer.from(value.base64, 'base64') : value;
+    return value.base64 === undefined
+      ? value
+      : Buffer.from(value.base64, 'base64');
   });

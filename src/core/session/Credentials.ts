@@ -2,14 +2,14 @@ import type {User} from '@vereda/domain/records/user';
 import {SECOND_MS} from '@vereda/domain/time/units';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Device} from '../device';
-import {Fault} from '../Fault';
+import {codeOf, Fault} from '../Fault';
 import type {Vault} from '../vault/Vault';
+import {MAX_OFFLINE_TRIES, TryMarks} from './TryMarks';
 import {makeVerifier, matches, type Verifier} from './verifier';
 
 const NAME = 'credentials';
 const FREE_TRIES = 3;
 const FIRST_WAIT_MS = 15 * SECOND_MS;
-const MAX_OFFLINE_TRIES = 10;
 
 export type SecretKind = 'password' | 'pin';
 
@@ -24,9 +24,13 @@ interface State {
   lastTryAt: number;
 }
 
+/** What a sign-in with the server establishes. */
+type Proof = Pick<State, 'user' | 'token' | 'password'>;
+
 /** How one user proves who they are: to the server by token, and to this phone offline. */
 export class Credentials {
   readonly state: StoreApi<State>;
+  private readonly marks: TryMarks;
 
   private constructor(
     private readonly device: Device,
@@ -34,33 +38,25 @@ export class Credentials {
     stored: State,
   ) {
     this.state = createStore(() => stored);
+    this.marks = new TryMarks(device.files, vault.id);
   }
 
-  static load(device: Device, vault: Vault) {
+  static async load(device: Device, vault: Vault) {
     const stored = vault.get<State>(NAME);
-    return stored && new Credentials(device, vault, stored);
+    const credentials = stored && new Credentials(device, vault, stored);
+    await credentials?.recallMarkedTries();
+    return credentials;
   }
 
-  static afterSignIn(
-    device: Device,
-    vault: Vault,
-    proven: Pick<State, 'user' | 'token' | 'password'>,
-  ) {
-    const before = vault.get<State>(NAME);
-    // Whoever made a new sign-in necessary may know the PIN.
-    const pin =
-      before && !before.isExpired && before.wrongTries < MAX_OFFLINE_TRIES
-        ? before.pin
-        : undefined;
-    const stored: State = {
-      ...proven,
-      pin,
-      isExpired: false,
-      wrongTries: 0,
-      lastTryAt: 0,
-    };
-    vault.set(NAME, stored);
-    return new Credentials(device, vault, stored);
+  static async afterSignIn(device: Device, vault: Vault, proof: Proof) {
+    const first = {...proof, isExpired: false, wrongTries: 0, lastTryAt: 0};
+    const credentials =
+      (await Credentials.load(device, vault)) ??
+      new Credentials(device, vault, first);
+    // A new vault that could not store them would not open offline.
+    credentials.save({});
+    await credentials.renew(proof);
+    return credentials;
   }
 
   token = () => this.state.getState().token;
@@ -93,12 +89,19 @@ export class Credentials {
       wrongTries: wrongTries + 1,
       lastTryAt: this.device.clock.now(),
     };
-    this.vault.set(NAME, {...this.state.getState(), ...counted});
+    await this.storeTry(counted);
     const isRight = await matches(this.device.ciphers, verifier, secret);
-    this.save(isRight ? {wrongTries: 0} : counted);
     if (!isRight || this.needsOnlineSignIn) {
+      this.state.setState(counted);
       throw new Fault('wrong_secret');
     }
+    await this.admit({});
+  }
+
+  renew(proof: Proof) {
+    // Whoever made a new sign-in necessary may know the PIN.
+    const pin = this.needsOnlineSignIn ? undefined : this.state.getState().pin;
+    return this.admit({...proof, pin, isExpired: false});
   }
 
   async set(kind: SecretKind, secret: string) {
@@ -112,6 +115,34 @@ export class Credentials {
   expire() {
     this.state.setState({isExpired: true});
     this.save({});
+  }
+
+  private async storeTry(counted: Pick<State, 'wrongTries' | 'lastTryAt'>) {
+    try {
+      this.vault.set(NAME, {...this.state.getState(), ...counted});
+    } catch (error) {
+      if (codeOf(error) !== 'storage_full') {
+        throw error;
+      }
+      await this.marks.spend(counted.wrongTries);
+    }
+  }
+
+  // A mark has no time, so its wait starts over.
+  private async recallMarkedTries() {
+    const wrongTries = await this.marks.highestSpent();
+    if (wrongTries > this.state.getState().wrongTries) {
+      this.state.setState({wrongTries, lastTryAt: this.device.clock.now()});
+    }
+  }
+
+  /** With no room to store it, it holds until the app closes or a later unlock stores it. */
+  private async admit(changes: Partial<State>) {
+    this.state.setState({...changes, wrongTries: 0});
+    try {
+      this.save({});
+      await this.marks.lay();
+    } catch {}
   }
 
   private save(changes: Partial<State>) {

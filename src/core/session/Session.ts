@@ -78,15 +78,24 @@ export class Session {
       throw error;
     });
 
+    const proof = {user, token, password: verifier};
     await this.inTurn(async () => {
+      const {workspace} = this;
+      // Their screens are waiting behind the lock, and go on with the same workspace.
+      if (workspace?.user().id === user.id) {
+        await workspace.credentials.renew(proof);
+        this.open(workspace);
+        void workspace.sync.syncNow();
+        return;
+      }
       const existing = await this.vaults.open(user.id);
       const vault = existing ?? (await this.vaults.create(user.id));
+      const credentials = await Credentials.afterSignIn(
+        this.device,
+        vault,
+        proof,
+      );
       await this.vaults.makeCurrent(user.id);
-      const credentials = Credentials.afterSignIn(this.device, vault, {
-        user,
-        token,
-        password: verifier,
-      });
       this.idle.restart();
       // A first page has no deletes, so only a new vault can use it.
       await this.enter('open', vault, credentials, existing ? undefined : page);
@@ -97,8 +106,7 @@ export class Session {
     const {workspace} = this;
     await workspace?.credentials.check(kind, secret);
     if (workspace && workspace === this.workspace) {
-      this.idle.restart();
-      this.show({phase: 'open', workspace});
+      this.open(workspace);
     }
   }
 
@@ -122,12 +130,17 @@ export class Session {
     return this.lastChange;
   }
 
+  private open(workspace: Workspace) {
+    this.idle.restart();
+    this.show({phase: 'open', workspace});
+  }
+
   private async openLastVault() {
     try {
       await this.vaults.load();
       const userId = this.vaults.currentUserId;
       const vault = userId ? await this.vaults.open(userId) : undefined;
-      const credentials = vault && Credentials.load(this.device, vault);
+      const credentials = vault && (await Credentials.load(this.device, vault));
       if (credentials) {
         await this.enter('locked', vault, credentials);
       } else {

@@ -12,7 +12,7 @@ export async function wipeDeactivatedOthers(device: Device, vaults: Vaults) {
   )) {
     try {
       const vault = await vaults.open(userId);
-      const credentials = vault && Credentials.load(device, vault);
+      const credentials = vault && (await Credentials.load(device, vault));
       vault?.close();
       if (credentials) {
         await new Api(device, credentials).call(checkToken, {});

@@ -9,6 +9,9 @@ const REGISTER = 'vaults';
 const STORE_KEY_BYTES = 24;
 const SEALING_KEY_BYTES = 32;
 
+/** Beside the folder of a vault's sealed files, which has its id alone. */
+export const marksFolderOf = (vaultId: string) => `${vaultId}-marks`;
+
 interface Listing {
   vaultId: string;
   /** A hash of the keys, since opening the store with a wrong one would destroy it. */
@@ -133,6 +136,7 @@ export class Vaults {
     await keychain.remove(vaultId);
     await stores.destroy(vaultId);
     await files.removeFolder(vaultId);
+    await files.removeFolder(marksFolderOf(vaultId));
     await camera.sweep();
   }
 

@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@vereda/domain/time/units';
+import {endSessions} from '@vereda/server/accounts/sessions';
 import {capture} from '../../support/fieldWork';
 import {startLender, type Lender} from '../../support/lender';
 import {aJpeg} from '../../support/records';
@@ -72,24 +73,49 @@ describe('the lock', () => {
     expect(phone.state.phase).toBe('open');
   });
 
-  it('slows wrong tries down across restarts, then needs the server, and erases nothing', async () => {
+  it('opens again and again on a full disk, where a new sign-in still sends the work', async () => {
     const application = await capture(phone, template);
-    const waits = [];
+    phone.isDiskFull = true;
     await phone.launch();
-    for (let tries = 0; tries < 10; tries++) {
-      await expect(unlock('guess')).rejects.toThrow('wrong_secret');
-      await phone.launch();
-      waits.push(Math.ceil(phone.workspace.credentials.waitMs / 15_000));
-      await phone.wait(HOUR_MS);
+    for (let locks = 0; locks < 11; locks++) {
+      phone.session.lock();
+      await unlock();
     }
-    expect(waits).toEqual([0, 0, 1, 2, 4, 8, 16, 32, 64, 128]);
-    await expect(unlock()).rejects.toThrow('wrong_secret');
+    expect(phone.state.phase).toBe('open');
 
+    await lender.server.services.write(tx => endSessions(tx, agent.id));
     await phone.setSignal(true);
     await phone.signIn(agent);
-    expect(phone.state.phase).toBe('open');
-    expect(await agent.find('application', application.id)).toBeDefined();
+    expect(
+      await lender.supervisor.find('application', application.id),
+    ).toBeDefined();
   });
+
+  it.each(['roomy', 'full'])(
+    'slows wrong tries down across restarts on a %s disk, then needs the server, and erases nothing',
+    async disk => {
+      const application = await capture(phone, template);
+      const waits = [];
+      phone.isDiskFull = disk === 'full';
+      await phone.launch();
+      for (let tries = 0; tries < 10; tries++) {
+        await expect(unlock('guess')).rejects.toThrow('wrong_secret');
+        await phone.launch();
+        waits.push(Math.ceil(phone.workspace.credentials.waitMs / 15_000));
+        await phone.wait(HOUR_MS);
+      }
+      expect(waits).toEqual([0, 0, 1, 2, 4, 8, 16, 32, 64, 128]);
+      await expect(unlock()).rejects.toThrow('wrong_secret');
+
+      phone.isDiskFull = false;
+      await phone.setSignal(true);
+      await phone.signIn(agent);
+      expect(await agent.find('application', application.id)).toBeDefined();
+      await phone.launch();
+      await unlock();
+      expect(phone.state.phase).toBe('open');
+    },
+  );
 });
 
 it('locks on a 401, keeps the queue, and syncs it after signing in', async () => {
@@ -156,7 +182,7 @@ describe('the wipe', () => {
     await deactivate(agent);
     phone.beforeWrite = () => phone.disk.keychain.size === 0 && phone.kill();
     await phone.setSignal(true);
-    expect(vaultCounts()).toEqual([0, 1, 1]);
+    expect(vaultCounts()).toEqual([0, 1, 2]);
 
     phone.beforeWrite = () => {};
     phone.isOnline = false;
@@ -166,7 +192,7 @@ describe('the wipe', () => {
 
   it('does not throw out a colleague who signs in meanwhile', async () => {
     const colleague = await lender.addUser('agent');
-    phone.device.files.removeFolder = () =>
+    phone.device.stores.destroy = () =>
       new Promise(removed => phone.addTimer(MINUTE_MS, removed));
     phone.device.ciphers = {
       ...phone.device.ciphers,
