@@ -1,84 +1,59 @@
-import {useRef, type ComponentProps, type RefObject} from 'react';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type NavigationState,
-} from '@react-navigation/native';
+import type {PropsWithChildren} from 'react';
+import {StyleSheet} from 'react-native';
+import {Screen, ScreenContainer} from 'react-native-screens';
 import {useStore} from 'zustand';
-import {useDevice, useInstitution, useSession, useUser} from '@core/hooks';
-import {ServerDataProvider} from '@core/hooks/server';
-import {WorkspaceContext} from '@core/hooks/session';
-import {UiProvider} from '@shared/components';
-import {colors} from '@shared/constants/theme';
-import {FormatProvider} from '@shared/format';
+import {useSession} from '@core/hooks';
+import {CredentialsContext, WorkspaceContext} from '@core/hooks/session';
+import {Boundary} from './Boundary';
 import {GateNavigator} from './GateNavigator';
-import {WorkNavigator} from './WorkNavigator';
+import {Stage} from './Stage';
+import {WorkStage} from './WorkStage';
 
-const THEME = {
-  ...DefaultTheme,
-  colors: {...DefaultTheme.colors, background: colors.page},
-};
-
-/** Where someone was when the phone locked. */
-interface Place {
-  whose?: string;
-  state?: NavigationState;
-}
-
-/** Locking unmounts every screen of work, and unlocking returns to the same place. */
+/** Shows the user's work, or the gate that stands before it. */
 export function AppNavigator() {
   const session = useSession();
   const state = useStore(session.state);
-  const place = useRef<Place>({});
+  const {credentials, workspace} = session;
+  const isOpen = state.phase === 'open';
   return (
-    <WorkspaceContext value={session.workspace}>
-      {state.phase === 'open' ? (
-        <OpenSession place={place} vaultId={state.workspace.vault.id} />
-      ) : (
-        <Stage key={state.phase}>
-          <GateNavigator state={state} />
-        </Stage>
-      )}
-    </WorkspaceContext>
+    <ScreenContainer hasTwoStates style={styles.fill}>
+      <Side isShown={isOpen}>
+        {workspace && (
+          <WorkspaceContext key={workspace.vault.id} value={workspace}>
+            <Boundary name="work">
+              <WorkStage isLocked={!isOpen} />
+            </Boundary>
+          </WorkspaceContext>
+        )}
+      </Side>
+      <Side isShown={!isOpen}>
+        {!isOpen && (
+          <CredentialsContext key={state.phase} value={credentials}>
+            <Boundary name="gate">
+              <Stage>
+                <GateNavigator state={state} />
+              </Stage>
+            </Boundary>
+          </CredentialsContext>
+        )}
+      </Side>
+    </ScreenContainer>
   );
 }
 
-function OpenSession({
-  place,
-  vaultId,
-}: {
-  place: RefObject<Place>;
-  vaultId: string;
-}) {
-  const institution = useInstitution();
-  const whose = `${vaultId}/${useUser().role}`;
+/**
+ * Hides as a tab does: its views leave the window, and keep their state. `Activity`
+ * would destroy them on iOS, with a half-drawn signature, and run every effect again.
+ */
+function Side({isShown, children}: PropsWithChildren<{isShown: boolean}>) {
   return (
-    <ServerDataProvider>
-      <FormatProvider institution={institution}>
-        <Stage
-          key={whose}
-          initialState={
-            place.current.whose === whose ? place.current.state : undefined
-          }
-          onStateChange={state => (place.current = {whose, state})}>
-          <WorkNavigator />
-        </Stage>
-      </FormatProvider>
-    </ServerDataProvider>
+    <Screen
+      enabled
+      activityState={isShown ? 2 : 0}
+      style={StyleSheet.absoluteFill}>
+      {children}
+    </Screen>
   );
 }
 
-function Stage({
-  children,
-  ...navigation
-}: ComponentProps<typeof NavigationContainer>) {
-  const {views} = useDevice();
-  return (
-    <NavigationContainer
-      theme={THEME}
-      documentTitle={{enabled: false}}
-      {...navigation}>
-      <UiProvider sheetTextInput={views.SheetTextInput}>{children}</UiProvider>
-    </NavigationContainer>
-  );
-}
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -6,6 +6,7 @@ import {
   StartingScreen,
   UnlockScreen,
 } from '@features/session';
+import {withBoundary} from './Boundary';
 import {entriesOf, Stack, useScreenOptions} from './screens';
 
 /** All that shows while no session is open. */
@@ -18,7 +19,7 @@ export function GateNavigator({state}: {state: SessionState}) {
     return <OpeningFailedScreen problem={state.problem} />;
   }
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenLayout={withBoundary}>
       {state.phase === 'locked' && (
         <Stack.Screen name="Unlock" component={UnlockScreen} />
       )}

@@ -8,6 +8,7 @@ import type {Role} from '@vereda/domain/records/user';
 import {useUser} from '@core/hooks';
 import {Icon, type IconName} from '@shared/components';
 import type {TabName} from '@shared/types/navigation';
+import {withBoundary} from './Boundary';
 import {SIGNED_IN_SCREENS} from './screens';
 import {TabBar} from './TabBar';
 
@@ -47,7 +48,10 @@ export function RoleTabs() {
   const {t} = useTranslation();
   const {role} = useUser();
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{headerShown: false}}
+      screenLayout={withBoundary}>
       {TABS_OF[role].map(name => (
         <Tabs.Screen
           key={name}

@@ -1,5 +1,6 @@
 import {useSyncStatus} from '@core/hooks';
 import {DownloadScreen} from '@features/session';
+import {withBoundary} from './Boundary';
 import {RoleTabs, TABS} from './RoleTabs';
 import {entriesOf, SIGNED_IN_SCREENS, Stack, useScreenOptions} from './screens';
 
@@ -14,7 +15,7 @@ export function WorkNavigator() {
     return <DownloadScreen />;
   }
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenLayout={withBoundary}>
       <Stack.Screen name="Tabs" component={RoleTabs} />
       {PUSHED_SCREENS.map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />

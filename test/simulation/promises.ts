@@ -44,9 +44,8 @@ function expectCleanStorage({phone}) {
     .all('application')
     .filter(({status}) => !isDecided(status))
     .flatMap(({attachments}) => attachments.map(({id}) => id));
-  const files = [...phone.disk.folders.values()].flatMap(folder => [
-    ...folder.keys(),
-  ]);
+  const folder = phone.disk.folders.get(phone.workspace.vault.id);
+  const files = [...(folder?.keys() ?? [])];
   expect(needed).toEqual(expect.arrayContaining(files));
 }
 

@@ -48,6 +48,6 @@ export interface Links {
 }
 
 export interface CrashReporter {
-  /** Reports a non-fatal fault by its code alone. */
-  report(code: string): void;
+  /** Reports a non-fatal fault by its code and where it was thrown, never by its message. */
+  report(code: string, thrown?: unknown): void;
 }

@@ -1,39 +1,66 @@
-import {useCallback, useContext, useEffect, useSyncExternalStore} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
 import {NavigationContext} from '@react-navigation/native';
 import type {Stop} from '../device/system';
+import type {Session} from '../session/Session';
 
-/** Like the navigator's own hook, but true outside any screen, as in a sheet. */
-export function useIsInView() {
+/** Given to the screens that the lock hides, and not to the lock's own. */
+export const LockContext = createContext<Session['state'] | undefined>(
+  undefined,
+);
+
+/** A screen is in view unless another one, or the lock, covers it. */
+function useView() {
   const screen = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [
-        screen?.addListener('focus', onChange),
-        screen?.addListener('blur', onChange),
-      ];
-      return () => stops.forEach(stop => stop?.());
-    },
-    [screen],
+  const lock = useContext(LockContext);
+  return useMemo(
+    () => ({
+      isInView: () =>
+        screen?.isFocused() !== false && lock?.getState().phase !== 'locked',
+      watch(onChange: () => void) {
+        const stops = [
+          screen?.addListener('focus', onChange),
+          screen?.addListener('blur', onChange),
+          lock?.subscribe(onChange),
+        ];
+        return () => stops.forEach(stop => stop?.());
+      },
+    }),
+    [screen, lock],
   );
-  return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true);
+}
+
+export function useIsInView() {
+  const {watch, isInView} = useView();
+  return useSyncExternalStore(watch, isInView);
 }
 
 /** Keeps something going while its screen is in view. Coming and going cost no render. */
 export function useEffectInView(start: () => Stop | undefined) {
-  const screen = useContext(NavigationContext);
+  const {watch, isInView} = useView();
   useEffect(() => {
-    let stop = screen?.isFocused() === false ? undefined : start();
-    const leave = () => {
+    let stop: Stop | undefined;
+    function follow() {
+      if (isInView()) {
+        stop ??= start();
+      } else {
+        stop?.();
+        stop = undefined;
+      }
+    }
+    follow();
+    const stopWatching = watch(follow);
+    return () => {
+      stopWatching();
       stop?.();
-      stop = undefined;
     };
-    const stops = [
-      screen?.addListener('focus', () => (stop ??= start())),
-      screen?.addListener('blur', leave),
-      leave,
-    ];
-    return () => stops.forEach(each => each?.());
-  }, [screen, start]);
+  }, [watch, isInView, start]);
 }
 
 /** Follows a store only while its screen is in view, so covered screens cost a save nothing. */
@@ -41,16 +68,14 @@ export function useWhileInView<Value>(
   store: {subscribe(listener: () => void): () => void},
   read: () => Value,
 ) {
-  const screen = useContext(NavigationContext);
+  const {watch, isInView} = useView();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const stops = [
-        screen?.addListener('focus', onChange),
-        store.subscribe(() => screen?.isFocused() !== false && onChange()),
-      ];
-      return () => stops.forEach(stop => stop?.());
+      const tell = () => isInView() && onChange();
+      const stops = [watch(tell), store.subscribe(tell)];
+      return () => stops.forEach(stop => stop());
     },
-    [screen, store],
+    [watch, isInView, store],
   );
   return useSyncExternalStore(subscribe, read);
 }

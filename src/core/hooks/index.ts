@@ -8,7 +8,7 @@ export {
   useUser,
 } from './records';
 export {useServerCommand, useServerQuery} from './server';
-export {useSession, useWorkspace} from './session';
+export {useCredentials, useSession, useWorkspace} from './session';
 export {useIsOnline, useNotices, useSyncStatus, useUnsentWork} from './sync';
 export {useEvery, useNow} from './time';
 export {useTracking} from './tracking';

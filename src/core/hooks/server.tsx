@@ -20,7 +20,7 @@ import {useEvery} from './time';
 // The API client knows better than the library whether there is a connection.
 const TRY_ONCE = {networkMode: 'always', retry: false} as const;
 
-/** Holds the server's replies in memory until the phone locks. */
+/** Holds the server's replies in memory, for one user in one role. */
 export function ServerDataProvider({children}: PropsWithChildren) {
   const {status} = useWorkspace().sync;
   const [client] = useState(

@@ -6,6 +6,7 @@ import type {Vault} from '../vault/Vault';
 import type {Entry, QueueItem} from './entry';
 
 const PREFIX = 'record/';
+const UNSEALED_AT_ONCE = 200;
 const nameOf = (entity: Entity, id: string) => `${PREFIX}${entity}/${id}`;
 
 interface Collection {
@@ -30,11 +31,20 @@ export class Records {
     private readonly vault: Vault,
     private readonly clock: {now(): number},
     private readonly newId: () => string,
-  ) {
-    for (const name of vault.names(PREFIX)) {
-      const entry = vault.get<Entry>(name);
-      if (entry) {
-        this.hold(entry.entity, entry.id, entry);
+  ) {}
+
+  /** Comes first. It pauses now and then, so that a password can be typed meanwhile. */
+  async load() {
+    const names = this.vault.names(PREFIX);
+    for (let first = 0; first < names.length; first += UNSEALED_AT_ONCE) {
+      if (first > 0) {
+        await new Promise<void>(resume => setTimeout(resume));
+      }
+      for (const name of names.slice(first, first + UNSEALED_AT_ONCE)) {
+        const entry = this.vault.get<Entry>(name);
+        if (entry) {
+          this.hold(entry.entity, entry.id, entry);
+        }
       }
     }
   }

@@ -21,7 +21,9 @@ export type SessionState =
   | {phase: 'starting'}
   | {phase: 'failed'; problem: ProblemCode}
   | {phase: 'signedOut'; reason?: 'deactivated' | 'keyLost'}
-  | {phase: 'locked' | 'open'; workspace: Workspace};
+  // At a cold start the lock shows first, and the workspace opens behind it.
+  | {phase: 'locked'; credentials: Credentials; workspace?: Workspace}
+  | {phase: 'open'; credentials: Credentials; workspace: Workspace};
 
 /** Who is using the phone. It alone signs in, locks and wipes. */
 export class Session {
@@ -40,6 +42,11 @@ export class Session {
   get workspace() {
     const state = this.state.getState();
     return 'workspace' in state ? state.workspace : undefined;
+  }
+
+  get credentials() {
+    const state = this.state.getState();
+    return 'credentials' in state ? state.credentials : undefined;
   }
 
   async start() {
@@ -103,11 +110,14 @@ export class Session {
   }
 
   async unlock(kind: SecretKind, secret: string) {
-    const {workspace} = this;
-    await workspace?.credentials.check(kind, secret);
-    if (workspace && workspace === this.workspace) {
-      this.open(workspace);
-    }
+    const {credentials} = this;
+    await credentials?.check(kind, secret);
+    await this.inTurn(async () => {
+      const {workspace} = this;
+      if (workspace && workspace.credentials === credentials) {
+        this.open(workspace);
+      }
+    });
   }
 
   lock() {
@@ -132,7 +142,7 @@ export class Session {
 
   private open(workspace: Workspace) {
     this.idle.restart();
-    this.show({phase: 'open', workspace});
+    this.show({phase: 'open', credentials: workspace.credentials, workspace});
   }
 
   private async openLastVault() {
@@ -142,6 +152,7 @@ export class Session {
       const vault = userId ? await this.vaults.open(userId) : undefined;
       const credentials = vault && (await Credentials.load(this.device, vault));
       if (credentials) {
+        this.show({phase: 'locked', credentials});
         await this.enter('locked', vault, credentials);
       } else {
         this.show({phase: 'signedOut', reason: userId ? 'keyLost' : undefined});
@@ -169,7 +180,7 @@ export class Session {
           }
         },
       );
-      this.show({phase, workspace});
+      this.show({phase, credentials, workspace});
       workspace.sync.start(firstPage);
       this.checkpoint();
     } catch (error) {

@@ -36,6 +36,7 @@ export async function openWorkspace(
   const files = await SealedFiles.open(device, vault);
   const clock = new CorrectedClock(device.clock, vault.slot('clockCorrection'));
   const records = new Records(vault, clock, newId);
+  await records.load();
   const context: SyncContext = {
     device,
     vault,

@@ -1,3 +1,4 @@
+export {BrokenScreen} from './screens/BrokenScreen';
 export {DownloadScreen} from './screens/DownloadScreen';
 export {OpeningFailedScreen} from './screens/OpeningFailedScreen';
 export {SignInScreen} from './screens/SignInScreen';

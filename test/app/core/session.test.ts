@@ -1,8 +1,9 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@vereda/domain/time/units';
 import {endSessions} from '@vereda/server/accounts/sessions';
 import {capture} from '../../support/fieldWork';
 import {startLender, type Lender} from '../../support/lender';
-import {aJpeg} from '../../support/records';
+import {aJpeg, anApplicant} from '../../support/records';
 import {TestPhone} from '../../support/TestPhone';
 
 let lender: Lender;
@@ -61,6 +62,20 @@ describe('the lock', () => {
     await phone.launch();
     await phone.setSignal(true);
     expect([phone.state.phase, phone.unsent]).toEqual(['locked', []]);
+  });
+
+  it('shows before a large vault is read, and opens only on all of it', async () => {
+    for (let count = 0; count < 1000; count++) {
+      phone.records.save('applicant', anApplicant(agent));
+    }
+    const launching = phone.launch();
+    await nextTurn();
+    expect([phone.state.phase, phone.workspace]).toEqual(['locked', undefined]);
+
+    await unlock();
+    expect(phone.state.phase).toBe('open');
+    expect(phone.records.all('applicant')).toHaveLength(1000);
+    await launching;
   });
 
   it('opens with a PIN once one is set', async () => {

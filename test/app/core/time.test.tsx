@@ -19,8 +19,11 @@ afterEach(() => jest.useRealTimers());
 
 test('a screen follows the time while in view, and does not render while covered', async () => {
   const events = new EventEmitter();
+  let isFocused = true;
+  events.on('focus', () => (isFocused = true));
+  events.on('blur', () => (isFocused = false));
   const screen = {
-    isFocused: () => true,
+    isFocused: () => isFocused,
     addListener(name, listener) {
       events.on(name, listener);
       return () => events.off(name, listener);

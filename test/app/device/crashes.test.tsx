@@ -52,6 +52,12 @@ test('a fault is reported by its code', () => {
   expect(uploaded()).toContain('sync_timeout');
 });
 
+test('an error that the app caught adds its class and place, not its words', () => {
+  launch().report('render.Today', new TypeError(NAME));
+  expect(uploaded()).toMatch(/TypeError\s+at .*crashes\.test/);
+  expect(uploaded()).not.toContain(NAME);
+});
+
 test('a sentence passed as a code is withheld', () => {
   launch().report(`could not save ${NAME}`);
   expect(uploaded()).toContain('malformed_code');

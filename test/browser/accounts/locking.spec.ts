@@ -1,5 +1,5 @@
-import {MINUTE_MS} from '@vereda/domain/time/units';
-import {apply, NAME, seePending} from '../applications/steps';
+import {DAY_MS, MINUTE_MS} from '@vereda/domain/time/units';
+import {apply, NAME, seePending, syncNow} from '../applications/steps';
 import {expect, test} from '../support';
 import {PIN, seeTab, setPin, unlockWith} from './steps';
 
@@ -24,6 +24,33 @@ test('the phone locks after 15 idle minutes, and its PIN opens it offline', asyn
   await phone.see('That PIN is wrong');
   await unlockWith(phone, 'PIN', PIN);
   await seeTab(phone, 'Applications');
+});
+
+test('an unsaved sheet waits behind the lock for its user, and for nobody else', async ({
+  lender,
+  openPhone,
+  passTime,
+}) => {
+  await lender.publishForm();
+  const colleague = await lender.addUser('agent');
+  const phone = await openPhone(lender.agent);
+  const typedName = phone.page.locator(`input[value="${NAME}"]`);
+  await phone.press('New application');
+  await phone.press('New applicant');
+  await phone.fill('Full name', NAME);
+
+  lender.controls.clockOffsetMs += 31 * DAY_MS;
+  await syncNow(phone);
+  await phone.see('Your sign-in has ended');
+  await expect(typedName).toBeHidden();
+  await phone.unlock();
+  await expect(typedName).toBeVisible();
+
+  await passTime(16 * MINUTE_MS);
+  await phone.press('Sign in as someone else');
+  await phone.signIn(colleague);
+  await seeTab(phone, 'Today');
+  await expect(typedName).not.toBeAttached();
 });
 
 test('a PIN is changed or removed only with the password, whose wrong tries slow down', async ({

@@ -42,9 +42,10 @@ export function createCrashReporter(): CrashReporter {
   });
 
   return {
-    report(code) {
+    report(code, thrown) {
       const name = CODE.test(code) ? code : 'malformed_code';
-      firebase.recordError(crashlytics, new Error(name), name);
+      const error = thrown ? redactError(thrown) : new Error(name);
+      firebase.recordError(crashlytics, error, name);
     },
   };
 }

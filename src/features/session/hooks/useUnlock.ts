@@ -1,21 +1,22 @@
-import {useState} from 'react';
+import {useReducer, useState} from 'react';
 import {useStore} from 'zustand';
 import {toAsciiDigits} from '@vereda/domain/text/digits';
 import {SECOND_MS} from '@vereda/domain/time/units';
-import {useNow, useSession, useUser, useWorkspace} from '@core/hooks';
+import {useCredentials, useEvery, useSession} from '@core/hooks';
 import type {SecretKind} from '@core/session/Credentials';
 import {useAttempt} from './useAttempt';
 
 export function useUnlock() {
   const session = useSession();
-  const user = useUser();
-  const {credentials} = useWorkspace();
-  const {pin, isExpired} = useStore(credentials.state);
+  const credentials = useCredentials();
+  const {pin, isExpired, user: atSignIn} = useStore(credentials.state);
+  const user = session.workspace?.user() ?? atSignIn;
   const {attempt, isBusy, problem, clearProblem} = useAttempt();
   const [prefersPin, setPrefersPin] = useState(true);
   const [secret, setSecret] = useState('');
   const [isMissing, setIsMissing] = useState(false);
-  useNow(SECOND_MS);
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  useEvery(SECOND_MS, tick);
 
   const {needsOnlineSignIn} = credentials;
   const canUsePin = Boolean(pin) && !needsOnlineSignIn;

@@ -11,7 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import {BackHandler, Keyboard, Platform} from 'react-native';
-import {useUi} from './uiContext';
+import {HiddenContext, useUi} from './uiContext';
 
 interface OverlayProps {
   onBack: () => void;
@@ -44,15 +44,20 @@ export function Overlay({onBack, children}: OverlayProps) {
     return () => close(id);
   }, [close, id]);
 
-  const handleBack = useEffectEvent(onBack);
+  const hidden = useContext(HiddenContext);
+  const handleBack = useEffectEvent(() => {
+    if (!hidden) {
+      onBack();
+    }
+    return !hidden;
+  });
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return;
     }
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const listener = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBack(),
+    );
     return () => listener.remove();
   }, []);
 

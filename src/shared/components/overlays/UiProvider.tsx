@@ -3,7 +3,7 @@ import {Dialog} from './Dialog';
 import {LayerHost} from './LayerHost';
 import {createLayers} from './layers';
 import {Toast, type Notice} from './Toast';
-import {UiContext, type Question, type Ui} from './uiContext';
+import {HiddenContext, UiContext, type Question, type Ui} from './uiContext';
 
 interface OpenQuestion {
   id: number;
@@ -13,10 +13,16 @@ interface OpenQuestion {
 
 interface UiProviderProps {
   sheetTextInput: Ui['SheetTextInput'];
+  /** Behind the lock: a toast waits, and no overlay takes the back button. */
+  hidden?: boolean;
   children: ReactNode;
 }
 
-export function UiProvider({sheetTextInput, children}: UiProviderProps) {
+export function UiProvider({
+  sheetTextInput,
+  hidden = false,
+  children,
+}: UiProviderProps) {
   const [layers] = useState(createLayers);
   const [[asking], setQuestions] = useState<OpenQuestion[]>([]);
   const [notice, setNotice] = useState<Notice>();
@@ -44,11 +50,13 @@ export function UiProvider({sheetTextInput, children}: UiProviderProps) {
 
   return (
     <UiContext value={ui}>
-      <LayerHost>{children}</LayerHost>
-      {asking && (
-        <Dialog key={asking.id} {...asking.question} onAnswer={answer} />
-      )}
-      <Toast notice={notice} onDone={clearNotice} />
+      <HiddenContext value={hidden}>
+        <LayerHost>{children}</LayerHost>
+        {asking && (
+          <Dialog key={asking.id} {...asking.question} onAnswer={answer} />
+        )}
+      </HiddenContext>
+      <Toast notice={hidden ? undefined : notice} onDone={clearNotice} />
     </UiContext>
   );
 }

@@ -22,6 +22,7 @@ export interface Ui {
 
 export const UiContext = createContext<Ui | null>(null);
 export const InSheetContext = createContext(false);
+export const HiddenContext = createContext(false);
 
 export function useUi() {
   const ui = useContext(UiContext);

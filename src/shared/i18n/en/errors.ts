@@ -22,7 +22,7 @@ export const errors = {
   https_required:
     'The connection to the server is not secure. Tell your administrator.',
   invalid_code: 'That code is wrong or has expired.',
-  unauthenticated: 'Sign in again to continue.',
+  unauthenticated: 'Your sign-in had ended. Try again.',
   wrong_credentials: 'The email or password is wrong.',
   forbidden: 'Your role or team does not allow this.',
   wrong_password: 'The current password is wrong.',

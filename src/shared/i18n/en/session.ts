@@ -40,6 +40,11 @@ export const session = {
     progress_one: '{{count}} record downloaded',
     progress_other: '{{count}} records downloaded',
   },
+  broken: {
+    title: 'This screen could not be shown',
+    message:
+      'Your saved work is safe, and Vereda keeps sending it. If this happens again, tell your administrator.',
+  },
   failed: {
     title: 'Your saved work could not be opened',
     reset: 'Start over on this phone',

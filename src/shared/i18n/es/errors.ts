@@ -26,7 +26,7 @@ export const errors: Translation<typeof english> = {
   https_required:
     'La conexión con el servidor no es segura. Avisa a tu administrador.',
   invalid_code: 'El código es incorrecto o ya venció.',
-  unauthenticated: 'Inicia sesión de nuevo para continuar.',
+  unauthenticated: 'Tu sesión había terminado. Inténtalo de nuevo.',
   wrong_credentials: 'El correo o la contraseña son incorrectos.',
   forbidden: 'Tu rol o tu equipo no permiten esto.',
   wrong_password: 'La contraseña actual es incorrecta.',

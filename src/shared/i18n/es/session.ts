@@ -43,6 +43,11 @@ export const session: Translation<typeof english> = {
     progress_one: '{{count}} registro descargado',
     progress_other: '{{count}} registros descargados',
   },
+  broken: {
+    title: 'No se pudo mostrar esta pantalla',
+    message:
+      'Tu trabajo guardado está a salvo y Vereda lo sigue enviando. Si vuelve a pasar, avísale a tu administrador.',
+  },
   failed: {
     title: 'No se pudo abrir tu trabajo guardado',
     reset: 'Empezar de nuevo en este teléfono',
