@@ -46,8 +46,13 @@ export async function createBrowserDevice({
     ),
     links: createLinks(conditions, openedLinks),
     crashes: {
-      report: code =>
-        disk.crashes.set(String(disk.crashes.keys().length), code),
+      report(code, thrown) {
+        disk.crashes.set(String(disk.crashes.keys().length), code);
+        // As if uncaught, so that it fails a browser test.
+        if (thrown) {
+          window.reportError(thrown);
+        }
+      },
     },
     location: createLocation(conditions, clock),
     camera: createCamera(conditions),
