@@ -8,6 +8,7 @@ import type {
 } from '@vereda/domain/records/application';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
+import {PREPARED} from '../platform/database/statements';
 import type {Transaction} from '../platform/transaction';
 import {sealedReasons, type Standing} from './tables';
 
@@ -31,23 +32,38 @@ export async function lockApplication(
   tx: Transaction,
   id: string,
 ): Promise<LockedApplication | undefined> {
-  const application = tx.db.selectFrom('applications').where('id', '=', id);
-  const applicant = await tx.db
-    .selectFrom('applicants')
-    .select(['id', 'wrappedKey'])
-    .where('id', '=', application.select('applicantId'))
-    .forShare()
+  const found = await tx.db
+    .with('applicant', db =>
+      db
+        .selectFrom('applicants')
+        .select(['id', 'wrappedKey'])
+        .where(
+          'id',
+          '=',
+          db
+            .selectFrom('applications')
+            .select('applicantId')
+            .where('id', '=', id),
+        )
+        .forShare(),
+    )
+    .selectFrom('applications')
+    .innerJoin('applicant', 'applicant.id', 'applicantId')
+    .selectAll('applications')
+    .select('wrappedKey')
+    .where('applications.id', '=', id)
+    .forUpdate('applications')
     .executeTakeFirst();
-  const row =
-    applicant && (await application.selectAll().forUpdate().executeTakeFirst());
-  return (
-    row && {
-      ...row,
-      key: applicant.wrappedKey
-        ? tx.keyring.unwrap(applicant.wrappedKey, applicant.id)
-        : undefined,
-    }
-  );
+  if (!found) {
+    return undefined;
+  }
+  const {wrappedKey, ...row} = found;
+  return {
+    ...row,
+    key: wrappedKey
+      ? tx.keyring.unwrap(wrappedKey, row.applicantId)
+      : undefined,
+  };
 }
 
 const timelinePlus = (entries: TimelineEntry[]) =>
@@ -80,7 +96,7 @@ interface Move {
 }
 
 /** Moves a locked application on, or updates the reference and reasons of its status. */
-export async function moveApplication(
+export function moveApplication(
   tx: Transaction,
   application: LockedApplication,
   move: Move,
@@ -91,21 +107,23 @@ export async function moveApplication(
   if (isNewStatus && !canMove(application.status, status)) {
     throw new Refusal('wrong_state');
   }
-  await tx.db
-    .updateTable('applications')
-    .set({
-      status,
-      failure,
-      coreRef: key && coreRef,
-      sealedReasons:
-        key && reasons ? sealedReasons.seal(key, id, reasons) : null,
-      timeline: timelinePlus(
-        isNewStatus ? [...steps, {step: status, at: tx.now}] : steps,
-      ),
-      updatedAt: isNewStatus ? tx.now : undefined,
-    })
-    .where('id', '=', id)
-    .execute();
+  tx.send(
+    tx.db
+      .updateTable('applications')
+      .set({
+        status,
+        failure,
+        coreRef: key && coreRef,
+        sealedReasons:
+          key && reasons ? sealedReasons.seal(key, id, reasons) : null,
+        timeline: timelinePlus(
+          isNewStatus ? [...steps, {step: status, at: tx.now}] : steps,
+        ),
+        updatedAt: isNewStatus ? tx.now : undefined,
+      })
+      .where('id', '=', id)
+      .modifyEnd(PREPARED),
+  );
   if (key) {
     tx.feed.publish(agentId, 'application', id);
   }

@@ -1,3 +1,4 @@
+import type {Tables} from '../platform/database/connect';
 import {open, seal} from '../platform/sealing/seal';
 import type {Reader, Transaction} from '../platform/transaction';
 
@@ -11,6 +12,18 @@ export const imageTypeOf = (file: Buffer) =>
   Object.entries(SIGNATURES).find(([, start]) =>
     start.equals(file.subarray(0, start.length)),
   )?.[0];
+
+export type Listed = Omit<Tables['attachments'], 'applicationId'>;
+
+export const isWhole = ({received, bytes}: Listed) => received === bytes;
+
+export const listAttachments = (tx: Transaction, applicationId: string) =>
+  tx.db
+    .selectFrom('attachments')
+    .select(['id', 'kind', 'bytes', 'received'])
+    .where('applicationId', '=', applicationId)
+    .orderBy('id')
+    .execute();
 
 const labelOf = (attachmentId: string, position: number) =>
   `attachment/${attachmentId}/${position}`;

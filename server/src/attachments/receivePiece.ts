@@ -8,7 +8,14 @@ import {
 } from '../applications/progress';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
-import {addPiece, dropPieces, imageTypeOf, readFile} from './files';
+import {
+  addPiece,
+  dropPieces,
+  imageTypeOf,
+  isWhole,
+  listAttachments,
+  readFile,
+} from './files';
 
 interface Piece {
   id: string;
@@ -79,11 +86,7 @@ export async function receivePiece(
   if (!application?.key) {
     throw new Refusal(application ? 'erased' : 'missing_parent');
   }
-  const listed = await tx.db
-    .selectFrom('attachments')
-    .selectAll()
-    .where('applicationId', '=', applicationId)
-    .execute();
+  const listed = await listAttachments(tx, applicationId);
   const attachment = listed.find(candidate => candidate.id === id);
   if (!attachment) {
     throw new Refusal(
@@ -91,7 +94,7 @@ export async function receivePiece(
       'The application does not list this attachment.',
     );
   }
-  if (attachment.received === attachment.bytes) {
+  if (isWhole(attachment)) {
     return attachment.received;
   }
 
@@ -103,8 +106,8 @@ export async function receivePiece(
   if (held < attachment.received) {
     await dropPieces(tx, id);
   }
-  const isWhole = offset + bytes.length === size;
-  const refusal = isWhole
+  const isLastPiece = offset + bytes.length === size;
+  const refusal = isLastPiece
     ? checkFile(
         Buffer.concat([await readFile(tx, application.key, id), bytes]),
         piece.sha256,
@@ -123,7 +126,7 @@ export async function receivePiece(
     await noteArrival(
       tx,
       application,
-      listed.every(other => other.id === id || other.received === other.bytes),
+      listed.every(other => other.id === id || isWhole(other)),
     );
   }
   return refusal ?? received;

@@ -2,92 +2,66 @@ import {randomUUID} from 'node:crypto';
 import {awaitsDecision} from '@vereda/domain/applications/status';
 import {connectionFor} from '@vereda/domain/coreBanking/connection';
 import type {Product} from '@vereda/domain/records/product';
-import {MINUTE_MS} from '@vereda/domain/time/units';
 import {
   lockApplication,
   moveApplication,
   type LockedApplication,
 } from '../applications/progress';
-import type {Reader, Transaction} from '../platform/transaction';
+import {isWhole, listAttachments, type Listed} from '../attachments/files';
+import type {Transaction} from '../platform/transaction';
 import {loadProducts} from '../templates/products';
 import {CoreError} from './adapters/adapter';
-import {caseOf, freeSlots, leaseEnd, nextCheck, saveCase} from './cases';
-import {loadConnections} from './connections';
-import {recordFailure} from './failures';
-import {
-  destinationOf,
-  lockOriginals,
-  type Destination,
-  type Original,
-} from './originals';
+import {lockCase, saveCase, type StoredCase} from './cases';
+import {loadConnections, type StoredConnection} from './connections';
+import {sendingOf, type Destination, type Sending} from './destinations';
+import {leaseEnd} from './lease';
+import {lockOriginals, type Original} from './originals';
+import {recordFailure, type Task} from './outcomes';
+import {RESERVED, fillSlots, lockFreeSlots, wake} from './slots';
 
-/** Files this late may have gone with a restored backup, after the core got them. */
-const FILES_OVERDUE_MS = 10 * MINUTE_MS;
-
-export interface Claim {
-  lease: string;
+interface Situation {
   application: LockedApplication;
-  /** To ask is only to read what the core holds. */
-  task: 'submit' | 'ask';
-  product: Product;
-  sentTo: Destination;
+  attachments: Listed[];
+  product?: Product;
+  connections: StoredConnection[];
+}
+
+export interface Claim extends Required<Situation>, Required<Sending> {
+  lease: string;
+  task: Task;
   /** Where the product's applications go today, which may have changed. */
-  wanted?: Destination;
+  goal: Destination;
   originals: Original[];
 }
 
-export async function taskFor(
-  {db}: Reader,
-  {id, key, status, coreRef}: LockedApplication,
-): Promise<Claim['task']> {
-  if (!key || (status === 'referred' && coreRef)) {
-    return 'ask';
-  }
-  const missing = await db
-    .selectFrom('attachments')
-    .select('id')
-    .where('applicationId', '=', id)
-    .whereRef('received', '<', 'bytes')
-    .executeTakeFirst();
-  return missing ? 'ask' : 'submit';
-}
+export const taskFor = (
+  {key, status, coreRef}: LockedApplication,
+  attachments: Listed[],
+): Task =>
+  key && !(status === 'referred' && coreRef) && attachments.every(isWhole)
+    ? 'submit'
+    : 'ask';
 
-async function wantedFor(reader: Reader, product?: Product) {
-  const connection =
-    product && connectionFor(product, await loadConnections(reader));
+function destinationFor({product, connections}: Situation) {
+  const connection = product && connectionFor(product, connections);
   return connection && {connectionId: connection.id, productType: product.type};
 }
 
-/** Takes the lease on an application, unless it needs no work or must wait its turn. */
-export async function claim(
+async function takeLease(
   tx: Transaction,
-  id: string,
+  situation: Situation,
+  stored: StoredCase,
+  reservedAt?: string | null,
 ): Promise<Claim | void> {
-  const application = await lockApplication(tx, id);
-  const stored = await caseOf(tx, id).forUpdate().executeTakeFirst();
-  if (
-    !application ||
-    (stored?.lease && stored.dueAt && stored.dueAt > tx.now)
-  ) {
-    return;
-  }
-  const {status, key, syncedAt} = application;
+  const {application, attachments, product} = situation;
+  const {id, status} = application;
   if (!awaitsDecision(status) && status !== 'referred') {
     return stored && saveCase(tx, id, {lease: null, dueAt: null});
   }
 
-  const task = await taskFor(tx, application);
-  const awaitsFiles = key && task === 'ask' && status === 'submitted';
-  if (
-    awaitsFiles &&
-    Date.parse(tx.now) - Date.parse(syncedAt) < FILES_OVERDUE_MS
-  ) {
-    return saveCase(tx, id, {dueAt: nextCheck(tx.now, application)});
-  }
-
-  const [product] = await loadProducts(tx, [application.productId]);
-  const wanted = await wantedFor(tx, product);
-  const sentTo = destinationOf(stored) ?? wanted;
+  const task = taskFor(application, attachments);
+  const wanted = destinationFor(situation);
+  const {sentTo = wanted, unansweredAt} = sendingOf(stored);
   if (!product || !sentTo) {
     const error = new CoreError(
       'core_not_connected',
@@ -100,21 +74,52 @@ export async function claim(
     return recordFailure(tx, application, task, originals);
   }
 
-  const place = {
-    ...sentTo,
-    isFollowUp: task === 'ask' || status === 'referred',
-  };
-  if ((await freeSlots(tx, sentTo.connectionId)) === 0) {
-    return saveCase(tx, id, {
-      ...place,
-      lease: null,
-      dueAt: application.updatedAt,
-    });
+  const {connectionId} = sentTo;
+  const isFollowUp = task === 'ask' || status === 'referred';
+  if (reservedAt !== connectionId && !(await lockFreeSlots(tx, connectionId))) {
+    const dueAt = application.updatedAt;
+    return saveCase(tx, id, {connectionId, isFollowUp, lease: null, dueAt});
   }
   const lease = randomUUID();
-  await saveCase(tx, id, {...place, lease, dueAt: leaseEnd(tx.now)});
+  saveCase(tx, id, {...sentTo, isFollowUp, lease, dueAt: leaseEnd(tx.now)});
   if (task === 'submit' && status === 'submitted') {
-    await moveApplication(tx, application, {status: 'qualifying'});
+    moveApplication(tx, application, {status: 'qualifying'});
   }
-  return {lease, application, task, product, sentTo, wanted, originals};
+  return {
+    ...situation,
+    product,
+    lease,
+    task,
+    sentTo,
+    unansweredAt,
+    goal: wanted ?? sentTo,
+    originals,
+  };
+}
+
+/** Takes the lease on an application, unless it needs no work or must wait its turn. */
+export async function claim(tx: Transaction, id: string) {
+  const application = await lockApplication(tx, id);
+  if (!application) {
+    return;
+  }
+  const [stored, attachments, [product], connections] = await Promise.all([
+    lockCase(tx, id),
+    listAttachments(tx, id),
+    loadProducts(tx, [application.productId]),
+    loadConnections(tx),
+  ]);
+  const held =
+    stored?.lease && stored.dueAt && stored.dueAt > tx.now ? stored : undefined;
+  if (held && held.lease !== RESERVED) {
+    return;
+  }
+
+  const reservedAt = held?.connectionId;
+  const situation = {application, attachments, product, connections};
+  const claimed = await takeLease(tx, situation, stored, reservedAt);
+  if (reservedAt && reservedAt !== claimed?.sentTo.connectionId) {
+    wake(tx, await fillSlots(tx, reservedAt));
+  }
+  return claimed;
 }

@@ -8,6 +8,8 @@ import {
 import {Refusal} from '@vereda/domain/wire/errors';
 import {sql} from 'kysely';
 import {audit} from '../platform/audit';
+import type {Tables} from '../platform/database/connect';
+import {PREPARED} from '../platform/database/statements';
 import type {Services} from '../platform/subject';
 import type {Reader, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
@@ -16,14 +18,15 @@ import {createAdapter} from './adapters';
 import {CoreError, type AdapterPorts} from './adapters/adapter';
 import {openJournal} from './journal';
 
-export async function loadConnections({db}: Reader): Promise<Connection[]> {
-  const rows = await db
+export type StoredConnection = Tables['coreConnections'];
+
+export const loadConnections = ({db}: Reader): Promise<StoredConnection[]> =>
+  db
     .selectFrom('coreConnections')
-    .select(['id', 'settings'])
+    .select(['id', 'settings', 'wrappedSecret'])
     .orderBy(sql`settings ->> 'name'`)
+    .modifyEnd(PREPARED)
     .execute();
-  return rows.map(({id, settings}) => ({...settings, id}));
-}
 
 const storedConnection = ({db}: Reader, id: string) =>
   db.selectFrom('coreConnections').selectAll().where('id', '=', id);
@@ -87,7 +90,26 @@ export async function storeConnection(
   return {...row.settings, id};
 }
 
-/** Refused while the connection may be the only way to learn of an account. */
+/** A product names it, or it may hold the account of an undecided application or of its originals. */
+async function isInUse({db}: Reader, id: string) {
+  const {rows} = await sql`
+    with recursive undecided as (
+      select id, replaces from applications
+      where status in ('submitted', 'qualifying', 'referred', 'error')
+        and replaced_by is null and sealed_form is not null
+        and failure is distinct from 'original_has_account'
+      union
+      select original.id, original.replaces
+      from undecided join applications original on original.id = undecided.replaces
+    )
+    select from undecided join core_cases on application_id = id where connection_id = ${id}
+    union all
+    select from products where record ->> 'connectionId' = ${id}
+    limit 1
+  `.execute(db);
+  return rows.length > 0;
+}
+
 export async function deleteConnection(
   tx: Transaction,
   viewer: Viewer,
@@ -96,28 +118,7 @@ export async function deleteConnection(
   if (!(await storedConnection(tx, id).forUpdate().executeTakeFirst())) {
     return;
   }
-  const dependant = await tx.db
-    .selectFrom('coreCases')
-    .innerJoin('applications', 'applications.id', 'applicationId')
-    .select('id')
-    .where('connectionId', '=', id)
-    .where('status', 'in', ['submitted', 'qualifying', 'referred', 'error'])
-    .where('sealedForm', 'is not', null)
-    .where(
-      sql<boolean>`not exists (
-        select from applications copy
-        where copy.id = applications.replaced_by and copy.status in ('approved', 'declined')
-      )`,
-    )
-    .unionAll(
-      tx.db
-        .selectFrom('products')
-        .select('id')
-        .where(sql`record ->> 'connectionId'`, '=', id),
-    )
-    .limit(1)
-    .executeTakeFirst();
-  if (dependant) {
+  if (await isInUse(tx, id)) {
     throw new Refusal(
       'in_use',
       'A product or an undecided application still uses this connection.',
@@ -146,20 +147,14 @@ export async function tryConnection(
   }
 }
 
-export async function openAdapter(
-  services: Services,
-  connectionId: string,
+export const openAdapter = (
+  {db, keyring, clock}: Services,
+  {id, settings, wrappedSecret}: StoredConnection,
   applicationId: string,
   fetch: AdapterPorts['fetch'],
-) {
-  const {db, keyring, clock} = services;
-  const {settings, wrappedSecret} = await storedConnection(
-    services,
-    connectionId,
-  ).executeTakeFirstOrThrow();
-  return createAdapter(
-    settings,
-    keyring.unwrap(wrappedSecret, connectionId).toString(),
-    {fetch, clock, journal: openJournal(db, connectionId, applicationId)},
-  );
-}
+) =>
+  createAdapter(settings, keyring.unwrap(wrappedSecret, id).toString(), {
+    fetch,
+    clock,
+    journal: openJournal(db, id, applicationId),
+  });

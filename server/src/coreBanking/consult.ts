@@ -10,23 +10,40 @@ import {
 import type {Claim} from './claim';
 import {openAdapter} from './connections';
 import {openCoreApplication} from './coreApplication';
-import {OriginalHasAccount, type Destination} from './originals';
+import {
+  mayBeForgotten,
+  refuseWhileInFlight,
+  type Destination,
+} from './destinations';
+import {OriginalHasAccount} from './originals';
 
-/** Does a claim's work with the core. Null means that the core holds no account. */
+const isTaken = (error: unknown) =>
+  error instanceof CoreError && error.code === 'original_has_account';
+
+/** Gives the core's decision on a claim, or the other destination at which to take it up. */
 export async function consultCore(
   services: Services,
-  {application, lease, task, product, sentTo, wanted, originals}: Claim,
+  claim: Claim,
   fetch: AdapterPorts['fetch'],
   reached: (step: CoreStep) => void,
-): Promise<CoreDecision | null> {
-  const line = [application, ...originals].map(({id}) => id);
+): Promise<CoreDecision | Destination> {
+  const {application, product, connections, sentTo, goal, originals} = claim;
+  const startedAt = services.clock.now();
+  const versions = [application, ...originals].map(({id}) => id);
+  const suspects =
+    connections.length > 1 && (await mayBeForgotten(services, application))
+      ? connections.map(({id}) => ({...sentTo, connectionId: id}))
+      : [];
 
-  const adapterAt = ({connectionId}: Destination) =>
-    openAdapter(services, connectionId, application.id, fetch);
+  const connectionAt = ({connectionId}: Destination) =>
+    connections.find(({id}) => id === connectionId)!;
+
+  const adapterAt = (place: Destination) =>
+    openAdapter(services, connectionAt(place), application.id, fetch);
 
   const refAt = ({productType}: Destination, id: string): ApplicationRef => ({
     id,
-    replaces: line.slice(line.indexOf(id) + 1),
+    replaces: versions.slice(versions.indexOf(id) + 1),
     product: {
       code: product.coreProductCode,
       type: productType,
@@ -34,61 +51,75 @@ export async function consultCore(
     },
   });
 
-  const statusAt = async (destination: Destination, id = application.id) =>
-    (await adapterAt(destination)).status(refAt(destination, id));
+  async function statusAt(place: Destination, id = application.id) {
+    try {
+      return await adapterAt(place).status(refAt(place, id));
+    } catch (error) {
+      if (
+        error instanceof CoreError &&
+        place.connectionId !== goal.connectionId
+      ) {
+        error.message = `${connectionAt(place).settings.name}: ${error.message}`;
+      }
+      throw error;
+    }
+  }
 
   /** An error may hide a loan that was booked. */
   async function confirmOriginalsHaveNoAccount() {
     for (const original of originals.filter(({isDeclined}) => !isDeclined)) {
-      const found = await statusAt(
-        original.sentTo ?? sentTo,
-        original.id,
-      ).catch(error => {
-        if (error.code !== 'original_has_account') {
-          throw error;
+      for (const place of [original.sentTo ?? sentTo, ...suspects]) {
+        // This copy may itself be the version that has the account.
+        const found = await statusAt(place, original.id).catch(error =>
+          isTaken(error) ? null : Promise.reject(error),
+        );
+        if (found && found.status !== 'declined') {
+          throw new OriginalHasAccount(original.id);
         }
-      });
-      if (found && found.status !== 'declined') {
-        throw new OriginalHasAccount(original.id);
       }
     }
   }
 
-  /** It follows its product to another core only once the first denies having it. */
-  async function chooseDestination() {
-    if (
-      !wanted ||
-      isDeepStrictEqual(wanted, sentTo) ||
-      (await statusAt(sentTo))
-    ) {
-      return sentTo;
+  async function findHolderBesides(known: Destination) {
+    for (const place of [sentTo, ...suspects]) {
+      if (!isDeepStrictEqual(place, known) && (await statusAt(place))) {
+        return place;
+      }
     }
-    await services.db
-      .updateTable('coreCases')
-      .set(wanted)
-      .where('applicationId', '=', application.id)
-      .where('lease', '=', lease)
-      .execute();
-    return wanted;
   }
 
-  if (task === 'ask') {
-    return statusAt(sentTo);
-  }
-  await confirmOriginalsHaveNoAccount();
-  const destination = await chooseDestination();
-  const adapter = await adapterAt(destination);
-  const ref = refAt(destination, application.id);
-  try {
-    return await adapter.submit(
-      await openCoreApplication(services, application, ref),
-      reached,
-    );
-  } catch (error) {
-    if (error instanceof CoreError && error.code === 'original_has_account') {
-      // One landed since we asked. Learn which, so that it can be finished.
-      await confirmOriginalsHaveNoAccount();
+  async function ask() {
+    const found = (await statusAt(sentTo)) ?? (await findHolderBesides(sentTo));
+    if (!found) {
+      throw new CoreError(
+        'core_misconfigured',
+        'The core holds no account for it',
+      );
     }
-    throw error;
+    return found;
   }
+
+  async function submit() {
+    await confirmOriginalsHaveNoAccount();
+    const holder = await findHolderBesides(goal);
+    if (!holder) {
+      refuseWhileInFlight([claim, ...originals], goal, startedAt);
+    }
+    if (!isDeepStrictEqual(holder ?? goal, sentTo)) {
+      return holder ?? goal;
+    }
+    try {
+      const contents = await openCoreApplication(services, claim);
+      const ref = refAt(sentTo, application.id);
+      return await adapterAt(sentTo).submit({...ref, ...contents}, reached);
+    } catch (error) {
+      if (isTaken(error)) {
+        // One landed since we asked. Learn which, so that it can be finished.
+        await confirmOriginalsHaveNoAccount();
+      }
+      throw error;
+    }
+  }
+
+  return claim.task === 'ask' ? ask() : submit();
 }

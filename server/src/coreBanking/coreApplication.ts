@@ -4,8 +4,7 @@ import {entryOf, fieldsOf} from '@vereda/domain/forms/fields';
 import type {Applicant} from '@vereda/domain/records/applicant';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {loadApplicants} from '../applicants/store';
-import type {LockedApplication} from '../applications/progress';
-import {loadApplications} from '../applications/read';
+import {sealedForm} from '../applications/tables';
 import {imageTypeOf, readFile} from '../attachments/files';
 import {readInstitution} from '../institution/settings';
 import type {Reader} from '../platform/transaction';
@@ -15,6 +14,7 @@ import {
   type ApplicationRef,
   type CoreApplication,
 } from './adapters/adapter';
+import type {Claim} from './claim';
 
 const erased = () => new CoreError('core_rejected', 'The applicant was erased');
 
@@ -30,28 +30,28 @@ function clientOf({keyring}: Reader, applicant: Applicant) {
 /** Unseals what the core gets of an application. Files are read one at a time, when sent. */
 export async function openCoreApplication(
   reader: Reader,
-  row: LockedApplication,
-  ref: ApplicationRef,
-): Promise<CoreApplication> {
-  const {key} = row;
-  const [application] = await loadApplications(reader, [row.id]);
-  const [applicant] = await loadApplicants(reader, [row.applicantId]);
-  const [template] = await loadTemplates(reader, [row.templateId]);
-  if (!key || !application || !applicant || !template || applicant.erased) {
+  {application, attachments}: Claim,
+): Promise<Omit<CoreApplication, keyof ApplicationRef>> {
+  const {key, sealedForm: sealed} = application;
+  const [[applicant], [template], {currency}] = await Promise.all([
+    loadApplicants(reader, [application.applicantId]),
+    loadTemplates(reader, [application.templateId]),
+    readInstitution(reader),
+  ]);
+  if (!key || !sealed || !applicant || !template || applicant.erased) {
     throw erased();
   }
-  const {answers} = application;
+  const {answers} = sealedForm.open(key, application.id, sealed);
   const fields = fieldsOf(template);
 
   return {
-    ...ref,
-    submittedAt: row.submittedAt ?? row.syncedAt,
-    agentId: row.agentId,
-    currency: (await readInstitution(reader)).currency,
+    submittedAt: application.submittedAt ?? application.syncedAt,
+    agentId: application.agentId,
+    currency,
     client: clientOf(reader, applicant),
     fields: coreValues(fields, answers),
     recommendation: recommend(template, answers),
-    documents: application.attachments.map(({id, kind}) => ({
+    documents: attachments.map(({id, kind}) => ({
       id,
       kind,
       label:

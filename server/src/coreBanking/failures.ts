@@ -1,48 +1,14 @@
 import type {listFailures} from '@vereda/domain/coreBanking/wire';
-import type {TimelineEntry} from '@vereda/domain/records/application';
 import type {ReplyOf} from '@vereda/domain/wire/endpoint';
-import {
-  moveApplication,
-  retryApplication,
-  type LockedApplication,
-} from '../applications/progress';
+import {retryApplication} from '../applications/progress';
 import {audit} from '../platform/audit';
 import type {Services} from '../platform/subject';
 import type {Reader, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
-import type {CoreError} from './adapters/adapter';
-import {nextCheck, saveCase} from './cases';
 import {sealedDetail} from './tables';
 
 const LISTED = 50;
 const RETRIED_AT_ONCE = 200;
-
-/**
- * A failed submission is an error. A referral, or an application that awaits
- * its files, keeps its status and is asked about again.
- */
-export async function recordFailure(
-  tx: Transaction,
-  application: LockedApplication,
-  task: 'submit' | 'ask',
-  {code, message}: CoreError,
-  steps?: TimelineEntry[],
-) {
-  const {id, key, status} = application;
-  const isError = status !== 'referred' && (task === 'submit' || !key);
-  if (isError) {
-    await moveApplication(tx, application, {
-      status: 'error',
-      failure: code,
-      steps,
-    });
-  }
-  await saveCase(tx, id, {
-    lease: null,
-    dueAt: isError ? null : nextCheck(tx.now, application),
-    sealedDetail: key ? sealedDetail.seal(key, id, message) : null,
-  });
-}
 
 /** A copy whose original has an account is left out: nothing about it needs mending. */
 const retryable = ({db}: Reader) =>

@@ -7,7 +7,7 @@ import {
   testConnection,
 } from '@vereda/domain/coreBanking/wire';
 import type {Subject} from '../platform/subject';
-import {eraseCases, sweepCoreCases} from './cases';
+import {eraseCases} from './cases';
 import {
   deleteConnection,
   loadConnections,
@@ -16,13 +16,8 @@ import {
 } from './connections';
 import {readFailures, retryAllFailed} from './failures';
 import {qualify} from './qualify';
+import {sweepCoreCases} from './sweep';
 import {migrations} from './tables';
-
-declare module '../platform/transaction' {
-  interface Jobs {
-    sweepCoreCases: {};
-  }
-}
 
 export const coreBanking: Subject = {
   migrations,
@@ -33,7 +28,10 @@ export const coreBanking: Subject = {
   routes(api, services) {
     const {write} = services;
     api.route(listConnections, ['admin'], async () => ({
-      connections: await loadConnections(services),
+      connections: (await loadConnections(services)).map(({id, settings}) => ({
+        ...settings,
+        id,
+      })),
     }));
     api.route(saveConnection, ['admin'], ({viewer, params, body}) =>
       write(tx => storeConnection(tx, viewer, params.id, body)),

@@ -1,11 +1,15 @@
-import {toInstant} from '@vereda/domain/time/units';
+import {SECOND_MS, toInstant} from '@vereda/domain/time/units';
 import type {Services} from '../platform/subject';
 import type {AdapterPorts} from './adapters/adapter';
-import {LEASE_MS} from './cases';
+
+/** With a sweep each minute, a killed server's work resumes within two. */
+const LEASE_MS = 45 * SECOND_MS;
+
+export const leaseEnd = (now: string) => toInstant(Date.parse(now) + LEASE_MS);
 
 /**
- * Keeps a lease alive while `work` runs, and hands it a fetch that writes
- * nothing to the core once the lease has gone to another worker.
+ * Keeps a lease alive while `work` runs, and hands it a fetch that notes each
+ * write before it leaves, and sends none once the lease has gone to another worker.
  */
 export async function whileLeased<Result>(
   {db, clock, fetch, log}: Services,
@@ -13,10 +17,11 @@ export async function whileLeased<Result>(
   lease: string,
   work: (fenced: AdapterPorts['fetch']) => Promise<Result>,
 ) {
-  const renew = () =>
+  const now = () => toInstant(clock.now());
+  const renew = (note?: {unansweredAt: string}) =>
     db
       .updateTable('coreCases')
-      .set({dueAt: toInstant(clock.now() + LEASE_MS)})
+      .set({...note, dueAt: leaseEnd(now())})
       .where('applicationId', '=', applicationId)
       .where('lease', '=', lease)
       .returning('lease')
@@ -29,7 +34,7 @@ export async function whileLeased<Result>(
   try {
     return await work(async (url, init) => {
       if (init.method !== 'GET') {
-        await renew();
+        await renew({unansweredAt: now()});
       }
       return fetch(url, init);
     });

@@ -1,4 +1,3 @@
-import type {ProductType} from '@vereda/domain/records/product';
 import {
   lockApplication,
   markReplaced,
@@ -6,18 +5,12 @@ import {
 } from '../applications/progress';
 import type {Transaction} from '../platform/transaction';
 import {CoreError} from './adapters/adapter';
-import {caseOf} from './cases';
+import {lockCase} from './cases';
+import {sendingOf, type Sending} from './destinations';
 
-/** Where in a core an application's account would be. */
-export interface Destination {
-  connectionId: string;
-  productType: ProductType;
-}
-
-export interface Original {
+export interface Original extends Sending {
   id: string;
   isDeclined: boolean;
-  sentTo?: Destination;
 }
 
 export class OriginalHasAccount extends CoreError {
@@ -27,13 +20,6 @@ export class OriginalHasAccount extends CoreError {
       'The application that it replaces is still open',
     );
   }
-}
-
-export function destinationOf(stored?: {
-  [Key in keyof Destination]: Destination[Key] | null;
-}): Destination | undefined {
-  const {connectionId, productType} = stored ?? {};
-  return connectionId && productType ? {connectionId, productType} : undefined;
 }
 
 /**
@@ -61,7 +47,7 @@ export async function lockOriginals(
     originals.push({
       id,
       isDeclined: own?.status === 'declined',
-      sentTo: destinationOf(await caseOf(tx, id).executeTakeFirst()),
+      ...sendingOf(await lockCase(tx, id)),
     });
     line.add(id);
     id = own?.replaces ?? null;

@@ -28,6 +28,8 @@ declare module '../platform/database/connect' {
       /** Follow-ups wait behind applications that have no decision yet. */
       isFollowUp: Generated<boolean>;
       sealedDetail: Buffer | null;
+      /** When it last sent the core a write that has had no definite answer. */
+      unansweredAt: string | null;
     };
     coreJournal: {
       connectionId: string;
@@ -67,5 +69,10 @@ export const migrations = {
     );
     create index on applications (status, updated_at)
       where status in ('submitted', 'qualifying', 'referred', 'error');
+  `,
+  '002-g-core-banking': `
+    alter table core_cases add unanswered_at timestamptz;
+    update core_cases set unanswered_at = updated_at from applications
+    where id = application_id and (status = 'qualifying' or failure = 'core_unavailable');
   `,
 };

@@ -42,7 +42,7 @@ export async function publish(
   if (stored.status !== 'draft') {
     return toTemplate(stored);
   }
-  const kind = connectionFor(product, await loadConnections(tx))?.kind;
+  const kind = connectionFor(product, await loadConnections(tx))?.settings.kind;
   const problems = templateProblems(
     toTemplate(stored),
     kind && {kind, productType: product.type},

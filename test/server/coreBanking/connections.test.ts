@@ -2,13 +2,8 @@ import {randomUUID} from 'node:crypto';
 import * as wire from '@vereda/domain/coreBanking/wire';
 import {startLender} from '../../support/lender';
 
-const {
-  listConnections,
-  removeConnection,
-  retryFailures,
-  saveConnection,
-  testConnection,
-} = wire;
+const {listConnections, removeConnection, saveConnection, testConnection} =
+  wire;
 
 let lender, admin, params, settings, secret;
 
@@ -109,14 +104,16 @@ test('a connection that a product names cannot be removed', async () => {
 
 test('a connection is kept until every application sent through it is decided', async () => {
   lender.core.failAt(1, 'lostReply');
-  const application = await lender.submit(await lender.publishForm());
+  const template = await lender.publishForm();
+  const application = await lender.submit(template);
   await lender.untilStatus(application, 'error');
 
   await expect(admin.call(removeConnection, {params})).rejects.toMatchObject({
     code: 'in_use',
   });
 
-  await admin.call(retryFailures, {});
+  // The copy stays in error for good, since its original is finished instead.
+  await lender.submit(template, {replaces: application.id});
   await lender.untilStatus(application, 'approved');
   await admin.call(removeConnection, {params});
   expect(await admin.call(listConnections, {})).toEqual({connections: []});

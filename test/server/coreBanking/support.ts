@@ -45,6 +45,12 @@ export function fieldWork(lender, template, agent = lender.agent) {
       agent.send('application', [
         {...failed, status: 'queued', attempt: failed.attempt + 1},
       ]),
+    moveProduct: async ({id}) =>
+      lender.admin.save('product', {
+        ...(await lender.admin.find('product', template.productId)),
+        connectionId: id,
+        coreProductCode: '1',
+      }),
     settled: application =>
       eventually(async () => {
         const now = await stored(application);
