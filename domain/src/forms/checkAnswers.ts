@@ -5,22 +5,31 @@ import {
 } from '../records/application';
 import {checkField, type FieldProblem} from './checkField';
 import {compileForm} from './compile';
-import {isAttachment, type FormContext, type FormLayout} from './fields';
+import {
+  entryOf,
+  isAttachment,
+  type FormContext,
+  type FormLayout,
+} from './fields';
 import {resolveForm} from './resolve';
+import {readText} from './typing';
 
 interface AnswerProblem extends FieldProblem {
   key: string;
 }
 
-/**
- * What may be submitted, and what is wrong with it. Hidden, blank and unknown
- * answers are dropped with their attachments, and formulas are worked afresh.
- */
-export function checkAnswers<File extends Pick<Attachment, 'id' | 'kind'>>(
+type Attached = Pick<Attachment, 'id' | 'kind'>;
+
+interface Filled<File> {
+  answers: Answers;
+  attachments: File[];
+}
+
+function checkAsSpelled<File extends Attached>(
   template: FormLayout,
-  filled: {answers: Answers; attachments: File[]},
+  filled: Filled<File>,
   context: FormContext,
-): {answers: Answers; attachments: File[]; problems: AnswerProblem[]} {
+) {
   const {values, hidden} = resolveForm(template, filled.answers, context);
   const answers: Answers = {};
   const attachments: File[] = [];
@@ -52,4 +61,30 @@ export function checkAnswers<File extends Pick<Attachment, 'id' | 'kind'>>(
     }
   }
   return {answers, attachments, problems};
+}
+
+/**
+ * What may be submitted, and what is wrong with it. Hidden, blank and unknown
+ * answers are dropped with their attachments, formulas are worked afresh, and a
+ * phone or ID number takes the spelling that its pattern asks for.
+ */
+export function checkAnswers<File extends Attached>(
+  template: FormLayout,
+  filled: Filled<File>,
+  context: FormContext,
+): Filled<File> & {problems: AnswerProblem[]} {
+  const checked = checkAsSpelled(template, filled, context);
+  const respelled = checked.problems.flatMap(({key}) => {
+    const field = compileForm(template).byKey.get(key)?.field;
+    const answer = entryOf(checked.answers, key);
+    return typeof answer === 'string' &&
+      (field?.type === 'phone' || field?.type === 'idNumber')
+      ? [[key, readText(field, answer)]]
+      : [];
+  });
+  if (respelled.length === 0) {
+    return checked;
+  }
+  const answers = {...filled.answers, ...Object.fromEntries(respelled)};
+  return checkAsSpelled(template, {...filled, answers}, context);
 }

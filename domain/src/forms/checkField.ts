@@ -57,14 +57,14 @@ function outside(
 }
 
 function checkNumber(
-  {field, formula}: CompiledField,
+  {field, meaning, formula}: CompiledField,
   answer: string,
   {currencyDecimals}: FormContext,
 ): FieldProblem | undefined {
   if (!isDecimal(answer)) {
     return {code: formula ? 'too_many_digits' : 'not_a_number'};
   }
-  const isMoney = field.type === 'currency' || field.meaning === 'amount';
+  const isMoney = field.type === 'currency' || meaning === 'amount';
   const point = answer.indexOf('.');
   if (isMoney && point > 0) {
     if (/[1-9]/.test(answer.slice(point + 1 + currencyDecimals))) {
@@ -72,25 +72,25 @@ function checkNumber(
     }
   }
   // Income less expenses may fall below zero, and the lender must see that.
-  const mayBeNegative = !isMoney || (formula && field.meaning !== 'amount');
+  const mayBeNegative = !isMoney || (formula && meaning !== 'amount');
   const min = mayBeNegative ? field.min : Math.max(field.min ?? 0, 0);
   return (
     outside(answer, {min, max: field.max}, 'below_min', 'above_max') ??
-    (field.meaning === 'term' && !isWholeMonths(answer)
+    (meaning === 'term' && !isWholeMonths(answer)
       ? {code: 'not_whole_months'}
       : undefined)
   );
 }
 
 function checkDate(
-  {field, isBirthDate}: CompiledField,
+  {field, meaning}: CompiledField,
   answer: string,
   {today}: FormContext,
 ): FieldProblem | undefined {
   if (!isDay(answer)) {
     return {code: 'not_a_date'};
   }
-  if (!isBirthDate) {
+  if (meaning !== 'dateOfBirth') {
     return undefined;
   }
   if (answer > today) {

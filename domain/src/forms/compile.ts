@@ -1,6 +1,5 @@
 import {comparisonsOf, type SubjectKind} from '../conditions/comparisons';
-import {targetsOf} from '../coreBanking/coreFields';
-import type {Field, Section} from '../records/formTemplate';
+import type {Field, FieldMeaning, Section} from '../records/formTemplate';
 import {dependencyOrder} from './dependencyOrder';
 import {
   isCalculated,
@@ -9,13 +8,14 @@ import {
   type FormLayout,
 } from './fields';
 import {compileFormula, type Formula} from './formula';
+import {impliedMeaning} from './meanings';
 import {compilePattern, type Pattern} from './pattern';
 
 export interface CompiledField {
   field: Field;
   kind: SubjectKind;
   options: Set<string>;
-  isBirthDate: boolean;
+  meaning: FieldMeaning | undefined;
   pattern: Pattern | undefined;
   formula: Formula | undefined;
   dependsOn: string[];
@@ -57,7 +57,7 @@ export const compileField = memoized((field: Field): CompiledField => {
     field,
     kind: SUBJECT_KINDS[field.type],
     options: new Set(field.options),
-    isBirthDate: targetsOf(field).includes('dateOfBirth'),
+    meaning: impliedMeaning(field),
     pattern:
       field.regex && takesPattern(field.type)
         ? compilePattern(field.regex)

@@ -1,10 +1,5 @@
 import type {SubjectKind} from '../conditions/comparisons';
-import type {
-  Field,
-  FieldMeaning,
-  FieldType,
-  FormTemplate,
-} from '../records/formTemplate';
+import type {Field, FieldType, FormTemplate} from '../records/formTemplate';
 
 /** The part of a template that an administrator writes. */
 export type FormContent = Pick<FormTemplate, 'sections' | 'rules'>;
@@ -29,15 +24,6 @@ export const SUBJECT_KINDS: Record<FieldType, SubjectKind> = {
   photo: 'presence',
   signature: 'presence',
   geo: 'presence',
-};
-
-export const MEANING_TYPES: Record<FieldMeaning, readonly FieldType[]> = {
-  amount: ['currency', 'number'],
-  term: ['number', 'select'],
-  dateOfBirth: ['date'],
-  name: ['text'],
-  idNumber: ['idNumber', 'text'],
-  phone: ['phone', 'text'],
 };
 
 export const isNumeric = (type: FieldType) => SUBJECT_KINDS[type] === 'number';

@@ -2,6 +2,7 @@ import {isDecimal} from '../numbers/decimal';
 import type {Answers} from '../records/application';
 import type {Field} from '../records/formTemplate';
 import {entryOf, isNumeric, type FormLayout} from './fields';
+import {impliedMeaning, type Meaningful} from './meanings';
 
 /** The answers that are not personal: metrics read them, and erasure keeps them. */
 interface Figures {
@@ -12,11 +13,12 @@ interface Figures {
   choices: Record<string, string>;
 }
 
-export const isAlwaysFigure = ({
-  type,
-  meaning,
-}: Pick<Field, 'type' | 'meaning'>) =>
-  type === 'currency' || meaning === 'amount' || meaning === 'term';
+export function isAlwaysFigure(field: Meaningful) {
+  const meaning = impliedMeaning(field);
+  return (
+    field.type === 'currency' || meaning === 'amount' || meaning === 'term'
+  );
+}
 
 export const canBeFigure = ({type}: Pick<Field, 'type'>) =>
   isNumeric(type) || type === 'select';
@@ -39,9 +41,10 @@ export function figuresOf(template: FormLayout, answers: Answers): Figures {
       } else if (field.type !== 'select' && isDecimal(answer)) {
         figures.numbers[field.key] = answer;
       }
-      if (field.meaning === 'amount' && isDecimal(answer)) {
+      const meaning = impliedMeaning(field);
+      if (meaning === 'amount' && isDecimal(answer)) {
         figures.amount = answer;
-      } else if (field.meaning === 'term' && isDecimal(answer)) {
+      } else if (meaning === 'term' && isDecimal(answer)) {
         figures.term = Number(answer);
       }
     }

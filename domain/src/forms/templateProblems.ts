@@ -14,11 +14,11 @@ import {ADULT_AGE} from './dates';
 import {
   fieldsOf,
   isCalculated,
-  MEANING_TYPES,
   takesOptions,
   takesPattern,
   type FormContent,
 } from './fields';
+import {MEANING_TYPES} from './meanings';
 
 export type TemplateProblemCode =
   | ConditionProblem
@@ -54,8 +54,8 @@ export interface TemplateProblem {
 
 type Found = TemplateProblemCode | false | undefined;
 
-function hasImpossibleLimit(field: Field) {
-  const {type, meaning, min = -Infinity, max = Infinity, options = []} = field;
+function hasImpossibleLimit({field, meaning}: CompiledField) {
+  const {type, min = -Infinity, max = Infinity, options = []} = field;
   if (meaning === 'dateOfBirth') {
     return max < ADULT_AGE;
   }
@@ -128,7 +128,7 @@ export function templateProblems(
       // JSON parsers refuse or drop this key, so its answer could never arrive.
       key === '__proto__' && 'reserved_key',
       min > max && 'min_above_max',
-      hasImpossibleLimit(field) && 'impossible_limit',
+      hasImpossibleLimit(compiled) && 'impossible_limit',
       takesPattern(type) && !!field.regex && !pattern && 'bad_pattern',
       takesOptions(type) && optionsProblem(compiled),
       isCalculated(field) && formulaProblem(compiled, byKey),

@@ -1,5 +1,6 @@
 import {entryOf, fieldsOf} from '../forms/fields';
 import {isFigure} from '../forms/figures';
+import {impliedMeaning} from '../forms/meanings';
 import {isAccepted} from '../applications/status';
 import {APPLICATION_STATUSES} from '../records/application';
 import {APPOINTMENT_STATUSES} from '../records/appointment';
@@ -63,7 +64,7 @@ export const figureFields = (templates: readonly FormTemplate[]) =>
     .sort((a, b) => b.version - a.version)
     .flatMap(template =>
       fieldsOf(template)
-        .filter(field => isFigure(field) && !field.meaning)
+        .filter(field => isFigure(field) && !impliedMeaning(field))
         .map(field => ({
           ...field,
           key: `${field.type === 'select' ? 'choices' : 'numbers'}.${field.key}`,

@@ -4,7 +4,7 @@ import {recommend} from '@vereda/domain/forms/eligibility';
 import {figuresOf} from '@vereda/domain/forms/figures';
 import {prefillAnswers} from '@vereda/domain/forms/prefill';
 import {readTyped, toTyped} from '@vereda/domain/forms/typing';
-import {field, formOf} from './builders';
+import {check, field, formOf} from './builders';
 
 const colombia = {
   currency: 'COP',
@@ -38,6 +38,40 @@ describe('figures', () => {
       numbers: {amount: '500.50', income: '90', cows: '3'},
       choices: {term: '12'},
     });
+  });
+});
+
+describe('a form that names no meanings', () => {
+  it('gives its amount and term by their core fields', () => {
+    const form = formOf(
+      field('a', 'currency', {coreField: 'amount'}),
+      field('b', 'number', {coreField: 'termMonths'}),
+    );
+    expect(figuresOf(form, {a: '500', b: '12'})).toMatchObject({
+      amount: '500',
+      term: 12,
+    });
+  });
+
+  it.each([
+    field('dateOfBirth', 'date'),
+    field('born', 'date', {coreField: 'dateOfBirth'}),
+  ])('holds $key to the age rule', born => {
+    expect(
+      check(formOf(born), {[born.key]: '2015-01-01'}).problems,
+    ).toMatchObject([{code: 'too_young'}]);
+  });
+});
+
+it('respells a phone and an ID number that arrive with punctuation', () => {
+  const form = formOf(
+    field('phone', 'phone', {regex: '^3\\d{9}$'}),
+    field('id', 'idNumber', {regex: '^[0-9]{6,10}$'}),
+  );
+  expect(check(form, {phone: '(310) 555-0142', id: '1.075.222.333'})).toEqual({
+    answers: {phone: '3105550142', id: '1075222333'},
+    attachments: [],
+    problems: [],
   });
 });
 

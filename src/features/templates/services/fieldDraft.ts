@@ -1,9 +1,9 @@
 import {
   isCalculated,
   isNumeric,
-  MEANING_TYPES,
   takesPattern,
 } from '@vereda/domain/forms/fields';
+import {MEANING_TYPES} from '@vereda/domain/forms/meanings';
 import {formatNumber} from '@vereda/domain/numbers/format';
 import type {Condition} from '@vereda/domain/records/condition';
 import type {
