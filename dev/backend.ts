@@ -30,6 +30,10 @@ export const devEnvironment = (databaseUrl: string, smtpUrl: string) => ({
   LOG_LEVEL: 'error',
 });
 
+/** No level silences receipts, and nobody restores sample data. */
+const printUnlessReceipts = (line: string) =>
+  'receipts' in JSON.parse(line) || process.stdout.write(line);
+
 /** The real server over TLS, with stand-ins for the core and the mail server. */
 export async function startBackend(options: BackendOptions) {
   await createDatabaseIfMissing(options.databaseUrl);
@@ -47,7 +51,7 @@ export async function startBackend(options: BackendOptions) {
   };
   const ports: Ports = {
     clock: {now: () => Date.now() + controls.clockOffsetMs},
-    log: createLog(settings.logLevel),
+    log: createLog(settings.logLevel, {write: printUnlessReceipts}),
     mailer: createSmtpMailer(settings, {ca: certificate.cert}),
     fetch,
     resolveHost: async name => (name === 'localhost' ? ['127.0.0.1'] : []),
@@ -79,7 +83,8 @@ export async function startBackend(options: BackendOptions) {
     async stop() {
       // The core goes first, so that no job is left waiting on it.
       await core.close();
-      await Promise.all([this.server.stop(), mail.close()]);
+      await this.server.stop();
+      await mail.close();
     },
   };
 }

@@ -2,7 +2,7 @@ import {Refusal} from '@vereda/domain/wire/errors';
 import type {Command} from './commands/command';
 import {createAdmin} from './commands/createAdmin';
 import {endSignIns} from './commands/endSignIns';
-import {printReceipts, replay} from './commands/receipts';
+import {finishRestore, printReceipts} from './commands/restore';
 import {rotateKey} from './commands/rotateKey';
 import {serve} from './commands/serve';
 import {resolveHost} from './integrations/webhooks/addressGuard';
@@ -19,7 +19,7 @@ const COMMANDS = new Map<string, Command>([
   ['rotate-key', rotateKey],
   ['end-sign-ins', endSignIns],
   ['list-receipts', printReceipts],
-  ['replay-receipts', replay],
+  ['finish-restore', finishRestore],
 ]);
 
 const HELP = [

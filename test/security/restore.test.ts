@@ -1,14 +1,22 @@
-import {changeUser} from '@vereda/domain/accounts/wire';
+import {changePassword, requestResetCode} from '@vereda/domain/accounts/auth';
+import {
+  changeUser,
+  resendInvitation,
+  saveTeam,
+} from '@vereda/domain/accounts/wire';
 import {getMetrics} from '@vereda/domain/metrics/wire';
 import {listReceipts} from '@vereda/server/privacy/receipts';
 import {replayReceipts} from '@vereda/server/privacy/replay';
 import {signInClient} from '../../dev/apiClient';
+import {NEW_PASSWORD, tryCode} from '../server/accounts/support';
 import {openSite} from '../server/operations/site';
 import {dump, restore} from '../support/backup';
 import {eventually} from '../support/eventually';
 import {capture} from '../support/fieldWork';
+import {codeMailedTo, mailsTo} from '../support/mailedCodes';
 import {anApplicant} from '../support/records';
 import {TestPhone} from '../support/TestPhone';
+import {rowsOf, untilIdle} from './support/database';
 import {MARKED_FORM, marksIn} from './support/marks';
 import {
   doMarkedWork,
@@ -81,9 +89,8 @@ test('with the live database lost, an old backup and the log bring back the work
 
   await lender.restartServer(async () => {
     await restore(lender.databaseUrl, backup);
-    const replayed = await command('replay-receipts', lender.logLines.join(''));
+    const replayed = await command('finish-restore', lender.logLines.join(''));
     expect(replayed.output).toContain('Records erased again: 3.');
-    await command('end-sign-ins');
   });
 
   await leaversPhone.syncNow();
@@ -132,12 +139,15 @@ test.each([
     await lender.restartServer(() => restore(lender.databaseUrl, backup));
     expect(await lender.agent.download('applicant')).toHaveLength(1);
     for (const count of [1, 0]) {
-      expect(await command('replay-receipts', receipts)).toEqual({
+      expect(await command('finish-restore', receipts)).toEqual({
         code: 0,
-        output: `Receipts read: 2. Records erased again: ${count}. Users deactivated again: 0.\n`,
+        output: expect.stringContaining(
+          `Receipts read: 2. Records erased again: ${count}.`,
+        ),
       });
     }
-    expect(await lender.agent.download('applicant')).toEqual([]);
+    const agent = await signInAgain(lender.agent);
+    expect(await agent.download('applicant')).toEqual([]);
   },
 );
 
@@ -166,7 +176,7 @@ test('a forged, cut or missing receipt stops the replay, and erases nobody', asy
     [receipts.slice(0, -40), 'receipt on line 2'],
     ['the wrong file', 'no receipt'],
   ]) {
-    expect(await command('replay-receipts', input)).toEqual({
+    expect(await command('finish-restore', input)).toEqual({
       code: 1,
       output: expect.stringContaining(complaint),
     });
@@ -181,7 +191,7 @@ test('a backup’s only administrator is erased again, and another can be create
   const {output: receipts} = await command('list-receipts');
 
   await lender.restartServer(() => restore(lender.databaseUrl, backup));
-  const {output} = await command('replay-receipts', receipts);
+  const {output} = await command('finish-restore', receipts);
   await command(['create-admin', successor.email, 'Luz'], successor.password);
 
   expect(output).toContain('Run create-admin');
@@ -211,9 +221,9 @@ test.each([
     const receipts = await read();
 
     await lender.restartServer(() => restore(lender.databaseUrl, backup));
-    const {output} = await command('replay-receipts', receipts);
+    const {output} = await command('finish-restore', receipts);
 
-    expect(output).toContain('Users deactivated again: 1.');
+    expect(output).toContain(`${leaver.email}: Deactivated again.`);
     for (const attempt of [
       () => signInAgain(leaver),
       () => leaver.download('applicant'),
@@ -223,3 +233,79 @@ test.each([
     expect(await signInAgain(returner)).toMatchObject({active: true});
   },
 );
+
+test('a restore gives back no role, team, email or password that was changed since the backup', async () => {
+  const {admin: demoted, supervisor, agent: renewed, team, nobody} = lender;
+  const successor = await lender.addUser('supervisor');
+  const moved = await lender.addUser('agent');
+  const readdressed = await lender.addUser('agent');
+  const settled = await lender.addUser('agent');
+  const valley = await lender.addTeam();
+  const change = (admin, {id}, body) =>
+    admin.call(changeUser, {params: {id}, body});
+  await change(demoted, settled, {teamId: valley.id});
+  await untilIdle(lender);
+  const backup = await dump(lender.databaseUrl);
+
+  await change(demoted, successor, {role: 'admin'});
+  await change(successor, demoted, {role: 'supervisor'});
+  await change(successor, moved, {teamId: valley.id});
+  await change(successor, readdressed, {email: 'new@lender.example'});
+  await successor.call(saveTeam, {
+    params: team,
+    body: {...team, supervisorIds: []},
+  });
+  await renewed.call(changePassword, {
+    body: {currentPassword: renewed.password, password: NEW_PASSWORD},
+  });
+  await untilIdle(lender);
+
+  await lender.restartServer(() => restore(lender.databaseUrl, backup));
+  const {output} = await command('finish-restore', lender.logLines.join(''));
+
+  expect(output).toContain(`${demoted.email}: Their role had changed.`);
+  expect(await signInAgain(demoted)).toMatchObject({role: 'agent'});
+  for (const user of [demoted, supervisor, moved]) {
+    expect(await (await signInAgain(user)).download('team')).toEqual([]);
+  }
+  expect(await signInAgain(settled)).toMatchObject({teamId: valley.id});
+  for (const user of [readdressed, renewed]) {
+    await expect(signInAgain(user)).rejects.toMatchObject({status: 401});
+    await nobody.call(requestResetCode, {body: {email: user.email}});
+  }
+  await untilIdle(lender);
+  expect(mailsTo(lender.mail, readdressed.email)).toEqual([]);
+
+  // Each has a way back in.
+  await command(['create-admin', successor.email, 'Luz'], NEW_PASSWORD);
+  const admin = await signInAgain({...successor, password: NEW_PASSWORD});
+  const corrected = await change(admin, readdressed, {
+    email: 'new@lender.example',
+  });
+  await admin.call(resendInvitation, {params: corrected});
+  for (const {id, email} of [corrected, renewed]) {
+    await tryCode(nobody, email, await codeMailedTo(lender.mail, email));
+    expect(await signInAgain({email, password: NEW_PASSWORD})).toMatchObject({
+      id,
+    });
+  }
+});
+
+test('a server starts on a loaded dump only once the restore is finished', async () => {
+  const environment = {DATABASE_URL: lender.databaseUrl};
+  const backup = await dump(lender.databaseUrl);
+  await lender.restartServer(() => restore(lender.databaseUrl, backup));
+
+  await command('finish-restore', 'the wrong file');
+  expect(await command('serve')).toEqual({
+    code: 1,
+    output: expect.stringContaining('Run finish-restore'),
+  });
+
+  await command(['finish-restore', '--no-receipts']);
+  await rowsOf(lender, 'vacuum (full, freeze) origin');
+  await (await site.serve(environment)).stop();
+  await expect(lender.agent.download('user')).rejects.toMatchObject({
+    status: 401,
+  });
+});

@@ -1,7 +1,7 @@
 import type {Team, User} from '../records/user';
 
 /** An invited administrator may never accept, so they do not count. */
-const canAdminister = ({role, active, invited}: User) =>
+export const canAdminister = ({role, active, invited}: User) =>
   role === 'admin' && active && !invited;
 
 export const isLastAdministrator = (user: User, users: readonly User[]) =>

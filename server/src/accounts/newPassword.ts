@@ -11,12 +11,19 @@ import {audit} from '../platform/audit';
 import type {Services} from '../platform/subject';
 import type {Jobs, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
+import {issueReceipts} from '../privacy/receipts';
 import {dropCode, isCode, keepCode, newCode} from './codes';
 import {mailCode} from './letters';
 import {hashChosenPassword, isPassword} from './passwords';
 import {publishUser} from './membership';
 import {endSessions} from './sessions';
-import {findByEmail, lockByEmail, lockUser, readUser} from './store';
+import {
+  findByEmail,
+  lockByEmail,
+  lockUser,
+  readUser,
+  type UserRow,
+} from './store';
 import {
   countingFailures,
   countTry,
@@ -66,19 +73,22 @@ export async function mailResetCode(
   }
 }
 
-async function setPassword(
+export async function setPassword(
   tx: Transaction,
-  userId: string,
+  user: UserRow,
   passwordHash: string,
   keptSessionId?: string,
 ) {
   await tx.db
     .updateTable('users')
     .set({passwordHash})
-    .where('id', '=', userId)
+    .where('id', '=', user.id)
     .execute();
-  await dropCode(tx, userId);
-  await endSessions(tx, userId, keptSessionId);
+  await dropCode(tx, user.id);
+  await endSessions(tx, user.id, keptSessionId);
+  if (user.passwordHash) {
+    await issueReceipts(tx, {'changed:password': [user.id]});
+  }
 }
 
 export async function setPasswordByCode(
@@ -94,7 +104,7 @@ export async function setPasswordByCode(
     if (!(await isCode(tx, email, code)) || !user?.active) {
       return new Refusal('invalid_code');
     }
-    await setPassword(tx, user.id, passwordHash);
+    await setPassword(tx, user, passwordHash);
     await forgiveTries(tx, {...attempt, kind: 'password'});
     await audit(
       tx,
@@ -117,10 +127,11 @@ export async function replacePassword(
   const passwordHash = await hashChosenPassword(password, email);
   const isRight = await isPassword(currentPassword, checkedHash);
   return countingFailures(services, attempt, async tx => {
-    if (!isRight || (await lockUser(tx, id)).passwordHash !== checkedHash) {
+    const user = await lockUser(tx, id);
+    if (!isRight || user.passwordHash !== checkedHash) {
       return new Refusal('wrong_password');
     }
-    await setPassword(tx, id, passwordHash, sessionId);
+    await setPassword(tx, user, passwordHash, sessionId);
     await audit(tx, id, 'passwordChanged');
     return {};
   });

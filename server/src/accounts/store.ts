@@ -1,4 +1,5 @@
 import {sql, type Selectable} from 'kysely';
+import {canAdminister} from '@vereda/domain/accounts/roster';
 import type {User} from '@vereda/domain/records/user';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Tables} from '../platform/database/connect';
@@ -35,6 +36,9 @@ export async function loadAdministrators(reader: Reader) {
   const rows = await selectUsers(reader).where('role', '=', 'admin').execute();
   return rows.map(toUser);
 }
+
+export const hasAdministrator = async (reader: Reader) =>
+  (await loadAdministrators(reader)).some(canAdminister);
 
 export const readUser = (reader: Reader, id: string) =>
   selectUsers(reader)

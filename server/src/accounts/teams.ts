@@ -1,8 +1,9 @@
 import type {Team} from '@vereda/domain/records/user';
 import {Refusal} from '@vereda/domain/wire/errors';
 import type {Transaction} from '../platform/transaction';
+import {issueReceipts} from '../privacy/receipts';
 import {followTeams, publishTeam, publishUser} from './membership';
-import {loadUsers} from './store';
+import {loadTeams, loadUsers} from './store';
 
 export async function writeTeam(tx: Transaction, wanted: Team) {
   const team = {...wanted, supervisorIds: [...new Set(wanted.supervisorIds)]};
@@ -15,6 +16,12 @@ export async function writeTeam(tx: Transaction, wanted: Team) {
       'supervisorIds: Each must be a supervisor',
     );
   }
+  const [before] = await loadTeams(tx, [team.id]);
+  await issueReceipts(tx, {
+    'changed:team': before?.supervisorIds.filter(
+      id => !team.supervisorIds.includes(id),
+    ),
+  });
   await tx.db
     .insertInto('teams')
     .values(team)
@@ -38,11 +45,12 @@ export async function dissolveTeam(tx: Transaction, id: string) {
       'Move the team’s agents to another team first.',
     );
   }
-  await tx.db
+  const {supervisorIds} = await tx.db
     .deleteFrom('teams')
     .where('id', '=', id)
-    .returning('id')
+    .returning('supervisorIds')
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  await issueReceipts(tx, {'changed:team': supervisorIds});
   members.forEach(member => publishUser(tx, member.id));
   await followTeams(tx);
   await tx.feed.tellHolders('team', [id], 'withdrawn');

@@ -1,6 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {MailLanguage} from '@vereda/domain/accounts/codes';
-import {isLastAdministrator} from '@vereda/domain/accounts/roster';
+import {
+  canAdminister,
+  isLastAdministrator,
+} from '@vereda/domain/accounts/roster';
 import type {UserDetails} from '@vereda/domain/accounts/wire';
 import {MAX_SUPERVISORS} from '@vereda/domain/records/user';
 import {Refusal} from '@vereda/domain/wire/errors';
@@ -79,23 +82,16 @@ export async function createUser(
   return toUser(row);
 }
 
-async function rewrite(
+/** Checks nothing, so it can leave the institution with no administrator. */
+export async function overwriteUser(
   tx: Transaction,
   before: UserRow,
   changes: Partial<UserRow>,
 ) {
-  const wanted = {...before, ...changes};
-  const row = {...wanted, teamId: teamFor(wanted)};
-  if (
-    !(row.role === 'admin' && row.active) &&
-    isLastAdministrator(toUser(before), await loadAdministrators(tx))
-  ) {
-    throw new Refusal('last_admin');
-  }
-  await checkFit(tx, row);
+  const row = {...before, ...changes};
   await tx.db
     .updateTable('users')
-    .set({...changes, teamId: row.teamId})
+    .set(changes)
     .where('id', '=', row.id)
     .execute();
   if (!row.active) {
@@ -107,6 +103,23 @@ async function rewrite(
   await followUser(tx, row, before.teamId);
   publishUser(tx, row.id);
   return toUser(row);
+}
+
+async function rewrite(
+  tx: Transaction,
+  before: UserRow,
+  changes: Partial<UserRow>,
+) {
+  const teamId = teamFor({...before, ...changes});
+  const row = {...before, ...changes, teamId};
+  if (
+    !canAdminister(toUser(row)) &&
+    isLastAdministrator(toUser(before), await loadAdministrators(tx))
+  ) {
+    throw new Refusal('last_admin');
+  }
+  await checkFit(tx, row);
+  return overwriteUser(tx, before, {...changes, teamId});
 }
 
 export async function reviseUser(
@@ -130,11 +143,17 @@ export async function reviseUser(
       active ? 'userReactivated' : 'userDeactivated',
       id,
     );
-    issueReceipts(tx, {
-      [active ? 'reactivated:user' : 'deactivated:user']: [id],
-    });
   }
-  return rewrite(tx, before, changes);
+  const user = await rewrite(tx, before, changes);
+  const when = (hasHappened: unknown) => (hasHappened ? [id] : []);
+  await issueReceipts(tx, {
+    'deactivated:user': when(before.active && !active),
+    'reactivated:user': when(active && !before.active),
+    'changed:role': when(user.role !== before.role),
+    'changed:team': when(before.teamId && user.teamId !== before.teamId),
+    'changed:email': when(user.email !== before.email),
+  });
+  return user;
 }
 
 /** An agent stays in their team, so that its figures do not change. */

@@ -1,8 +1,9 @@
 import {createInterface} from 'node:readline';
 import {userDetailsSchema} from '@vereda/domain/accounts/wire';
+import {setPassword} from '../accounts/newPassword';
 import {hashChosenPassword} from '../accounts/passwords';
-import {loadAdministrators, lockRoster} from '../accounts/store';
-import {createUser} from '../accounts/users';
+import {findByEmail, hasAdministrator, lockRoster} from '../accounts/store';
+import {createUser, reviseUser} from '../accounts/users';
 import {audit} from '../platform/audit';
 import {invalidRequest} from '../platform/http/refusals';
 import {SetupError} from '../platform/settings';
@@ -39,7 +40,8 @@ async function readPassword() {
 
 export const createAdmin: Command = {
   usage: 'EMAIL "FULL NAME"',
-  summary: 'Create the first administrator. It asks for the password',
+  summary:
+    'Make an administrator, while there is none. It asks for the password',
   run: withServices(async ({write}, [email, name, ...rest]) => {
     if (!name || rest.length > 0) {
       throw new SetupError('Give an email, then the full name in quotes.');
@@ -58,13 +60,19 @@ export const createAdmin: Command = {
     );
     await write(async tx => {
       await lockRoster(tx);
-      if ((await loadAdministrators(tx)).some(({active}) => active)) {
+      if (await hasAdministrator(tx)) {
         throw new SetupError(
           'There is an administrator already, who can invite others from the app.',
         );
       }
-      const {id} = await createUser(tx, {...details, passwordHash});
-      await audit(tx, null, 'userInvited', id);
+      const holder = await findByEmail(tx, details.email);
+      if (holder) {
+        await reviseUser(tx, null, holder.id, {...details, active: true});
+        await setPassword(tx, holder, passwordHash);
+      } else {
+        const {id} = await createUser(tx, {...details, passwordHash});
+        await audit(tx, null, 'userInvited', id);
+      }
     });
     console.log(`${details.email} can now sign in as administrator.`);
   }),

@@ -59,7 +59,7 @@ async function erasePerson(
   const ids = rows.map(({id}) => id);
   await barIdNumber(tx, idHash, tx.now);
   await eraseApplicants(services, tx, viewer.id, ids);
-  issueReceipts(tx, {
+  await issueReceipts(tx, {
     'erased:applicant': ids,
     'erased:number': [idHash.toString('base64url')],
   });
@@ -73,7 +73,7 @@ async function eraseAccount(
 ) {
   const letter = farewellLetter(await readUser(tx, userId));
   await eraseUser(services, tx, viewer.id, userId);
-  issueReceipts(tx, {'erased:user': [userId]});
+  await issueReceipts(tx, {'erased:user': [userId]});
   return letter;
 }
 

@@ -22,11 +22,11 @@ const FAREWELL: Wording = {
 const RECEIPT: Wording = {
   en: {
     subject: 'Vereda receipt',
-    text: 'A person’s data has been erased, or an account deactivated or reactivated. Keep this message: if an earlier backup is ever restored, whoever runs the server needs the lines below so that this is not undone. They name nobody.',
+    text: 'A person’s data has been erased, or an account’s access or password has changed. Keep this message: if an earlier backup is ever restored, whoever runs the server needs the lines below so that this is not undone. They name nobody.',
   },
   es: {
     subject: 'Comprobante de Vereda',
-    text: 'Se eliminaron los datos de una persona, o se desactivó o reactivó una cuenta. Guarda este mensaje: si alguna vez se restaura una copia de seguridad anterior, quien opera el servidor necesitará estas líneas para que ese cambio no se pierda. No nombran a nadie.',
+    text: 'Se eliminaron los datos de una persona, o cambió el acceso o la contraseña de una cuenta. Guarda este mensaje: si alguna vez se restaura una copia de seguridad anterior, quien opera el servidor necesitará estas líneas para que ese cambio no se pierda. No nombran a nadie.',
   },
 };
 

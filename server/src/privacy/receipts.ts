@@ -11,22 +11,34 @@ declare module '../platform/transaction' {
   }
 }
 
-const KINDS = [
-  'erased:applicant',
-  'erased:user',
-  'erased:number',
+const ERASURES = ['erased:applicant', 'erased:user', 'erased:number'] as const;
+const ACCOUNT_CHANGES = [
   'deactivated:user',
   'reactivated:user',
+  'changed:role',
+  'changed:team',
+  'changed:email',
+  'changed:password',
 ] as const;
-type Kind = (typeof KINDS)[number];
+const KINDS = [...ERASURES, ...ACCOUNT_CHANGES];
+
+export type Erasure = (typeof ERASURES)[number];
+export type AccountChange = (typeof ACCOUNT_CHANGES)[number];
+type Kind = Erasure | AccountChange;
 
 /** One fact that a restored backup must learn again. */
-export interface Fact {
-  kind: Kind;
+export interface Fact<Of extends Kind = Kind> {
+  kind: Of;
   /** A record's id, or the keyed hash of an ID number. */
   key: string;
   at: string;
 }
+
+export const isErasure = (fact: Fact): fact is Fact<Erasure> =>
+  ERASURES.some(kind => kind === fact.kind);
+
+export const isAccountChange = (fact: Fact): fact is Fact<AccountChange> =>
+  !isErasure(fact);
 
 const RECEIPT = new RegExp(`(?:${KINDS.join('|')}):[\\w:-]*`, 'g');
 const SIGNATURE_LENGTH = 22;
@@ -53,17 +65,40 @@ export const findReceipts = (keyring: Keyring, text: string) =>
     return writeReceipt(keyring, fact) === receipt ? fact : undefined;
   });
 
+/** Gives whether it is news: later than any change of its kind that this database knew of. */
+export async function learnChange(
+  {db}: Transaction,
+  fact: Fact<AccountChange>,
+) {
+  const learnt = await db
+    .insertInto('accountChanges')
+    .values(fact)
+    .onConflict(conflict =>
+      conflict
+        .columns(['key', 'kind'])
+        .doUpdateSet({at: fact.at})
+        .where('accountChanges.at', '<', fact.at),
+    )
+    .returning('at')
+    .execute();
+  return learnt.length > 0;
+}
+
 /** Once the transaction commits, its receipts leave the database by log and by mail. */
-export function issueReceipts(
+export async function issueReceipts(
   tx: Transaction,
   keys: Partial<Record<Kind, string[]>>,
 ) {
-  const receipts = KINDS.flatMap(kind =>
-    (keys[kind] ?? []).map(key =>
-      writeReceipt(tx.keyring, {kind, key, at: tx.now}),
-    ),
+  const facts = KINDS.flatMap(kind =>
+    (keys[kind] ?? []).map(key => ({kind, key, at: tx.now})),
   );
-  tx.enqueue('logReceipts', {receipts});
+  for (const change of facts.filter(isAccountChange)) {
+    await learnChange(tx, change);
+  }
+  if (facts.length > 0) {
+    const receipts = facts.map(fact => writeReceipt(tx.keyring, fact));
+    tx.enqueue('logReceipts', {receipts});
+  }
 }
 
 export async function logReceipts(
@@ -99,22 +134,6 @@ export async function mailReceipts(
   }
 }
 
-export async function readAccountChanges({db}: Reader): Promise<Fact[]> {
-  const entries = await db
-    .selectFrom('auditLog')
-    .select(['action', 'subjectId as key', 'at'])
-    .where('action', 'in', ['userDeactivated', 'userReactivated'])
-    .orderBy('seq')
-    .$narrowType<{key: string}>()
-    .execute();
-  return entries.map(({action, key, at}) => ({
-    kind:
-      action === 'userDeactivated' ? 'deactivated:user' : 'reactivated:user',
-    key,
-    at,
-  }));
-}
-
 /** A receipt for every such fact that this database knows of. */
 export async function listReceipts({db, keyring}: Reader, now: string) {
   const applicants = await db
@@ -132,6 +151,7 @@ export async function listReceipts({db, keyring}: Reader, now: string) {
     .selectAll()
     .orderBy('idHash')
     .execute();
+  const changes = await db.selectFrom('accountChanges').selectAll().execute();
   const receipt = (kind: Kind, key: string, at = now) =>
     writeReceipt(keyring, {kind, key, at});
   return [
@@ -140,8 +160,6 @@ export async function listReceipts({db, keyring}: Reader, now: string) {
     ...numbers.map(({idHash, erasedAt}) =>
       receipt('erased:number', idHash.toString('base64url'), erasedAt),
     ),
-    ...(await readAccountChanges({db, keyring})).map(fact =>
-      writeReceipt(keyring, fact),
-    ),
+    ...changes.map(fact => writeReceipt(keyring, fact)),
   ];
 }

@@ -1,6 +1,3 @@
-import {loadAdministrators} from '../accounts/store';
-import {reviseUser} from '../accounts/users';
-import {audit} from '../platform/audit';
 import {EVERYONE} from '../platform/feed/streams';
 import {SetupError} from '../platform/settings';
 import type {Services} from '../platform/subject';
@@ -11,7 +8,14 @@ import {
   eraseUser,
   holdOffApplicants,
 } from './erase';
-import {findReceipts, readAccountChanges, type Fact} from './receipts';
+import {
+  findReceipts,
+  isAccountChange,
+  isErasure,
+  type Erasure,
+  type Fact,
+} from './receipts';
+import {replayAccountChange} from './replayAccounts';
 
 /** Gives whether there was anything left to do. */
 type Replay = (
@@ -20,20 +24,7 @@ type Replay = (
   fact: Fact,
 ) => Promise<boolean>;
 
-/** Goes before the usual steps, which would spare the backup's only administrator. */
-async function forceInactive(
-  {db}: Transaction,
-  user: {id: string; erased?: boolean; active?: boolean},
-) {
-  const {numUpdatedRows} = await db
-    .updateTable('users')
-    .set({active: false})
-    .where(eb => eb.and(user))
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
-}
-
-const REPLAYS: Record<Fact['kind'], Replay> = {
+const ERASE_AGAIN: Record<Erasure, Replay> = {
   async 'erased:applicant'(services, tx, {key: id}) {
     await holdOffApplicants(tx);
     const stored = await tx.db
@@ -60,24 +51,18 @@ const REPLAYS: Record<Fact['kind'], Replay> = {
   },
 
   async 'erased:user'(services, tx, {key: id}) {
-    const isFound = await forceInactive(tx, {id, erased: false});
-    if (isFound) {
+    // Goes before the usual steps, which would spare the backup's only administrator.
+    const found = await tx.db
+      .updateTable('users')
+      .set({active: false})
+      .where(eb => eb.and({id, erased: false}))
+      .returning('id')
+      .executeTakeFirst();
+    if (found) {
       await eraseUser(services, tx, null, id);
     }
-    return isFound;
+    return Boolean(found);
   },
-
-  async 'deactivated:user'(_services, tx, {key: id}) {
-    const isFound = await forceInactive(tx, {id, active: true});
-    if (isFound) {
-      await reviseUser(tx, null, id, {active: false});
-      await audit(tx, null, 'userDeactivated', id);
-    }
-    return isFound;
-  },
-
-  // It only overrules a deactivation. With a later receipt missing, it would let a leaver in.
-  'reactivated:user': async () => false,
 
   async 'erased:number'(_services, tx, {key, at}) {
     await barIdNumber(tx, Buffer.from(key, 'base64url'), at);
@@ -102,9 +87,6 @@ async function readFacts(
       facts.push(fact);
     }
   }
-  if (facts.length === 0) {
-    throw new SetupError('The input holds no receipt.');
-  }
   return facts;
 }
 
@@ -114,27 +96,22 @@ export async function replayReceipts(
   lines: AsyncIterable<string> | Iterable<string>,
 ) {
   const facts = await readFacts(services, lines);
-  await services.write(tx => audit(tx, null, 'backupRestored'));
-  const returns = [...facts, ...(await readAccountChanges(services))].filter(
-    ({kind}) => kind === 'reactivated:user',
-  );
-  const done = {erased: 0, deactivated: 0};
-  for (const fact of facts) {
-    const isDeactivation = fact.kind === 'deactivated:user';
+  let erased = 0;
+  for (const fact of facts.filter(isErasure)) {
     if (
-      isDeactivation &&
-      returns.some(({key, at}) => key === fact.key && at > fact.at)
+      await services.write(tx => ERASE_AGAIN[fact.kind](services, tx, fact))
     ) {
-      continue;
-    }
-    if (await services.write(tx => REPLAYS[fact.kind](services, tx, fact))) {
-      done[isDeactivation ? 'deactivated' : 'erased'] += 1;
+      erased += 1;
     }
   }
-  const administrators = await loadAdministrators(services);
-  return {
-    receipts: facts.length,
-    ...done,
-    hasAdministrator: administrators.some(({active}) => active),
-  };
+  const accounts = new Set<string>();
+  for (const fact of facts.filter(isAccountChange)) {
+    const told = await services.write(tx =>
+      replayAccountChange(tx, fact, facts),
+    );
+    if (told) {
+      accounts.add(told);
+    }
+  }
+  return {receipts: facts.length, erased, accounts: [...accounts].sort()};
 }
