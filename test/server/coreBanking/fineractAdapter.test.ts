@@ -334,6 +334,17 @@ describe('idempotency keys', () => {
     expect(core.accounts).toHaveLength(1);
   });
 
+  test('a copy of a copy finds its account after a backup has lost the first original', async () => {
+    const first = copyOf(coreApplication({product: AUTO_APPROVED}));
+    const second = copyOf(first);
+    core.failAt(/command=approve/, '500');
+    await expectFailure(adapter.submit(second), 'core_unavailable');
+
+    await connect().submit({...second, replaces: [first.id]});
+
+    expect(core.accounts).toMatchObject([{status: 200}]);
+  });
+
   test('a copy of a rejected loan gets an account of its own', async () => {
     const original = coreApplication();
     await adapter.submit(original);

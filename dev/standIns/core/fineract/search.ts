@@ -8,7 +8,9 @@ export function search(ledger: Ledger, {url: {searchParams}}: Call) {
     .replace(/[^\w%]/g, '\\$&')
     .replaceAll('_', '.')
     .replaceAll('%', '.*');
-  const matches = (text = '') => new RegExp(`^${like}$`).test(text);
+  const isExact = searchParams.get('exactMatch') === 'true';
+  const matches = (text = '') =>
+    new RegExp(isExact ? `^${like}$` : like).test(text);
   const resource = searchParams.get('resource');
 
   return ok(

@@ -29,6 +29,8 @@ const REJECTED = 500;
 /** Approved, and all that only an approved account can become. */
 const APPROVED = [200, 300, 303, 304, 600, 601, 602, 700, 800];
 
+const searchSchema = z.array(z.object({entityId: z.int()}));
+
 const accountSchema = withId.extend({
   accountNo: z.string(),
   externalId: z.string().nullish(),
@@ -69,30 +71,43 @@ export function externalIdOf(application: ApplicationRef) {
   return replaces.length > 0 ? `${originalIdOf(application)}_${id}` : id;
 }
 
-export const findAccount = (fineract: Fineract, application: ApplicationRef) =>
-  fineract.find(
-    accountSchema,
-    `${kindOf(application).path}/external-id/${externalIdOf(application)}`,
-  );
+export const belongsTo = ({id}: ApplicationRef, {externalId}: Account) =>
+  externalId?.endsWith(id);
 
-const searchSchema = z.array(z.object({entityId: z.int()}));
+/** The accounts whose external id holds any of these ids. */
+export async function searchAccounts(
+  fineract: Fineract,
+  application: ApplicationRef,
+  ids: string[],
+) {
+  const {path, resource} = kindOf(application);
+  const accounts: Account[] = [];
+  for (const query of ids) {
+    const matches = await fineract.get(searchSchema, '/search', {
+      query,
+      resource,
+    });
+    for (const {entityId} of matches) {
+      accounts.push(await fineract.get(accountSchema, `${path}/${entityId}`));
+    }
+  }
+  return accounts;
+}
 
-/** Also finds the account of a copy that a restored backup knows nothing of. */
-export async function findOpenVersion(
+export async function findAccount(
   fineract: Fineract,
   application: ApplicationRef,
 ) {
-  const {path, resource} = kindOf(application);
-  const matches = await fineract.get(searchSchema, '/search', {
-    query: `${originalIdOf(application)}%`,
-    resource,
-    exactMatch: 'true',
-  });
-  for (const {entityId} of matches) {
-    const account = await fineract.get(accountSchema, `${path}/${entityId}`);
-    if (outcomeOf(account) !== 'declined') {
-      return account;
-    }
+  const exact = await fineract.find(
+    accountSchema,
+    `${kindOf(application).path}/external-id/${externalIdOf(application)}`,
+  );
+  if (exact || application.replaces.length === 0) {
+    return exact;
   }
-  return undefined;
+  // A restored backup may lack the original that a copy was filed under.
+  const accounts = await searchAccounts(fineract, application, [
+    application.id,
+  ]);
+  return accounts.find(account => belongsTo(application, account));
 }

@@ -4,7 +4,14 @@ import {
   type ApplicationRef,
   type CoreApplication,
 } from '../adapter';
-import {externalIdOf, findAccount, findOpenVersion, kindOf} from './account';
+import {
+  belongsTo,
+  externalIdOf,
+  findAccount,
+  kindOf,
+  outcomeOf,
+  searchAccounts,
+} from './account';
 import type {Fineract} from './api';
 import {rivalIsHeld, searchHeldCommands} from './heldCommands';
 import {writeOnce} from './writeOnce';
@@ -32,13 +39,18 @@ export async function isOpeningHeld(
   return Boolean(held);
 }
 
-/** The application's open account, if any. Fails if another version has one. */
+/**
+ * The application's open account, if any. Fails if another version has one, even
+ * a copy that a restored backup knows nothing of.
+ */
 export async function findOrRefuseRival(
   fineract: Fineract,
   application: ApplicationRef,
 ) {
-  const open = await findOpenVersion(fineract, application);
-  if (open && open.externalId !== externalIdOf(application)) {
+  const versions = [application.id, ...application.replaces];
+  const accounts = await searchAccounts(fineract, application, versions);
+  const open = accounts.find(account => outcomeOf(account) !== 'declined');
+  if (open && !belongsTo(application, open)) {
     throw new CoreError(
       'original_has_account',
       `Another version of it is in the core as ${open.accountNo}`,
