@@ -6,6 +6,7 @@ import {migrate} from './platform/database/migrate';
 import {Api, bearerOf, type Access} from './platform/http/Api';
 import {createHttp} from './platform/http/createHttp';
 import {serveOpenApi} from './platform/http/openApi';
+import {heartbeatMigrations} from './platform/jobHeartbeat';
 import {migrateJobs, startJobs} from './platform/jobs';
 import {openKeyring} from './platform/sealing/keyring';
 import type {Settings} from './platform/settings';
@@ -35,6 +36,7 @@ export async function openServices(
       Object.assign(
         {},
         platformMigrations,
+        heartbeatMigrations,
         ...SUBJECTS.map(subject => subject.migrations),
       ),
       keyringIn,

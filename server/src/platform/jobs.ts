@@ -1,3 +1,4 @@
+import {EventEmitter} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {
   Logger,
@@ -6,8 +7,10 @@ import {
   runMigrations,
   type Runner,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type pg from 'pg';
+import {startHeartbeat} from './jobHeartbeat';
 import {describeError, type Log} from './log';
 import type {Services} from './subject';
 
@@ -25,7 +28,7 @@ const workerOptions = (pgPool: pg.Pool, log: Log) => ({
 export const migrateJobs = (pool: pg.Pool, log: Log) =>
   runMigrations(workerOptions(pool, log));
 
-function startRunner(pool: pg.Pool, services: Services) {
+function startRunner(pool: pg.Pool, services: Services, events: WorkerEvents) {
   const {subjects} = services;
   const taskList: TaskList = {};
   for (const [name, job] of subjects.flatMap(subject =>
@@ -44,6 +47,7 @@ function startRunner(pool: pg.Pool, services: Services) {
     ...workerOptions(pool, services.log),
     concurrency: services.settings.jobConcurrency,
     taskList,
+    events,
     // Stopping waits for batched results only, and the pool closes right after.
     preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     parsedCronItems: parseCronItems(
@@ -61,12 +65,15 @@ export async function startJobs(pool: pg.Pool, services: Services) {
   const {log} = services;
   let isWanted = true;
   let runner: Runner | undefined;
+  let runnerId = '';
   let replacing: Promise<void> | undefined;
 
   async function start() {
-    const started = await startRunner(pool, services);
+    const events: WorkerEvents = new EventEmitter();
+    events.once('pool:create', ({workerPool}) => (runnerId = workerPool.id));
+    const started = await startRunner(pool, services, events);
     runner = started;
-    started.events.once('pool:gracefulShutdown', () => {
+    events.once('pool:gracefulShutdown', () => {
       replacing = isWanted ? replace(started) : undefined;
     });
   }
@@ -86,11 +93,13 @@ export async function startJobs(pool: pg.Pool, services: Services) {
   }
 
   await start();
+  const stopHeartbeat = await startHeartbeat(pool, log, () => runnerId);
   return {
     async stop() {
       isWanted = false;
       await replacing;
       await runner?.stop();
+      stopHeartbeat();
     },
   };
 }
