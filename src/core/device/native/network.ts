@@ -1,7 +1,6 @@
 import type {Network} from '../system';
 
-export const isWorthCompressing = (body: unknown): body is string =>
-  typeof body === 'string' && body.length > 1024;
+const WORTH_COMPRESSING = 1024;
 
 // The phone's HTTP client may spell a query differently from how it was asked.
 const withoutQuery = (url: string) => url.split('?')[0];
@@ -18,7 +17,10 @@ export function createNetwork(serverUrl: string): Network {
         headers.set('Content-Type', 'application/octet-stream');
       }
       // This header makes React Native compress a text body itself.
-      if (isWorthCompressing(request.body)) {
+      if (
+        typeof request.body === 'string' &&
+        request.body.length > WORTH_COMPRESSING
+      ) {
         headers.set('Content-Encoding', 'gzip');
       }
       const reply = await fetch(url, {
