@@ -131,7 +131,7 @@ export const applicationSchema = z.object({
   ),
   timeline: withDefault(z.array(timelineEntrySchema), []),
   replacedBy: optional(id),
-  /** Another agent has captured the same ID number. */
+  /** Another agent has captured the same ID number, or applied for this applicant. */
   duplicateId: optional(z.boolean()),
   erased: optional(z.boolean()),
   syncedAt: optional(instant),

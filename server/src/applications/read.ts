@@ -7,6 +7,7 @@ import type {
 import {anyOf} from '../platform/database/rows';
 import type {Reader} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
+import {OTHER_AGENTS} from './otherAgents';
 import {sealedForm, sealedReasons} from './tables';
 
 const FAILURE_MESSAGES: Record<CoreFailure, string> = {
@@ -20,10 +21,7 @@ const FAILURE_MESSAGES: Record<CoreFailure, string> = {
     'The application that this one replaces has an open account.',
 };
 
-const isCapturedTwice = sql<boolean>`exists (
-  select from applicants twin
-  where twin.id_hash = applicants.id_hash and twin.created_by <> applicants.created_by
-)`;
+const isCapturedTwice = sql<boolean>`exists ${OTHER_AGENTS}`;
 
 /** Checks no scope. Only a supervisor learns that another agent holds the ID number. */
 export async function loadApplications(

@@ -4,6 +4,7 @@ import type {
   OpenCase,
   SharedCapture,
 } from '@vereda/domain/supervision/insights/records';
+import {OTHER_AGENTS} from '../applications/otherAgents';
 import {anyOf} from '../platform/database/rows';
 import type {Reader} from '../platform/transaction';
 
@@ -74,19 +75,18 @@ export const readSharedCaptures = (
   db
     .selectFrom('applications')
     .innerJoin('applicants', 'applicants.id', 'applications.applicantId')
-    .innerJoin('applicants as twin', 'twin.idHash', 'applicants.idHash')
+    .crossJoinLateral(OTHER_AGENTS.as('other'))
     .select([
       'applications.id',
       'agentId',
       'submittedAt as at',
-      'twin.createdBy as otherAgentId',
+      'other.id as otherAgentId',
       sql<string>`encode(applicants.id_hash, 'hex')`.as('person'),
       notedAt('applications'),
     ])
     .where('agentId', '=', anyOf(agentIds))
     .where('submittedAt', '>=', since)
-    .whereRef('twin.createdBy', '<>', 'applicants.createdBy')
-    .whereRef('twin.createdBy', '<>', 'agentId')
+    .whereRef('other.id', '<>', 'agentId')
     .$narrowType<{at: string}>()
     .execute();
 

@@ -1,6 +1,6 @@
 import {listInsights} from '@vereda/domain/supervision/wire';
 import {startLender} from '../../support/lender';
-import {anApplicant} from '../../support/records';
+import {anApplicant, anApplication, anAppointment} from '../../support/records';
 import {aNote, fieldDayAt, north} from './support';
 import {addWorkingAgent, plantProblems} from './team';
 
@@ -90,6 +90,30 @@ test('an ID number shared with another team does not say with whom', async () =>
   const insights = await insightsOf(supervisor);
   expect(insights).toMatchObject([{kind: 'sharedIdNumber', agentId: agent.id}]);
   expect(JSON.stringify(insights)).not.toContain(agents.beto.id);
+});
+
+test('two agents who apply for one applicant are flagged', async () => {
+  const {supervisor, add} = await addTeam();
+  const [first, second] = [await add(), await add()];
+  const applicant = {
+    id: (await lender.submit(template, {}, first)).applicantId,
+  };
+  await supervisor.save(
+    'appointment',
+    anAppointment(second, applicant, {start: field.inMinutes(120)}),
+  );
+  expect(await insightsOf(supervisor)).toEqual([]);
+
+  const {id} = await second.save(
+    'application',
+    anApplication(second, applicant, template),
+  );
+  expect(await insightsOf(supervisor)).toMatchObject([
+    {kind: 'sharedIdNumber'},
+  ]);
+  expect(await supervisor.find('application', id)).toMatchObject({
+    duplicateId: true,
+  });
 });
 
 test('an agent whose visits mostly fail stands out from a team whose visits do not', async () => {
