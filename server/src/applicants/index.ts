@@ -14,6 +14,10 @@ export const applicants: Subject = {
       .set({wrappedKey: null, idHash: null, sealed: null})
       .where('id', '=', anyOf(ids))
       .execute();
+    await tx.db
+      .deleteFrom('applicantCopies')
+      .where('id', '=', anyOf(ids))
+      .execute();
     await tx.feed.tellHolders('applicant', ids, 'erased');
   },
 };

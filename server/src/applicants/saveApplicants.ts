@@ -1,16 +1,17 @@
-import {sql, type SqlBool} from 'kysely';
+import {sql} from 'kysely';
 import type {Applicant} from '@vereda/domain/records/applicant';
-import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {idNumberKey} from '@vereda/domain/text/idNumber';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {loadUsers} from '../accounts/store';
 import type {Tables} from '../platform/database/connect';
 import {anyOf, byId} from '../platform/database/rows';
 import {saveRows} from '../platform/database/saveRows';
-import {reaches} from '../platform/feed/streams';
 import {newKey} from '../platform/sealing/seal';
 import type {Apply, Refusals} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
+import {readCopies, saveCopy, takeBackApplicant, type Copy} from './copies';
+import {mergeEdit, rebaseEdit} from './merge';
 import {hashIdNumber, isKnownTo, toApplicant} from './store';
 import {sealedDetails} from './tables';
 
@@ -36,22 +37,14 @@ async function readErasures(tx: Transaction, sent: Applicant[]) {
     );
 }
 
-function toRow(
+function take(
   tx: Transaction,
   viewer: Viewer,
   sent: Applicant,
-  stored?: Row & {isKnown: boolean; isHeld: SqlBool},
+  stored?: Row & {isKnown: boolean},
+  storedCopy?: Copy,
 ): Row | Refusal {
-  const {
-    id,
-    fullName,
-    idNumber,
-    phone,
-    address,
-    lat,
-    lng,
-    updatedAt = tx.now,
-  } = sent;
+  const {id} = sent;
   if (stored && !stored.isKnown) {
     return new Refusal('forbidden');
   }
@@ -59,48 +52,61 @@ function toRow(
   if (before?.erased) {
     return new Refusal('erased');
   }
-  if (!fullName.trim() || !idNumberKey(idNumber)) {
+  if (!sent.fullName.trim() || !idNumberKey(sent.idNumber)) {
     return new Refusal(
       'invalid_request',
       'An applicant needs a fullName and an idNumber.',
     );
   }
-
-  // The latest details win, and so does the latest consent, each by its own stamp.
-  const isStale = stored && before && isOlderEdit(sent, before);
-  const isNewConsent = (sent.consentAt ?? '') > (before?.consentAt ?? '');
-  if (isStale && !isNewConsent) {
-    // Someone who no longer holds the applicant learns nothing newer.
-    return new Refusal('superseded', undefined, stored.isHeld ? before : sent);
-  }
   const key = stored?.wrappedKey
     ? tx.keyring.unwrap(stored.wrappedKey, id)
     : newKey();
-  const edited = {
-    fullName,
-    idNumber,
-    phone,
-    address,
-    lat,
-    lng,
-    edit: sent.edit,
-  };
-  const details = {
-    ...(isStale ? {...edited, ...before} : {...before, ...edited}),
-    ...(isNewConsent && {
-      consentAt: sent.consentAt,
-      consentText: sent.consentText,
-      consentBy: viewer.id,
-    }),
-  };
-  return {
+  const seal = ({
+    updatedAt = tx.now,
+    ...details
+  }: Omit<Applicant, 'id' | 'createdBy'>) => ({
     id,
-    createdBy: stored?.createdBy ?? viewer.id,
-    updatedAt: isStale ? stored.updatedAt : updatedAt,
-    wrappedKey: tx.keyring.wrap(key, id),
-    idHash: hashIdNumber(tx.keyring, details.idNumber),
+    updatedAt,
     sealed: sealedDetails.seal(key, id, details),
+  });
+
+  const copy =
+    stored && storedCopy && toApplicant(tx.keyring, {...stored, ...storedCopy});
+  const editedCopy = copy && mergeEdit(sent, viewer.id, copy);
+  if (editedCopy) {
+    saveCopy(tx, viewer, seal(editedCopy));
+  }
+  const edit = before && copy ? rebaseEdit(sent, copy, before) : sent;
+  const merged = mergeEdit(edit, viewer.id, before);
+  if (!merged) {
+    return new Refusal('superseded', undefined, {
+      ...(copy ?? before),
+      ...editedCopy,
+    });
+  }
+  return {
+    ...seal(merged),
+    createdBy: stored?.createdBy ?? viewer.id,
+    wrappedKey: tx.keyring.wrap(key, id),
+    idHash: hashIdNumber(tx.keyring, merged.idNumber),
   };
+}
+
+/** After a restore, a colleague may send an applicant back first. Their creator's work must still be taken. */
+async function leaveCopiesToCreators(
+  tx: Transaction,
+  sent: Applicant[],
+  added: Row[],
+) {
+  const claims = byId(sent);
+  for (const row of added) {
+    const creatorId = claims.get(row.id)?.createdBy ?? row.createdBy;
+    if (creatorId !== row.createdBy) {
+      for (const creator of await loadUsers(tx, [creatorId])) {
+        await takeBackApplicant(tx, creator.id, row);
+      }
+    }
+  }
 }
 
 /** An ID number that someone else captured first puts a flag on their applications too. */
@@ -129,12 +135,12 @@ export const saveApplicants: Apply<Applicant> = async (tx, viewer, sent) => {
       .selectFrom('applicants')
       .selectAll()
       .select(isKnownTo(viewer).as('isKnown'))
-      .select(reaches(viewer, 'applicant', 'applicants.id').as('isHeld'))
       .where('id', '=', anyOf(sent.map(({id}) => id)))
       .orderBy('id')
       .forUpdate()
       .execute(),
   );
+  const copies = await readCopies(tx, viewer, [...stored.values()]);
 
   const refusals: Refusals = new Map();
   const rows: Row[] = [];
@@ -143,7 +149,7 @@ export const saveApplicants: Apply<Applicant> = async (tx, viewer, sent) => {
     const row =
       !before && wasErased(applicant)
         ? new Refusal('erased')
-        : toRow(tx, viewer, applicant, before);
+        : take(tx, viewer, applicant, before, copies.get(applicant.id));
     if (row instanceof Refusal) {
       refusals.set(applicant.id, row);
     } else {
@@ -157,5 +163,10 @@ export const saveApplicants: Apply<Applicant> = async (tx, viewer, sent) => {
     rows.map(({id}) => id).filter(id => stored.has(id)),
   );
   await flagEarlierCaptures(tx, rows);
+  await leaveCopiesToCreators(
+    tx,
+    sent,
+    rows.filter(({id}) => !stored.has(id)),
+  );
   return refusals;
 };

@@ -9,6 +9,7 @@ import {streamsOf} from '../platform/feed/streams';
 import type {Keyring} from '../platform/sealing/keyring';
 import type {Reader, Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
+import {readCopies} from './copies';
 import {sealedDetails} from './tables';
 
 export const hashIdNumber = (keyring: Keyring, idNumber: string) =>
@@ -26,13 +27,21 @@ export function toApplicant(
   return {...details, id, createdBy, updatedAt};
 }
 
-export async function loadApplicants({db, keyring}: Reader, ids: string[]) {
-  const rows = await db
+/** Checks no scope, but gives a viewer who has only a copy no more than that. */
+export async function loadApplicants(
+  reader: Reader,
+  ids: string[],
+  viewer?: Viewer,
+) {
+  const rows = await reader.db
     .selectFrom('applicants')
     .selectAll()
     .where('id', '=', anyOf(ids))
     .execute();
-  return rows.map(row => toApplicant(keyring, row));
+  const copies = viewer && (await readCopies(reader, viewer, rows));
+  return rows.map(row =>
+    toApplicant(reader.keyring, {...row, ...copies?.get(row.id)}),
+  );
 }
 
 /**

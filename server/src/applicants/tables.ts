@@ -17,6 +17,13 @@ declare module '../platform/database/connect' {
       idHash: Buffer | null;
       sealed: Buffer | null;
     };
+    /** An applicant as they were on leaving a user, with that user's own edits since. */
+    applicantCopies: {
+      id: string;
+      userId: string;
+      updatedAt: string;
+      sealed: Buffer;
+    };
     /** Links to no record. It only stops a late upload from bringing a person back. */
     erasedIdNumbers: {idHash: Buffer; erasedAt: string};
   }
@@ -37,5 +44,17 @@ export const migrations = {
       id_hash bytea primary key,
       erased_at timestamptz not null
     );
+  `,
+  '002-e-applicants': `
+    create table applicant_copies (
+      id uuid not null references applicants,
+      user_id uuid not null,
+      updated_at timestamptz not null,
+      sealed bytea not null,
+      primary key (id, user_id)
+    );
+    insert into applicant_copies
+    select id, stream, updated_at, sealed from applicants join feed on entity_id = id
+    where entity = 'applicant' and state = 'withdrawn' and sealed is not null;
   `,
 };

@@ -2,6 +2,7 @@ import type {Reassignment} from '@vereda/domain/records/appointment';
 import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {isUpcoming} from '@vereda/domain/visits/steps';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {handOverApplicant, takeBackApplicant} from '../applicants/copies';
 import {moveNotes} from '../notes/holders';
 import {oneByOne} from '../platform/oneByOne';
 import type {Apply} from '../platform/subject';
@@ -13,41 +14,32 @@ import type {VisitRow} from './tables';
 /** Locks the applicant too, so that no new work names them while they change hands. */
 async function lockVisit({db}: Transaction, id: string) {
   const visit = db.selectFrom('appointments').where('id', '=', id);
-  await db
+  const applicant = await db
     .selectFrom('applicants')
-    .select('id')
+    .select(['id', 'createdBy'])
     .where('id', '=', visit.select('applicantId'))
     .forNoKeyUpdate()
-    .execute();
-  return visit.selectAll().forUpdate().executeTakeFirst();
+    .executeTakeFirst();
+  const row = await visit.selectAll().forUpdate().executeTakeFirst();
+  return applicant && row && {...row, applicant};
 }
 
-const findWorkNaming = ({db}: Transaction, {agentId, applicantId}: VisitRow) =>
-  db
-    .selectFrom('applicants')
-    .select('id')
-    .where(eb => eb.and({id: applicantId, createdBy: agentId}))
-    .unionAll(
-      (['appointments', 'applications'] as const).map(table =>
-        db
-          .selectFrom(table)
-          .select('id')
-          .where(eb => eb.and({applicantId, agentId})),
-      ),
-    )
-    .executeTakeFirst();
+type LockedVisit = NonNullable<Awaited<ReturnType<typeof lockVisit>>>;
 
 async function move(
   tx: Transaction,
-  visit: VisitRow,
+  viewer: Viewer,
+  visit: LockedVisit,
   toAgentId: string,
   at: string,
 ) {
-  const {id, applicantId, agentId: fromAgentId} = visit;
+  const {id, applicant, agentId: fromAgentId} = visit;
   const history: VisitRow['history'] = [
     ...visit.history,
     {kind: 'reassigned', at, fromAgentId, toAgentId},
   ];
+  // Before the move, or the visit itself would make its new agent count as a holder.
+  await handOverApplicant(tx, viewer, toAgentId, applicant);
   await tx.db
     .updateTable('appointments')
     .set({
@@ -59,13 +51,10 @@ async function move(
     })
     .where('id', '=', id)
     .execute();
-  tx.feed.publish(toAgentId, 'applicant', applicantId);
   tx.feed.publish(toAgentId, 'appointment', id);
   tx.feed.withdraw(fromAgentId, 'appointment', id);
   await moveNotes(tx, id, fromAgentId, toAgentId);
-  if (!(await findWorkNaming(tx, visit))) {
-    tx.feed.withdraw(fromAgentId, 'applicant', applicantId);
-  }
+  await takeBackApplicant(tx, fromAgentId, applicant);
 }
 
 async function carryOut(
@@ -107,7 +96,7 @@ async function carryOut(
     if (refusal) {
       return refusal;
     }
-    await move(tx, visit, agentId, at);
+    await move(tx, viewer, visit, agentId, at);
   }
   await tx.db
     .insertInto('reassignments')

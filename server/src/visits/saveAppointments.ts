@@ -9,6 +9,7 @@ import {
   noShowFrom,
 } from '@vereda/domain/visits/steps';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {handOverApplicant} from '../applicants/copies';
 import {lockApplicants} from '../applicants/store';
 import {anyOf, byId} from '../platform/database/rows';
 import {saveRows} from '../platform/database/saveRows';
@@ -150,8 +151,11 @@ async function take(
     return unassignable;
   }
 
-  if (!before && applicant.createdBy !== agentId) {
-    tx.feed.publish(agentId, 'applicant', applicantId);
+  if (!before) {
+    await handOverApplicant(tx, viewer, agentId, {
+      id: applicantId,
+      createdBy: applicant.createdBy,
+    });
   }
   tx.feed.publish(agentId, 'appointment', id);
   if (isClosed(status) && status !== before?.status) {
