@@ -32,6 +32,8 @@ export interface Claim extends Required<Situation>, Required<Sending> {
   /** Where the product's applications go today, which may have changed. */
   goal: Destination;
   originals: Original[];
+  /** Whether it waited in its connection's line for a first decision. */
+  hasWaited: boolean;
 }
 
 export const taskFor = (
@@ -94,6 +96,7 @@ async function takeLease(
     unansweredAt,
     goal: wanted ?? sentTo,
     originals,
+    hasWaited: Boolean(reservedAt) && !isFollowUp,
   };
 }
 

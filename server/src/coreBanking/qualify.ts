@@ -11,6 +11,7 @@ import {fillSlots, passSlotOn, wake} from './slots';
 
 /** A job goes on down the line for this long, then makes way for other jobs or a shutdown. */
 const TURN_MS = 2 * SECOND_MS;
+const SECOND_LOOK_MS = 2 * SECOND_MS;
 const BY_INDEX = {byIndex: true};
 
 async function attempt(services: Services, claimed: Claim): Promise<Attempt> {
@@ -56,6 +57,10 @@ export async function qualify(
       const reserved = (await settle(tx, claimed, attempted))
         ? await passSlotOn(tx, connectionId)
         : await fillSlots(tx, connectionId);
+      if (claimed.hasWaited && reserved.length === 0) {
+        // A sync that saw the line before it emptied may be joining it, with no job.
+        tx.enqueue('sweepCoreCases', {}, SECOND_LOOK_MS);
+      }
       const next = clock.now() < turnEnds ? reserved.shift() : undefined;
       wake(tx, reserved);
       return next;

@@ -25,12 +25,22 @@ async function sendBatch(length) {
   );
 }
 
-const takeJobs = async () =>
-  (
-    await sql`delete from graphile_worker._private_jobs returning payload`.execute(
-      lender.server.services.db,
-    )
-  ).rows;
+async function takeJobs(dueWithin = '0 s') {
+  const {rows} = await sql`
+    delete from graphile_worker._private_jobs taken using graphile_worker.jobs
+    where jobs.id = taken.id and jobs.run_at <= now() + ${dueWithin}::interval
+    returning task_identifier as name, payload
+  `.execute(lender.server.services.db);
+  return rows;
+}
+
+async function runJobs(first) {
+  for (let jobs = first; jobs.length > 0; jobs = await takeJobs()) {
+    await Promise.all(
+      jobs.map(({name, payload}) => lender.runJob(name, payload)),
+    );
+  }
+}
 
 const statuses = async () =>
   (await lender.agent.download('application')).map(({status}) => status);
@@ -40,20 +50,36 @@ test('a burst gets only as many jobs as the core takes at once, and is all decid
   await sendBatch(8);
   await sendBatch(4);
 
-  let jobs = await takeJobs();
+  const jobs = await takeJobs();
   expect(jobs).toHaveLength(3);
-  while (jobs.length > 0) {
-    await Promise.all(
-      jobs.map(({payload}) => lender.runJob('qualify', payload)),
-    );
-    jobs = await takeJobs();
-  }
+  await runJobs(jobs);
 
   expect(await statuses()).toEqual(Array(12).fill('approved'));
   expect(lender.core.accounts).toHaveLength(12);
 
   await sendBatch(1);
   expect(await takeJobs()).toHaveLength(1);
+});
+
+test('one that joins a line just as it empties does not wait for the next minute’s sweep', async () => {
+  await lender.connectCore({...lender.core.connection, concurrency: 1});
+  await sendBatch(3);
+  const {db} = lender.server.services;
+  const late = await db
+    .deleteFrom('coreCases')
+    .where(
+      'applicationId',
+      '=',
+      db.selectFrom('coreCases').select('applicationId').limit(1),
+    )
+    .returningAll()
+    .execute();
+  await runJobs(await takeJobs());
+
+  await db.insertInto('coreCases').values(late).execute();
+  await runJobs(await takeJobs('5 s'));
+
+  expect(await statuses()).toEqual(Array(3).fill('approved'));
 });
 
 test('a burst for a product with no connection all fails, once a process that runs jobs starts', async () => {
