@@ -49,10 +49,7 @@ export function refuseWhileInFlight(
   }
 }
 
-/**
- * Whether a restored backup may have lost the record of where an application, or
- * its original, was sent. A restore is known by the `end-sign-ins` that follows it.
- */
+/** Whether a restored backup may lack the record of where an application, or its original, was sent. */
 export async function mayBeForgotten(
   {db}: Reader,
   {submittedAt, syncedAt, replaces}: ApplicationRow,
@@ -60,8 +57,7 @@ export async function mayBeForgotten(
   const restore = await db
     .selectFrom('auditLog')
     .select('at')
-    .where('action', '=', 'signedOutEverywhere')
-    .where('actorId', 'is', null)
+    .where('action', '=', 'backupRestored')
     .$if(!replaces, query => query.where('at', '>', submittedAt ?? syncedAt))
     .executeTakeFirst();
   return Boolean(restore);

@@ -4,7 +4,7 @@ import {
   saveConnection,
 } from '@vereda/domain/coreBanking/wire';
 import {DAY_MS} from '@vereda/domain/time/units';
-import {endSignIns} from '@vereda/server/commands/endSignIns';
+import {finishRestore} from '@vereda/server/commands/restore';
 import {retryAllFailed} from '@vereda/server/coreBanking/failures';
 import {startHttpCore} from '../../../dev/standIns/core/httpCore';
 import {dump, restore} from '../../support/backup';
@@ -103,7 +103,7 @@ test('after a restore, what another core booked since the backup is not booked a
 
   await lender.restartServer(() => restore(lender.databaseUrl, backup));
   jest.spyOn(console, 'log').mockImplementationOnce(() => {});
-  await endSignIns.run(lender.settings, lender.ports, []);
+  await finishRestore.run(lender.settings, lender.ports, ['--no-receipts']);
   await retryAllFailed(lender.server.services, lender.admin);
 
   expect((await work.settled(moved)).coreRef).toBe(second.accounts[0].coreRef);
