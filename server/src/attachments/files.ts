@@ -7,6 +7,8 @@ const SIGNATURES = {
   'image/png': Buffer.from('89504e470d0a1a0a', 'hex'),
 };
 
+export const IMAGE_TYPES = Object.keys(SIGNATURES);
+
 /** A file's type by its first bytes, whatever its sender says. */
 export const imageTypeOf = (file: Buffer) =>
   Object.entries(SIGNATURES).find(([, start]) =>

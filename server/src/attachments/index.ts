@@ -10,11 +10,10 @@ import {
 import {Refusal} from '@vereda/domain/wire/errors';
 import {viewerOf} from '../platform/http/Api';
 import type {Subject} from '../platform/subject';
-import {imageTypeOf} from './files';
+import {IMAGE_TYPES, imageTypeOf} from './files';
 import {receivePiece} from './receivePiece';
 import {viewAttachment} from './viewAttachment';
 
-const IMAGE_TYPES = ['image/jpeg', 'image/png'];
 const PIECE_TYPES = ['application/octet-stream', ...IMAGE_TYPES];
 
 const byteCount = z.coerce.number().int().min(0);

@@ -1,6 +1,7 @@
 import type {Subject} from '../platform/subject';
 import {exportRoutes} from './exports/routes';
-import {keyRoutes, readRoutes} from './readApi/routes';
+import {keyRoutes} from './readApi/keyRoutes';
+import {readRoutes} from './readApi/routes';
 import {migrations} from './tables';
 import {pruneDeliveries, queueOutcomes} from './webhooks/deliveries';
 import {webhookRoutes} from './webhooks/routes';

@@ -1,9 +1,4 @@
 import {
-  createApiKey,
-  listApiKeys,
-  revokeApiKey,
-} from '@vereda/domain/integrations/apiKeys';
-import {
   readApplication,
   readApplications,
   readProducts,
@@ -20,32 +15,9 @@ import {
   selectStaff,
   selectVisits,
 } from '../facts';
-import {makeKey, readKeys, revokeKeys} from './keys';
 import {pageOf} from './paging';
 
 const notFound = () => new Refusal('not_found');
-
-export function keyRoutes(api: Api, services: Services) {
-  api.route(listApiKeys, ['admin'], async () => ({
-    keys: await readKeys(services),
-  }));
-
-  api.route(createApiKey, ['admin'], ({viewer, params, body}) =>
-    services.write(async tx => ({
-      key: await makeKey(tx, {...params, ...body, createdBy: viewer.id}),
-    })),
-  );
-
-  api.route(revokeApiKey, ['admin'], ({viewer, params}) =>
-    services.write(async tx => {
-      if (!(await readKeys(tx)).some(({id}) => id === params.id)) {
-        throw notFound();
-      }
-      await revokeKeys(tx, viewer.id, params.id);
-      return {};
-    }),
-  );
-}
 
 export function readRoutes(api: Api, services: Services) {
   api.keyRoute(readApplications, ({query}) => {
