@@ -9,13 +9,14 @@ import {
   reviewAndSubmit,
   seeOutcome,
   seePending,
+  signFor,
   startApplication,
   WITH_DOCUMENTS,
 } from './steps';
 
 test.beforeEach(({lender}) => lender.connectCore());
 
-test('a declined application is copied to a new draft, with files of its own', async ({
+test('a declined application is copied to a new draft, with its photos but not its signature', async ({
   lender,
   openPhone,
 }) => {
@@ -35,6 +36,7 @@ test('a declined application is copied to a new draft, with files of its own', a
   await phone.fill('Amount', '1200');
   await phone.press('Next');
   await expect(picture(phone, 'ID card')).toBeVisible();
+  await signFor(phone, 'Signature');
   await reviewAndSubmit(phone);
 
   await seeOutcome(phone, 'Approved');

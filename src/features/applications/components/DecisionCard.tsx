@@ -48,11 +48,7 @@ export function DecisionCard({
           <View style={[styles.seal, {backgroundColor: tones[tone].text}]}>
             <Icon name={icon} size={18} color={colors.onPrimary} />
           </View>
-          <AppText
-            role="heading"
-            variant="figure"
-            tone={tone}
-            maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="figure" tone={tone}>
             {title}
           </AppText>
         </Row>

@@ -16,11 +16,11 @@ export function useCopy(
   const errorText = useErrorText();
 
   async function copyToDraft() {
-    const {copy, missingFiles} = await prepareCopy(workspace, original);
+    const {copy, missingPhotos} = await prepareCopy(workspace, original);
     const isWanted =
-      missingFiles === 0 ||
+      missingPhotos === 0 ||
       (await confirm({
-        title: t('copy.missingTitle', {count: missingFiles}),
+        title: t('copy.missingTitle', {count: missingPhotos}),
         message: t('copy.missingMessage'),
         confirmLabel: t('copy.anyway'),
       }));

@@ -1,4 +1,4 @@
-import {entryOf, fieldsOf, isAttachment} from '@vereda/domain/forms/fields';
+import {entryOf, fieldsOf} from '@vereda/domain/forms/fields';
 import {currentVersion} from '@vereda/domain/forms/versions';
 import type {Answer, Application} from '@vereda/domain/records/application';
 import {Refusal} from '@vereda/domain/wire/errors';
@@ -8,7 +8,8 @@ import {newDraft} from './commands';
 
 /**
  * A draft on the product's current form, with the answers that still have a field and
- * files of its own. `missingFiles` counts those that could not be read just now.
+ * photos of its own. `missingPhotos` counts those that could not be read just now.
+ * A signature stays behind, since it stands only for the answers that were signed.
  */
 export async function prepareCopy(workspace: Workspace, original: Application) {
   const {records, attachments} = workspace;
@@ -24,13 +25,13 @@ export async function prepareCopy(workspace: Workspace, original: Application) {
   );
   const draft = newDraft(workspace, applicant, template);
   const answers = new Map<string, Answer>();
-  let missingFiles = 0;
+  let missingPhotos = 0;
 
-  async function copyFile(id: Answer) {
+  async function copyPhoto(id: Answer) {
     const file = original.attachments.find(each => each.id === id);
     const bytes = file && (await attachments.read(file).catch(() => undefined));
     if (!file || !bytes) {
-      missingFiles += 1;
+      missingPhotos += 1;
       return undefined;
     }
     const own = await attachments.add(draft.id, file.kind, bytes);
@@ -41,9 +42,10 @@ export async function prepareCopy(workspace: Workspace, original: Application) {
   await Promise.all(
     fieldsOf(template).map(async ({key, type}) => {
       const given =
-        typesBefore.get(key) === type && entryOf(original.answers, key);
-      const answer =
-        given && isAttachment(type) ? await copyFile(given) : given;
+        type !== 'signature' &&
+        typesBefore.get(key) === type &&
+        entryOf(original.answers, key);
+      const answer = given && type === 'photo' ? await copyPhoto(given) : given;
       if (answer) {
         answers.set(key, answer);
       }
@@ -55,7 +57,7 @@ export async function prepareCopy(workspace: Workspace, original: Application) {
     answers: {...Object.fromEntries(answers), ...draft.answers},
     replaces: idToReplace(records, original),
   };
-  return {copy, missingFiles};
+  return {copy, missingPhotos};
 }
 
 /** The original may have been retried or erased while its files were read. */

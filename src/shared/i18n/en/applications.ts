@@ -97,10 +97,10 @@ export const applications = {
   copy: {
     action: 'Copy to a new draft',
     continue: 'Continue the copy',
-    missingTitle_one: '{{count}} photo or signature is not on this phone',
-    missingTitle_other: '{{count}} photos or signatures are not on this phone',
+    missingTitle_one: '{{count}} photo is not on this phone',
+    missingTitle_other: '{{count}} photos are not on this phone',
     missingMessage:
-      'Copy it when you have signal to bring them along, or copy it now and take them again.',
+      'Copy it when you have signal to bring its photos along, or copy it now and take them again.',
     anyway: 'Copy now',
     overtaken:
       'This copy cannot be submitted: the original, or another copy of it, has gone ahead since.',
@@ -145,7 +145,7 @@ export const applications = {
     attachmentsReceived: 'Photos and signatures received',
     qualifying: 'Sent to the core',
     clientReady: 'Client record ready',
-    accountCreated: 'Account created',
+    accountCreated: 'Application registered',
     documentsSent: 'Documents filed',
     decision: 'Decision',
     approved: 'Approved',

@@ -112,10 +112,10 @@ export const applications: Translation<typeof english> = {
   copy: {
     action: 'Copiar a un borrador',
     continue: 'Continuar la copia',
-    missingTitle_one: '{{count}} foto o firma no está en este teléfono',
-    missingTitle_other: '{{count}} fotos o firmas no están en este teléfono',
+    missingTitle_one: '{{count}} foto no está en este teléfono',
+    missingTitle_other: '{{count}} fotos no están en este teléfono',
     missingMessage:
-      'Copia la solicitud cuando tengas señal para traerlas, o cópiala ahora y vuelve a tomarlas.',
+      'Copia la solicitud cuando tengas señal para traer sus fotos, o cópiala ahora y vuelve a tomarlas.',
     anyway: 'Copiar ahora',
     overtaken:
       'Esta copia no se puede enviar: la original, u otra copia, ya siguió su curso.',
@@ -160,7 +160,7 @@ export const applications: Translation<typeof english> = {
     attachmentsReceived: 'Fotos y firmas recibidas',
     qualifying: 'Enviada al core bancario',
     clientReady: 'Ficha del cliente lista',
-    accountCreated: 'Cuenta creada',
+    accountCreated: 'Solicitud registrada',
     documentsSent: 'Documentos archivados',
     decision: 'Decisión',
     approved: 'Aprobada',
