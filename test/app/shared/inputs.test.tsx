@@ -42,6 +42,7 @@ describe('a date field', () => {
     '7/3/1984',
     '07/3/1984',
     '7-3-1984',
+    '1984-03-07',
     '٠٧٠٣١٩٨٤',
   ])('reads the keys %s as 7 March 1984', keys => {
     const seen = renderField(DateField, '');

@@ -136,13 +136,17 @@ test('pictures that have left the phone are fetched on request, and a copy made 
   await untilNoFiles(phone);
 
   await openFromList(phone);
+  await phone.goOffline();
   await phone.press('Show 2 pictures');
+  await phone.see('Tap to try again');
+  await phone.goOnline();
+  await phone.press(/^ID card: Tap/);
   await phone.page.setViewportSize({width: 1024, height: 768});
   await expect(picture(phone, 'ID card')).toBeVisible();
 
   await phone.goOffline();
   await phone.press('Copy to a new draft');
-  await phone.see('2 photos or signatures are not on this phone');
+  await phone.see('1 photo is not on this phone');
   await phone.press('Copy now');
   await phone.press('Next');
   await expect(phone.field('Take photo: ID card')).toBeVisible();

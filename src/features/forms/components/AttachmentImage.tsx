@@ -6,9 +6,8 @@ import {
   Pressable,
   StyleSheet,
   useWindowDimensions,
-  View,
 } from 'react-native';
-import {AppText, Button, Icon, Sheet} from '@shared/components';
+import {AppText, Icon, Sheet} from '@shared/components';
 import {colors, radius, sizes, spacing} from '@shared/constants/theme';
 import type {Attachment} from '@vereda/domain/records/application';
 import {useAttachmentImage} from '../hooks/useAttachmentImage';
@@ -30,25 +29,28 @@ export function AttachmentImage({id, kind, label, load}: AttachmentImageProps) {
   const {height} = useWindowDimensions();
 
   if (image.state !== 'ready') {
+    const hasFailed = image.state === 'failed';
+    const notice = t(`attachment.${image.state}`);
     return (
-      <View style={[styles.frame, styles.notice]}>
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${notice}`}
+        disabled={!hasFailed}
+        onPress={retry}
+        style={({pressed}) => [
+          styles.frame,
+          styles.notice,
+          pressed && styles.pressed,
+        ]}>
         {image.state === 'loading' ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
         ) : (
-          <Icon name="picture-o" size={22} />
+          <Icon name={hasFailed ? 'refresh' : 'picture-o'} size={22} />
         )}
         <AppText variant="meta" tone="secondary" align="center">
-          {t(`attachment.${image.state}`)}
+          {notice}
         </AppText>
-        {image.state === 'failed' && (
-          <Button
-            variant="quiet"
-            compact
-            label={t('actions.tryAgain')}
-            onPress={retry}
-          />
-        )}
-      </View>
+      </Pressable>
     );
   }
   const source = {uri: image.uri};

@@ -23,7 +23,7 @@ export function problemText(
       return t(`problems.${code}`, {
         example: isMoney
           ? formatNumber(1250, numberFormat, currencyDecimals)
-          : formatNumber(1250.5, numberFormat),
+          : formatNumber(code === 'not_a_number' ? 12 : 1250.5, numberFormat),
       });
     case 'below_min':
     case 'above_max':

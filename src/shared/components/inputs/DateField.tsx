@@ -9,12 +9,14 @@ import {TextField} from './TextField';
 const MASK = [/\d/, /\d/, '/', /\d/, /\d/, '/', /\d/, /\d/, /\d/, /\d/];
 // Anything else is left alone: the mask would turn 1/2/1990 into 12/19/90.
 const LACKS_A_SLASH = /^(\d{3,8}|\d{2}\/\d{3,6})$/;
+// A third separator shows that the first four digits were a year.
+const SPLIT_YEAR = /^(\d{2})\/(?=\d{2}\D\d{1,2}\D)/;
 
 function withSlashes(typed: string) {
   const text = toAsciiDigits(typed);
   return LACKS_A_SLASH.test(text)
     ? formatWithMask({text, mask: MASK}).masked
-    : text;
+    : text.replace(SPLIT_YEAR, '$1');
 }
 
 const toValue = (text: string) => parseDay(text) ?? text;

@@ -68,7 +68,7 @@ export const forms = {
     enlarge: 'View: {{label}}',
     loading: 'Opening…',
     lost: 'This picture is not available.',
-    failed: 'This picture could not be opened. It may need a connection.',
+    failed: 'Tap to try again when you have signal.',
   },
   photo: {
     take: 'Take photo',

@@ -70,7 +70,7 @@ export const forms: Translation<typeof english> = {
     enlarge: 'Ver: {{label}}',
     loading: 'Abriendo…',
     lost: 'Esta imagen no está disponible.',
-    failed: 'No se pudo abrir esta imagen. Puede que necesites conexión.',
+    failed: 'Toca para reintentar cuando tengas señal.',
   },
   photo: {
     take: 'Tomar foto',

@@ -63,10 +63,7 @@ export function SignatureSheet({title, onSave, onClose}: SignatureSheetProps) {
             ref={pad}
             label={t('signature.pad')}
             inkColor={colors.text}
-            onStroke={() => {
-              setDrawn(true);
-              setFailure(undefined);
-            }}
+            onStroke={() => setDrawn(true)}
           />
         </View>
       </Field>
