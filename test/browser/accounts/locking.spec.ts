@@ -74,6 +74,7 @@ test('a PIN is changed or removed only with the password, whose wrong tries slow
   await phone.press('Save PIN');
   await phone.see('Too easy to guess');
   await phone.see('The two PINs differ');
+  await phone.see('Correct the 2 marked fields');
   await phone.expectAccessible();
 
   await phone.press('Remove PIN');

@@ -27,7 +27,7 @@ export function AccountPage({
   icon,
   intro,
   submitLabel,
-  submission: {submit, isBusy, error},
+  submission: {submit, isBusy, mistakes, error},
   after,
   children,
 }: AccountPageProps) {
@@ -36,7 +36,7 @@ export function AccountPage({
       title={title}
       footer={
         <>
-          <FormProblem error={error} />
+          <FormProblem mistakes={mistakes} error={error} />
           <Button label={submitLabel} busy={isBusy} onPress={submit} />
         </>
       }>

@@ -3,7 +3,7 @@ import {useGuardedPress} from '@shared/components';
 
 /** Sends a valid form once at a time. Why it failed is kept until something is retyped. */
 export function useSubmission<Value>(
-  form: {typed: object; check(): Value | undefined},
+  form: {typed: object; errorCount?: number; check(): Value | undefined},
   send: (value: Value) => Promise<void>,
 ) {
   const typed = JSON.stringify(form.typed);
@@ -18,6 +18,7 @@ export function useSubmission<Value>(
   return {
     submit: press,
     isBusy: running,
+    mistakes: form.errorCount,
     error: failure?.typed === typed ? failure.error : undefined,
   };
 }

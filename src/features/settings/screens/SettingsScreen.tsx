@@ -59,6 +59,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         <>
           <SettingsGroup title={t('security')}>
             <SettingsRow
+              instant
               icon="lock"
               label={t('lockNow')}
               onPress={() => session.lock()}

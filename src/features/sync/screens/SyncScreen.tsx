@@ -51,8 +51,7 @@ export function SyncScreen() {
         />
       }
       before={
-        <Stack gap="md">
-          <SyncNotices />
+        <>
           <Card gap="md">
             <Row gap="md" align="flex-start">
               <IconTile {...look} />
@@ -72,7 +71,7 @@ export function SyncScreen() {
                 />
               ) : null}
               <DetailRow
-                label={t('nextTry')}
+                label={t('nextSync')}
                 value={t(isOnline ? 'withinAMinute' : 'whenSignalReturns')}
               />
               {unsentPings > 0 && (
@@ -86,7 +85,8 @@ export function SyncScreen() {
               <Banner tone="warning" message={errorText(problem)} />
             )}
           </Card>
-        </Stack>
+          <SyncNotices />
+        </>
       }
     />
   );

@@ -27,7 +27,7 @@ export function Greeting({now}: {now: number}) {
         </AppText>
         <SyncBadge />
       </Row>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="display">
         {t(`greeting.${partOfDay(time)}`, {name})}
       </AppText>
     </View>

@@ -31,9 +31,10 @@ export function AppText({
   style,
   ...text
 }: AppTextProps) {
+  const isLarge = variant === 'display' || variant === 'figure';
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isLarge ? 1.4 : 2}
       {...text}
       style={[
         typography[variant],
@@ -47,6 +48,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  wraps: {flexShrink: 1},
+  wraps: {flexShrink: 1, minWidth: 0},
   tabular: {fontVariant: ['tabular-nums']},
 });

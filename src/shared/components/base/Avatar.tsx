@@ -20,7 +20,7 @@ export function Avatar({name, tone = 'info', size = sizes.tile}: AvatarProps) {
       <AppText
         variant="title"
         tone={tone}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
         {initialsOf(name)}
       </AppText>

@@ -53,6 +53,8 @@ interface SettingsRowProps {
   /** `error` also colours the label, for a destructive row. */
   tone?: Tone;
   right?: ReactNode;
+  /** It acts at once instead of leading somewhere, so it has no arrow. */
+  instant?: boolean;
   onPress?: () => unknown;
 }
 
@@ -63,6 +65,7 @@ export function SettingsRow({
   icon,
   tone,
   right,
+  instant,
   onPress,
 }: SettingsRowProps) {
   const {press} = useGuardedPress(onPress);
@@ -94,7 +97,7 @@ export function SettingsRow({
       onPress={press}
       style={({pressed}) => [styles.row, pressed && styles.pressed]}>
       {content}
-      <Icon name="angle-right" color={colors.outline} />
+      {!instant && <Icon name="angle-right" color={colors.outline} />}
     </Pressable>
   ) : (
     <View style={styles.row}>{content}</View>

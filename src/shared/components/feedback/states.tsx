@@ -66,14 +66,14 @@ export function ErrorState({
   offline,
   onRetry,
 }: ErrorStateProps) {
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'errors']);
   return (
     <EmptyState
       icon={offline ? 'chain-broken' : 'exclamation-triangle'}
       tone={offline ? 'warning' : 'error'}
       title={title ?? t(offline ? 'states.offline' : 'states.failed')}
       message={
-        message ?? t(offline ? 'states.needsConnection' : 'states.failedHint')
+        message ?? t(offline ? 'errors:unreachable' : 'states.failedHint')
       }
       action={
         onRetry && {

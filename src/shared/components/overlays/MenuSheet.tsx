@@ -19,6 +19,7 @@ export function MenuSheet({title, items, onClose}: MenuSheetProps) {
           <SettingsRow
             key={index}
             {...item}
+            instant
             onPress={() => {
               onClose();
               onPress();

@@ -101,7 +101,12 @@ export function SheetFrame({
           <View onLayout={measureHeader}>
             <Grabber />
             <Row justify="space-between" style={styles.header}>
-              <AppText role="heading" variant="header" numberOfLines={3}>
+              <AppText
+                role="heading"
+                variant="header"
+                numberOfLines={4}
+                maxFontSizeMultiplier={1.3}
+                style={styles.title}>
                 {title}
               </AppText>
               <IconButton
@@ -148,6 +153,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingBottom: spacing.xs,
   },
+  title: {paddingVertical: spacing.sm},
   body: {flex: 1},
   footer: {
     gap: spacing.sm,

@@ -25,7 +25,7 @@ export const applicants = {
     change: 'Change',
     applications_one: '{{count}} application',
     applications_other: 'latest of {{count}}',
-    more: 'There are more. Keep typing to find them.',
+    more: 'There are more. Search to find them.',
     nobody: 'No applicants yet',
     nobodyHint: 'The people you add will be here next time.',
     noMatch: 'Nobody on this phone matches',

@@ -74,7 +74,6 @@ export const common = {
     saved: 'Saved',
     notSent: 'Not sent',
     offline: 'No connection',
-    needsConnection: 'This needs a connection. Try again when you have signal.',
     failed: 'Something went wrong',
     failedHint: 'Try again. If it keeps happening, tell your administrator.',
     noMatches: 'Nothing matches',

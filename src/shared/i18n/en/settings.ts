@@ -1,6 +1,6 @@
 export const settings = {
   noTeam:
-    'You are in no team, so no supervisor sees your work. Ask your administrator to add you to one.',
+    'You are not in a team, so no supervisor sees your work. Ask your administrator to add you to one.',
   language: 'Language',
   security: 'Security',
   lockNow: 'Lock now',

@@ -25,9 +25,9 @@ export const sync = {
   },
   lastSync: 'Last sync',
   unsentPings: 'Positions to send',
-  nextTry: 'Next try',
-  whenSignalReturns: 'When signal returns',
-  withinAMinute: 'Within a minute',
+  nextSync: 'Next sync',
+  whenSignalReturns: 'when signal returns',
+  withinAMinute: 'within a minute',
   syncNow: 'Sync now',
   onlyHere: 'Only on this phone',
   entities: {

@@ -28,7 +28,7 @@ export const applicants: Translation<typeof english> = {
     change: 'Cambiar',
     applications_one: '{{count}} solicitud',
     applications_other: 'la última de {{count}}',
-    more: 'Hay más personas. Sigue escribiendo para encontrarlas.',
+    more: 'Hay más personas. Usa el buscador para verlas.',
     nobody: 'Aún no hay solicitantes',
     nobodyHint: 'Las personas que agregues estarán aquí la próxima vez.',
     noMatch: 'No se encontró a nadie en este teléfono',

@@ -83,8 +83,6 @@ export const common: Translation<typeof english> = {
     saved: 'Guardado',
     notSent: 'Sin enviar',
     offline: 'Sin conexión',
-    needsConnection:
-      'Necesitas conexión. Inténtalo de nuevo cuando tengas señal.',
     failed: 'Algo salió mal',
     failedHint:
       'Inténtalo de nuevo. Si sigue pasando, avisa a tu administrador.',

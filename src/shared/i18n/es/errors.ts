@@ -2,8 +2,7 @@ import type {errors as english} from '../en/errors';
 import type {Translation} from '../translation';
 
 export const errors: Translation<typeof english> = {
-  unreachable:
-    'Esto necesita conexión. Inténtalo de nuevo cuando tengas señal.',
+  unreachable: 'Necesitas conexión. Inténtalo de nuevo cuando tengas señal.',
   timeout:
     'El servidor tardó demasiado en responder. Inténtalo donde haya mejor señal.',
   bad_reply:

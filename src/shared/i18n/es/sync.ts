@@ -29,9 +29,9 @@ export const sync: Translation<typeof english> = {
   },
   lastSync: 'Última sincronización',
   unsentPings: 'Ubicaciones por enviar',
-  nextTry: 'Próximo intento',
-  whenSignalReturns: 'Cuando vuelva la señal',
-  withinAMinute: 'En menos de un minuto',
+  nextSync: 'La próxima',
+  whenSignalReturns: 'cuando vuelva la señal',
+  withinAMinute: 'en menos de un minuto',
   syncNow: 'Sincronizar ahora',
   onlyHere: 'Solo en este teléfono',
   entities: {
