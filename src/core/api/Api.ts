@@ -18,7 +18,7 @@ import {Fault} from '../Fault';
 
 export const TIMEOUT_MS = 20 * SECOND_MS;
 
-export interface Caller {
+interface Caller {
   token(): string;
   onRefusal?(refusal: Refusal): void;
 }

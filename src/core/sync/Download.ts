@@ -3,6 +3,7 @@ import {
   isEntity,
   type AnyRecord,
 } from '@vereda/domain/sync/entities';
+import {isClosed} from '@vereda/domain/visits/steps';
 import type {Change, Page} from '@vereda/domain/wire/sync';
 import {forgetKeptReplies} from '../api/keptReplies';
 import type {Slot} from '../vault/Vault';
@@ -86,10 +87,7 @@ export class Download {
     } else if (entry) {
       const visit =
         entity === 'appointment' ? records.get(entity, entityId) : undefined;
-      if (
-        visit?.agentId === user().id &&
-        ['scheduled', 'confirmed', 'checkedIn'].includes(visit.status)
-      ) {
+      if (visit?.agentId === user().id && !isClosed(visit.status)) {
         notices.add('visitReassigned');
       }
       withdraw(this.context, entry, false);

@@ -60,20 +60,12 @@ export class SyncEngine {
   }
 
   start(firstPage?: Page) {
-    this.stop();
-    const {device, records, vault, notices} = this.context;
-    if (vault.isDamaged) {
-      device.crashes.report('vault.damaged');
-      notices.add('vaultDamaged');
-      this.download.startAfresh('restored');
-      vault.isDamaged = false;
-    }
+    const {device, records} = this.context;
     if (firstPage) {
       records.batch(() => this.exchange.receiveFirst(firstPage));
       this.status.setState(this.progress());
     }
-    this.watchers = [];
-    this.watchers.push(
+    this.watchers = [
       records.changes.subscribe(
         (now, before) => now.urgent !== before.urgent && this.runSoon(),
       ),
@@ -91,7 +83,7 @@ export class SyncEngine {
           this.runSoon();
         }
       }),
-    );
+    ];
     this.runSoon();
   }
 
@@ -159,7 +151,13 @@ export class SyncEngine {
   }
 
   private async exchangeAll() {
-    const {vault, clock, device} = this.context;
+    const {vault, clock, device, notices} = this.context;
+    if (vault.isDamaged) {
+      notices.add('vaultDamaged');
+      this.download.startAfresh('restored');
+      vault.setDamageAside();
+      device.crashes.report('vault.damaged');
+    }
     while (await this.exchange.run(this.hasSignal)) {
       this.eagerSince = device.clock.now();
       this.status.setState(this.progress());

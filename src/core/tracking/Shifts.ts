@@ -5,7 +5,7 @@ import {
 import {isRunning, shiftSpan} from '@vereda/domain/tracking/shifts';
 import type {TrackingNotice} from '../device/sensors';
 import type {SyncContext} from '../sync/context';
-import {keptStore, type KeptStore} from './keptStore';
+import {keptStore, type KeptStore} from '../vault/keptStore';
 
 /** A phone tracks only a shift that the agent started or joined on it. */
 interface Duty {

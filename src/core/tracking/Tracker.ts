@@ -16,7 +16,7 @@ import {codeOf} from '../Fault';
 import type {SyncContext} from '../sync/context';
 import {oneAtATime} from '../sync/oneAtATime';
 import {SYNC_EVERY_MS, type SyncEngine} from '../sync/SyncEngine';
-import {keptStore, type KeptStore} from './keptStore';
+import {keptStore, type KeptStore} from '../vault/keptStore';
 import {PingBuffer} from './PingBuffer';
 import {Shifts} from './Shifts';
 

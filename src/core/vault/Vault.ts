@@ -12,8 +12,9 @@ export interface Slot<Value> {
 
 /** One user's sealed values. The store's own cipher detects no damage, so each is sealed again. */
 export class Vault {
-  /** Whether anything was found damaged or missing since the vault was opened. */
+  /** Whether anything was found damaged or missing, and is not yet set aside. */
   isDamaged = false;
+  private readonly unreadable = new Map<string, Uint8Array>();
 
   constructor(
     readonly id: string,
@@ -26,7 +27,7 @@ export class Vault {
     return this.store.keys().filter(name => name.startsWith(prefix));
   }
 
-  /** A damaged value is set aside, and reads as absent. */
+  /** A damaged value reads as absent. */
   get<Value>(name: string): Value | undefined {
     const sealed = this.key && this.store.get(name);
     if (!sealed) {
@@ -36,8 +37,7 @@ export class Vault {
       return JSON.parse(this.ciphers.toText(this.open(sealed, name), 'utf8'));
     } catch {
       this.isDamaged = true;
-      this.write(QUARANTINE + name, sealed);
-      this.store.remove(name);
+      this.unreadable.set(name, sealed);
       return undefined;
     }
   }
@@ -47,11 +47,22 @@ export class Vault {
       name,
       this.seal(this.ciphers.toBytes(JSON.stringify(value), 'utf8'), name),
     );
+    this.unreadable.delete(name);
   }
 
   remove(name: string) {
     this.keyWhileOpen();
     this.store.remove(name);
+  }
+
+  /** Until this is called, every launch finds the damage again. */
+  setDamageAside() {
+    for (const [name, sealed] of this.unreadable) {
+      this.write(QUARANTINE + name, sealed);
+      this.remove(name);
+    }
+    this.unreadable.clear();
+    this.isDamaged = false;
   }
 
   slot<Value>(name: string): Slot<Value> {

@@ -2,7 +2,7 @@ import type {Device} from '../device';
 import {Fault} from '../Fault';
 import {Vault} from './Vault';
 
-export const VAULT_FORMAT = 1;
+const VAULT_FORMAT = 1;
 
 const REGISTER = 'vaults';
 // 24 bytes make the 32 characters that the store takes as its key.
@@ -106,7 +106,8 @@ export class Vaults {
   /** Marks how far the vault has come, so that a later rollback of its store is noticed. */
   async checkpoint(userId: string, vault: Vault) {
     const listing = this.register.byUser[userId];
-    if (listing) {
+    // A new header would hide a rollback that nothing has yet made up for.
+    if (listing && !vault.isDamaged) {
       await this.list(userId, vault, {
         ...listing,
         revision: listing.revision + 1,

@@ -308,6 +308,31 @@ describe('recovery', () => {
     ).toEqual([sent.id, unsent.id].sort());
   });
 
+  it('still knows of damage when the app dies at any point of finding it', async () => {
+    for (let survived = 0; survived < 6; survived++) {
+      await phone.setSignal(false);
+      store().get(`record/application/${sent.id}`)[20] += 1;
+      let writesLeft = survived;
+      phone.beforeWrite = () => writesLeft-- === 0 && phone.kill();
+      await phone.launch();
+
+      phone.beforeWrite = () => {};
+      await phone.launch();
+      await phone.setSignal(true);
+      expect(notices()).toEqual(['vaultDamaged']);
+      expect(phone.records.get('application', sent.id)).toBeDefined();
+      phone.workspace.notices.dismiss('vaultDamaged');
+    }
+  });
+
+  it('opens the rest of a damaged vault on a full disk', async () => {
+    store().get(`record/application/${sent.id}`)[20] += 1;
+    phone.isDiskFull = true;
+    await phone.launch();
+    await unlock();
+    expect(phone.records.all('applicant')).toHaveLength(1);
+  });
+
   it.each(['credentials', 'header', 'download'])(
     'keeps unsent work when the %s value is damaged',
     async name => {

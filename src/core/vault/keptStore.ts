@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import type {Slot} from '../vault/Vault';
+import type {Slot} from './Vault';
 
 /** A value that screens can follow and that outlasts a restart. A write reaches the vault first. */
 export function keptStore<Value>(slot: Slot<Value>) {
