@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {BackHandler, Keyboard, Platform} from 'react-native';
 import {useInstitution, useSession, useUser} from '@core/hooks';
 import {LockContext} from '@core/hooks/focus';
@@ -17,7 +17,7 @@ export function WorkStage({isLocked}: {isLocked: boolean}) {
     setWasOpened(true);
   }
   const isHeld = isLocked && wasOpened;
-  useEffect(() => (isHeld ? withholdKeys() : undefined), [isHeld]);
+  useLayoutEffect(() => (isHeld ? withholdKeys() : undefined), [isHeld]);
 
   return (
     wasOpened && (

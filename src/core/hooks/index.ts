@@ -10,5 +10,5 @@ export {
 export {useServerCommand, useServerQuery} from './server';
 export {useCredentials, useSession, useWorkspace} from './session';
 export {useIsOnline, useNotices, useSyncStatus, useUnsentWork} from './sync';
-export {useEvery, useNow} from './time';
+export {useEvery, useNow, useWaitMs} from './time';
 export {useTracking} from './tracking';

@@ -1,6 +1,7 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useReducer, useRef, useState} from 'react';
 import {SECOND_MS} from '@vereda/domain/time/units';
 import {useDevice} from '../device/context';
+import type {Credentials} from '../session/Credentials';
 import {useEffectInView} from './focus';
 import {useWorkspace} from './session';
 
@@ -44,4 +45,11 @@ export function useNow(intervalMs: number) {
     }, [clock]),
   );
   return now;
+}
+
+/** Counts down to the next try of a password or PIN. */
+export function useWaitMs({waitMs}: Credentials) {
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  useEvery(waitMs > 0 ? SECOND_MS : undefined, tick);
+  return waitMs;
 }

@@ -20,9 +20,9 @@ test('the phone locks after 15 idle minutes, and its PIN opens it offline', asyn
   await phone.see('Vereda is locked');
   await expect(phone.page.getByRole('tab')).toHaveCount(0);
 
-  await unlockWith(phone, 'PIN', '000000');
+  await phone.page.keyboard.type('000000');
   await phone.see('That PIN is wrong');
-  await unlockWith(phone, 'PIN', PIN);
+  await phone.page.keyboard.type(PIN);
   await seeTab(phone, 'Applications');
 });
 

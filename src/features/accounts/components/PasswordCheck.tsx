@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
-import {SECOND_MS} from '@vereda/domain/time/units';
 import {codeOf} from '@core/Fault';
-import {useNow, useSession, useWorkspace} from '@core/hooks';
+import {useSession, useWaitMs, useWorkspace} from '@core/hooks';
 import {Banner, TextField} from '@shared/components';
 import {useSubmission} from '../hooks/useSubmission';
 import {AccountPage} from './AccountPage';
@@ -20,8 +19,7 @@ export function PasswordCheck({title, onPassed}: PasswordCheckProps) {
   const {credentials} = useWorkspace();
   const [password, setPassword] = useState('');
   const [wasTried, setWasTried] = useState(false);
-  useNow(SECOND_MS);
-  const {waitMs} = credentials;
+  const waitMs = useWaitMs(credentials);
 
   function check() {
     setWasTried(true);

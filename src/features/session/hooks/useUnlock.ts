@@ -1,8 +1,8 @@
-import {useReducer, useState} from 'react';
+import {useState} from 'react';
 import {useStore} from 'zustand';
+import {PIN_DIGITS} from '@vereda/domain/accounts/secrets';
 import {toAsciiDigits} from '@vereda/domain/text/digits';
-import {SECOND_MS} from '@vereda/domain/time/units';
-import {useCredentials, useEvery, useSession} from '@core/hooks';
+import {useCredentials, useSession, useWaitMs} from '@core/hooks';
 import type {SecretKind} from '@core/session/Credentials';
 import {useAttempt} from './useAttempt';
 
@@ -15,31 +15,38 @@ export function useUnlock() {
   const [prefersPin, setPrefersPin] = useState(true);
   const [secret, setSecret] = useState('');
   const [isMissing, setIsMissing] = useState(false);
-  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
-  useEvery(SECOND_MS, tick);
+  const offlineWaitMs = useWaitMs(credentials);
 
   const {needsOnlineSignIn} = credentials;
   const canUsePin = Boolean(pin) && !needsOnlineSignIn;
   const kind: SecretKind = canUsePin && prefersPin ? 'pin' : 'password';
-  const waitMs = needsOnlineSignIn ? 0 : credentials.waitMs;
+  const waitMs = needsOnlineSignIn ? 0 : offlineWaitMs;
+
+  async function prove(text: string) {
+    if (needsOnlineSignIn) {
+      await session.signIn(user.email, text);
+    } else if (kind === 'pin') {
+      await session
+        .unlock(kind, toAsciiDigits(text))
+        .finally(() => setSecret(''));
+    } else {
+      await session.unlock(kind, text);
+    }
+  }
+
+  async function submit(text: string) {
+    setIsMissing(!text);
+    if (text && waitMs === 0) {
+      await attempt(() => prove(text));
+    }
+  }
 
   function type(text: string) {
     setSecret(text);
     setIsMissing(false);
     clearProblem();
-  }
-
-  async function submit() {
-    setIsMissing(!secret);
-    if (secret && waitMs === 0) {
-      await attempt(() =>
-        needsOnlineSignIn
-          ? session.signIn(user.email, secret)
-          : session.unlock(
-              kind,
-              kind === 'pin' ? toAsciiDigits(secret) : secret,
-            ),
-      );
+    if (kind === 'pin' && text.length === PIN_DIGITS) {
+      void submit(text);
     }
   }
 
@@ -53,7 +60,7 @@ export function useUnlock() {
     kind,
     secret,
     type,
-    submit,
+    submit: () => submit(secret),
     switchKind,
     canUsePin,
     needsOnlineSignIn,

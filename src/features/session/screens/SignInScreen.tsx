@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
+import type {TextInput} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {email as emailSchema} from '@vereda/domain/records/values';
 import {useSession} from '@core/hooks';
@@ -16,6 +17,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [wasTried, setWasTried] = useState(false);
+  const passwordField = useRef<TextInput>(null);
 
   const address = emailSchema.safeParse(email).data;
   const state = session.state.getState();
@@ -43,8 +45,12 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
           autoCapitalize="none"
           autoComplete="username"
           autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordField.current?.focus()}
         />
         <TextField
+          ref={passwordField}
           password
           label={t('password')}
           value={password}

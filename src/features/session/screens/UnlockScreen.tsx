@@ -46,6 +46,7 @@ export function UnlockScreen({navigation}: ScreenProps<'Unlock'>) {
         <TextField
           key={kind}
           password
+          autoFocus={kind === 'pin'}
           label={t(kind)}
           value={unlock.secret}
           onChangeText={unlock.type}
