@@ -4,6 +4,7 @@ import {type AuditFilter} from '@vereda/domain/privacy/auditLog';
 import {useRecords} from '@core/hooks';
 import {Button, DateField, Row, SelectField, Sheet} from '@shared/components';
 import {reportDay} from '@vereda/domain/records/values';
+import {byLabel} from '@vereda/domain/text/order';
 
 export type Narrowing = Omit<AuditFilter, 'topic'>;
 
@@ -49,7 +50,7 @@ export function FilterSheet({value, onClose}: FilterSheetProps) {
           {value: '', label: t('filter.everyone')},
           ...users
             .map(({id, name}) => ({value: id, label: name}))
-            .sort((a, b) => a.label.localeCompare(b.label)),
+            .sort(byLabel),
         ]}
         value={userId}
         onChange={setUserId}

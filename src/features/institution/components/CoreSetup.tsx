@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useRecords} from '@core/hooks';
 import {PRODUCT_ICONS, SettingsGroup, SettingsRow} from '@shared/components';
 import type {Product} from '@vereda/domain/records/product';
+import {byName} from '@vereda/domain/text/order';
 import {useConnections} from '../hooks/useCore';
 import {useTermsText} from '../hooks/useTermsText';
 
@@ -15,7 +16,7 @@ export function CoreSetup() {
   const {connections} = useConnections();
   const products = useRecords('product')
     .filter(({active}) => active)
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(byName);
 
   function productRow(product: Product) {
     const {id, name, type} = product;

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DeletionSubject} from '@vereda/domain/records/deletionRequest';
+import {byName} from '@vereda/domain/text/order';
 import {useRecords} from '@core/hooks';
 import {
   Button,
@@ -67,7 +68,7 @@ export function NewDeletionRequestScreen({
             help={t('new.personHelp')}
             options={users
               .filter(({erased}) => !erased)
-              .sort((a, b) => a.name.localeCompare(b.name))
+              .sort(byName)
               .map(({id, name, email}) => ({
                 value: id,
                 label: name,

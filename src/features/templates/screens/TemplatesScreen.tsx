@@ -6,11 +6,12 @@ import {SetupGuide, WaitingWork} from '@features/institution';
 import {SyncBadge, SyncNotices} from '@features/sync';
 import {EmptyState, GroupLabel, Page} from '@shared/components';
 import type {Product} from '@vereda/domain/records/product';
+import {byName} from '@vereda/domain/text/order';
 import {ProductCard} from '../components/products/ProductCard';
 import {ProductSheet} from '../components/products/ProductSheet';
 
 const activeFirst = (a: Product, b: Product) =>
-  Number(b.active) - Number(a.active) || a.name.localeCompare(b.name);
+  Number(b.active) - Number(a.active) || byName(a, b);
 
 export function TemplatesScreen() {
   const {t} = useTranslation('templates');

@@ -13,7 +13,9 @@ export const draftsOf = (
 ) =>
   templates
     .filter(each => each.productId === productId && each.status === 'draft')
-    .sort((a, b) => (b.updatedAt ?? '').localeCompare(a.updatedAt ?? ''));
+    .sort(
+      (a, b) => Date.parse(b.updatedAt ?? '') - Date.parse(a.updatedAt ?? ''),
+    );
 
 export const nextVersion = (
   templates: readonly FormTemplate[],
