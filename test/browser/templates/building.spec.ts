@@ -50,9 +50,12 @@ test('a condition, a formula and a rule built in the editor work in the preview 
   await phone.fill('Amount', '900.10');
   await phone.press('Yes');
   await phone.fill('Debts', '$200.20');
+  await phone.page.setViewportSize({width: 600, height: 960});
+  await phone.press('Preview');
   await phone.see('USD 1,100.30');
   await phone.press('Next');
   await phone.see('Likely to be referred');
+  await phone.press('Fields');
 
   await publish(phone, 1);
   expect(await storedForm(lender)).toMatchObject({

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText, IconButton, Row, SelectField, Stack} from '@shared/components';
 import {colors, radius, spacing} from '@shared/constants/theme';
 import {
@@ -61,35 +61,43 @@ export function ClauseEditor({
           onPress={onRemove}
         />
       </Row>
-      <SelectField
-        label={t('subject')}
-        error={isFaulty && !subject ? t('chooseSubject') : undefined}
-        options={subjects.map(({key, label}) => ({value: key, label}))}
-        value={clause.key}
-        onChange={pickSubject}
-      />
-      {subject && (
-        <SelectField
-          label={t('operator')}
-          options={OPERATORS[subject.kind].map(value => ({
-            value,
-            label: operatorText(t, subject.kind, value),
-          }))}
-          value={clause.operator}
-          onChange={operator => onChange({...clause, operator})}
-        />
-      )}
-      {subject && hasOperand && (
-        <OperandField
-          key={subject.key}
-          label={t('operand')}
-          error={isFaulty ? t('giveOperand') : undefined}
-          subject={subject}
-          institution={institution}
-          value={clause.operand}
-          onChange={operand => onChange({...clause, operand})}
-        />
-      )}
+      <Row wrap gap="md" align="flex-start">
+        <View style={styles.part}>
+          <SelectField
+            label={t('subject')}
+            error={isFaulty && !subject ? t('chooseSubject') : undefined}
+            options={subjects.map(({key, label}) => ({value: key, label}))}
+            value={clause.key}
+            onChange={pickSubject}
+          />
+        </View>
+        {subject && (
+          <View style={styles.part}>
+            <SelectField
+              label={t('operator')}
+              options={OPERATORS[subject.kind].map(value => ({
+                value,
+                label: operatorText(t, subject.kind, value),
+              }))}
+              value={clause.operator}
+              onChange={operator => onChange({...clause, operator})}
+            />
+          </View>
+        )}
+        {subject && hasOperand && (
+          <View style={styles.part}>
+            <OperandField
+              key={subject.key}
+              label={t('operand')}
+              error={isFaulty ? t('giveOperand') : undefined}
+              subject={subject}
+              institution={institution}
+              value={clause.operand}
+              onChange={operand => onChange({...clause, operand})}
+            />
+          </View>
+        )}
+      </Row>
     </Stack>
   );
 }
@@ -102,4 +110,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
   },
   head: {margin: -spacing.md, marginLeft: 0},
+  // One line on a tablet, and a line each on a phone.
+  part: {flexGrow: 1, flexBasis: 184},
 });

@@ -15,7 +15,7 @@ import {
 } from '@vereda/domain/conditions/comparisons';
 import type {MoneyFormat} from '@vereda/domain/numbers/format';
 import type {Condition} from '@vereda/domain/records/condition';
-import type {Subject} from '../services/subjects';
+import {isComplete, type Subject} from '../services/subjects';
 import {ClauseEditor} from './ClauseEditor';
 
 const MAX_CLAUSES = 20;
@@ -37,11 +37,14 @@ export function ConditionEditor({
   showErrors,
   value,
   onChange,
+  error,
   ...field
 }: ConditionEditorProps) {
   const {t} = useTranslation('conditions');
   const clauses = comparisonsOf(value).map(toClause);
   const join = value && 'any' in value ? 'any' : 'all';
+  // A faulty clause says what it lacks by itself.
+  const isClauseMarked = showErrors && !isComplete(value, subjects);
 
   function change(next: Clause[], nextJoin = join) {
     const comparisons = next.map(toComparison);
@@ -50,7 +53,7 @@ export function ConditionEditor({
   }
 
   return (
-    <Field {...field}>
+    <Field {...field} error={isClauseMarked ? undefined : error}>
       <Stack role="group" aria-label={field.label} gap="sm">
         {clauses.length > 1 && (
           <SegmentedControl

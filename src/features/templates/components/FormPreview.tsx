@@ -1,37 +1,21 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import {useInstitution} from '@core/hooks';
-import {useToday} from '@features/visits';
-import {FormPage, useFormStore, type AttachmentsPort} from '@features/forms';
+import {FormPage} from '@features/forms';
 import {EmptyState, useToast} from '@shared/components';
 import {fieldsOf, type FormContent} from '@vereda/domain/forms/fields';
+import type {PreviewForm} from '../hooks/usePreviewForm';
 
 // The page around the preview has kept clear of the screen's edges already.
 const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 
-function unsavedAttachments(): AttachmentsPort {
-  const files: Uint8Array[] = [];
-  return {
-    save: async (_, bytes) => String(files.push(bytes)),
-    load: async id => files[Number(id) - 1],
-  };
+interface FormPreviewProps {
+  content: FormContent;
+  form: PreviewForm;
 }
 
-/** The agent's own form. Nothing that is entered in it is kept or sent. */
-export function FormPreview({content}: {content: FormContent}) {
+export function FormPreview({content, form}: FormPreviewProps) {
   const {t} = useTranslation('templates');
   const toast = useToast();
-  const institution = useInstitution();
-  const today = useToday();
-  const [attachments] = useState(unsavedAttachments);
-  const form = useFormStore({
-    template: content,
-    institution,
-    today,
-    attachments,
-  });
-
   return fieldsOf(content).length === 0 ? (
     <EmptyState
       icon="mobile"

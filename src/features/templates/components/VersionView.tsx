@@ -1,7 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useRecords, useServerCommand} from '@core/hooks';
-import {Banner, Button, Row, useConfirm, useToast} from '@shared/components';
-import {useErrorText} from '@shared/hooks/useErrorText';
+import {
+  Button,
+  FormProblem,
+  Row,
+  useConfirm,
+  useToast,
+} from '@shared/components';
 import {currentVersion} from '@vereda/domain/forms/versions';
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
 import {retireTemplate} from '@vereda/domain/forms/wire';
@@ -17,7 +22,6 @@ interface VersionViewProps {
 
 export function VersionView({title, template, onMoved}: VersionViewProps) {
   const {t} = useTranslation('templates');
-  const errorText = useErrorText();
   const confirm = useConfirm();
   const toast = useToast();
   const templates = useRecords('formTemplate');
@@ -57,9 +61,7 @@ export function VersionView({title, template, onMoved}: VersionViewProps) {
       content={template}
       footer={
         <>
-          {retiring.error && (
-            <Banner tone="error" message={errorText(retiring.error)} />
-          )}
+          <FormProblem error={retiring.error} />
           <Row>
             {status === 'published' && (
               <Button

@@ -5,6 +5,7 @@ import {GroupLabel, Page, SegmentedControl} from '@shared/components';
 import {colors, radius, spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import type {FormContent} from '@vereda/domain/forms/fields';
+import {usePreviewForm} from '../hooks/usePreviewForm';
 import type {Editor} from '../services/editor';
 import {RuleList} from './editor/RuleList';
 import {SectionList} from './editor/SectionList';
@@ -34,6 +35,9 @@ export function Workbench({
   const [chosen, setChosen] = useState<(typeof PANES)[number]>('fields');
   const panes = isTablet ? PANES.slice(0, -1) : PANES;
   const pane = panes.includes(chosen) ? chosen : 'fields';
+  // Held here, so that trial answers outlast a change of pane and a turn of the device.
+  const form = usePreviewForm(content);
+  const preview = <FormPreview content={content} form={form} />;
 
   return (
     <Page {...header} scroll={false}>
@@ -51,7 +55,7 @@ export function Workbench({
             />
           </View>
           {pane === 'preview' ? (
-            <FormPreview content={content} />
+            preview
           ) : (
             <>
               {pane === 'fields' ? (
@@ -75,9 +79,7 @@ export function Workbench({
             aria-label={t('editor.preview')}
             style={styles.aside}>
             <GroupLabel title={t('preview.title')} />
-            <View style={styles.phone}>
-              <FormPreview content={content} />
-            </View>
+            <View style={styles.phone}>{preview}</View>
           </View>
         )}
       </View>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecord, useRecords} from '@core/hooks';
-import {Button, GroupLabel, IconButton, Page} from '@shared/components';
+import {Button, GroupLabel, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import type {FormContent} from '@vereda/domain/forms/fields';
 import {currentVersion, versionsOf} from '@vereda/domain/forms/versions';
@@ -38,15 +38,7 @@ function ProductPage({product}: {product: Product}) {
 
   return (
     <Page
-      title={product.name}
-      subtitle={t(`productTypes.${product.type}`)}
-      right={
-        <IconButton
-          icon="pencil"
-          label={t('product.edit')}
-          onPress={() => setEditing(true)}
-        />
-      }
+      title={t('product.title')}
       footer={
         latest &&
         drafts.length === 0 && (
@@ -57,7 +49,7 @@ function ProductPage({product}: {product: Product}) {
           />
         )
       }>
-      <ProductDetails product={product} />
+      <ProductDetails product={product} onEdit={() => setEditing(true)} />
       {latest || drafts.length > 0 ? (
         <GroupLabel title={t('version.list')} />
       ) : (

@@ -11,6 +11,7 @@ export const templates = {
   fieldCount_one: '1 field',
   fieldCount_other: '{{count}} fields',
   product: {
+    title: 'Product',
     list: 'Products',
     new: 'New product',
     edit: 'Edit product',
@@ -89,7 +90,7 @@ export const templates = {
     open: 'Options: {{name}}',
     moveUp: 'Move up: {{name}}',
     moveDown: 'Move down: {{name}}',
-    moveTo: 'Move to {{name}}',
+    moveTo: 'Move to “{{name}}”',
     duplicate: 'Duplicate',
     copyOf: '{{name}} (copy)',
     removeTitle: 'Remove “{{name}}”?',
@@ -154,6 +155,7 @@ export const templates = {
     geo: 'A point from the GPS or the map',
   },
   limits: {
+    none: 'No limit',
     value: {min: 'Minimum', max: 'Maximum'},
     length: {min: 'Minimum length', max: 'Maximum length'},
     choices: {min: 'Choose at least', max: 'Choose at most'},
@@ -215,6 +217,8 @@ export const templates = {
   core: {
     label: 'Core field',
     help: 'Where the answer goes in your core banking system.',
+    identityHelp:
+      'The core always gets the name and ID number in the applicant’s record.',
     notSent: 'Not sent',
     ownName: 'Another field…',
     name: 'Name in the core',

@@ -14,6 +14,7 @@ export const templates: Translation<typeof english> = {
   fieldCount_one: '1 campo',
   fieldCount_other: '{{count}} campos',
   product: {
+    title: 'Producto',
     list: 'Productos',
     new: 'Nuevo producto',
     edit: 'Editar producto',
@@ -94,7 +95,7 @@ export const templates: Translation<typeof english> = {
     open: 'Opciones: {{name}}',
     moveUp: 'Subir: {{name}}',
     moveDown: 'Bajar: {{name}}',
-    moveTo: 'Mover a {{name}}',
+    moveTo: 'Mover a “{{name}}”',
     duplicate: 'Duplicar',
     copyOf: '{{name}} (copia)',
     removeTitle: '¿Quitar “{{name}}”?',
@@ -160,6 +161,7 @@ export const templates: Translation<typeof english> = {
     geo: 'Un punto del GPS o del mapa',
   },
   limits: {
+    none: 'Sin límite',
     value: {min: 'Mínimo', max: 'Máximo'},
     length: {min: 'Longitud mínima', max: 'Longitud máxima'},
     choices: {min: 'Elegir al menos', max: 'Elegir hasta'},
@@ -223,6 +225,8 @@ export const templates: Translation<typeof english> = {
   core: {
     label: 'Campo del core',
     help: 'A dónde va la respuesta en tu core bancario.',
+    identityHelp:
+      'El core siempre recibe el nombre y el documento registrados del solicitante.',
     notSent: 'No se envía',
     ownName: 'Otro campo…',
     name: 'Nombre en el core',

@@ -42,7 +42,11 @@ export function FieldRow({
         role={onPress && 'button'}
         disabled={!onPress}
         onPress={onPress}
-        style={({pressed}) => [styles.main, pressed && styles.pressed]}>
+        style={({pressed}) => [
+          styles.main,
+          !actions && styles.alone,
+          pressed && styles.pressed,
+        ]}>
         <IconTile
           icon={isCalculated(field) ? 'calculator' : FIELD_ICONS[field.type]}
           tone={problem ? 'error' : tone}
@@ -52,12 +56,14 @@ export function FieldRow({
           <AppText variant="strong">
             {field.label || t('field.unlabelled')}
           </AppText>
-          <AppText variant="meta" tone="secondary">
-            {traits.filter(Boolean).join(' · ')}
-          </AppText>
-          {meaning && <Pill label={t(`meaning.marks.${meaning}`)} />}
+          <Row wrap gap="xxs" style={styles.traits}>
+            <AppText variant="meta" tone="secondary">
+              {traits.filter(Boolean).join(' · ')}
+            </AppText>
+            {meaning && <Pill label={t(`meaning.marks.${meaning}`)} />}
+          </Row>
           {logic.map(line => (
-            <AppText key={line} variant="meta" tone="accent" numberOfLines={2}>
+            <AppText key={line} variant="meta" tone="accent">
               {line}
             </AppText>
           ))}
@@ -87,5 +93,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
   },
+  alone: {paddingRight: spacing.md},
+  traits: {columnGap: spacing.sm},
   pressed: {backgroundColor: colors.pressed},
 });

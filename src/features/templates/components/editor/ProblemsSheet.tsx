@@ -6,8 +6,12 @@ import type {Editor, EditorSheet} from '../../services/editor';
 /** The sheet in which a problem is mended. */
 function sheetFor(
   {content}: Editor,
-  {key, rule}: TemplateProblem,
+  {code, key, rule}: TemplateProblem,
 ): EditorSheet | undefined {
+  if (code === 'no_fields') {
+    const [section] = content.sections;
+    return section ? {kind: 'fieldType', section} : {kind: 'section'};
+  }
   if (rule !== undefined) {
     return {kind: 'rule', rule: content.rules[rule]};
   }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useConditionText} from '@features/conditions';
 import {
+  APPLICATION_STATUS_LOOKS,
   AppText,
   Banner,
   Button,
@@ -17,9 +18,9 @@ import {removeRule} from '../../services/edits';
 import {subjectsOf} from '../../services/subjects';
 
 const LOOKS = {
-  refer: {tone: 'warning', icon: 'share'},
-  decline: {tone: 'error', icon: 'times'},
-} as const;
+  refer: APPLICATION_STATUS_LOOKS.referred,
+  decline: APPLICATION_STATUS_LOOKS.declined,
+};
 
 /** With no editor, it only shows. */
 export function RuleList({

@@ -30,7 +30,7 @@ export function SectionCard({
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <Row justify="space-between" style={styles.head}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" style={styles.title}>
           {title}
         </AppText>
         {editor && (
@@ -90,5 +90,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     paddingLeft: spacing.lg,
   },
+  title: {paddingVertical: spacing.sm},
   foot: {padding: spacing.xs, borderTopWidth: 1, borderTopColor: colors.border},
 });

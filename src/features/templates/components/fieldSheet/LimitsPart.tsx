@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Row, Stack, TextField} from '@shared/components';
+import {ADULT_AGE} from '@vereda/domain/forms/dates';
 import {limitKind, meaningOf} from '../../services/fieldDraft';
 import type {PartProps} from './partProps';
 
@@ -15,16 +17,19 @@ export function LimitsPart({
   if (!kind) {
     return null;
   }
-  // Millions need the whole width.
   const isMoney = draft.type === 'currency';
-  const Pair = isMoney ? Stack : Row;
   return (
-    <Pair gap="md" align="stretch">
+    <Row wrap gap="md" align="flex-start">
       {(['min', 'max'] as const).map(limit => (
-        <Stack key={limit} fill={!isMoney}>
+        <Stack key={limit} style={isMoney ? styles.amount : styles.count}>
           <TextField
             label={t(`limits.${kind}.${limit}`)}
             error={errors[limit]}
+            placeholder={
+              kind === 'age' && limit === 'min'
+                ? String(ADULT_AGE)
+                : t('limits.none')
+            }
             prefix={isMoney ? currency : undefined}
             keyboardType={
               kind === 'value' ? 'numbers-and-punctuation' : 'number-pad'
@@ -34,6 +39,12 @@ export function LimitsPart({
           />
         </Stack>
       ))}
-    </Pair>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  count: {flex: 1},
+  // Millions need the whole width of a phone.
+  amount: {flexGrow: 1, flexBasis: 240},
+});

@@ -12,6 +12,7 @@ export function OptionsPart({draft, errors, change}: PartProps) {
     <Stack gap="sm">
       <TextField
         multiline
+        numberOfLines={MOST_SHOWN}
         label={t('field.options')}
         help={t('field.optionsHelp')}
         error={errors.options}

@@ -80,7 +80,11 @@ export function UsePart({
       {coreOptions.length + Number(Boolean(implied)) > 1 && (
         <SelectField
           label={t('core.label')}
-          help={t('core.help')}
+          help={t(
+            meaning === 'name' || meaning === 'idNumber'
+              ? 'core.identityHelp'
+              : 'core.help',
+          )}
           error={hasOwnName ? undefined : errors.coreField}
           options={coreOptions}
           value={hasOwnName ? OWN_NAME : listedName}

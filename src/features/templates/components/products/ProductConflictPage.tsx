@@ -40,7 +40,7 @@ export function ProductConflictPage(versions: {
 
   return (
     <Page
-      title={mine.name}
+      title={t('product.title')}
       footer={<Button label={t('productConflict.settle')} onPress={settle} />}>
       <Banner
         tone="warning"

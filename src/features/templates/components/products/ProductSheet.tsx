@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWorkspace} from '@core/hooks';
 import {
   Button,
   SelectField,
@@ -6,8 +7,8 @@ import {
   SwitchRow,
   TextField,
 } from '@shared/components';
+import {useTrySaving} from '@shared/hooks/useTrySaving';
 import {PRODUCT_TYPES, type Product} from '@vereda/domain/records/product';
-import {useSaveProduct} from '../../hooks/useSaveProduct';
 import {useSheetDraft} from '../../hooks/useSheetDraft';
 
 const NEW_PRODUCT = {
@@ -33,7 +34,8 @@ interface ProductSheetProps {
 
 export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
   const {t} = useTranslation('templates');
-  const saveProduct = useSaveProduct();
+  const {records, newId} = useWorkspace();
+  const trySaving = useTrySaving();
   // Only what was changed here is held, so that a colleague's other changes stand.
   const {draft, change, dirty, showErrors, revealErrors} = useSheetDraft<
     Partial<Product>
@@ -44,9 +46,9 @@ export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
 
   function save() {
     revealErrors();
-    const id =
-      name && saveProduct({...edited, ...(isRetyped && NO_TERMS), name});
-    if (id) {
+    const id = product?.id ?? newId();
+    const saved = {...edited, ...(isRetyped && NO_TERMS), id, name};
+    if (name && trySaving(() => records.save('product', saved))) {
       onClose();
       onSaved?.(id);
     }
