@@ -82,7 +82,7 @@ test('a first administrator is led from an empty database through a first week',
     await office.fill('Institution name', 'Crédito Guayacán');
     await office.press(starting('Time zone'));
     await office.fill('Search', 'bogotá');
-    await saveSheet(office, starting('Bogota'));
+    await saveSheet(office, starting('Bogotá'));
     await office.fill('Currency code', 'cop');
     await choose(office, 'Decimal places', '0');
     await choose(office, 'Number format', '1.234,56');

@@ -17,7 +17,7 @@ test('the region and field work settings reach agents', async ({lender}) => {
   await phone.fill('Institution name', 'Crédito Guayacán');
   await phone.press(starting('Time zone'));
   await phone.fill('Search', 'bogotá');
-  await phone.press(starting('Bogota'));
+  await phone.press(starting('Bogotá'));
   await phone.fill('Currency code', ' cop');
   await choose(phone, 'Decimal places', '0');
   await choose(phone, 'Number format', '1.234,56');
@@ -25,7 +25,7 @@ test('the region and field work settings reach agents', async ({lender}) => {
   await phone.expectAccessible();
   await phone.press('Save');
   await phone.press('Change currency');
-  await phone.see('Bogota · COP · 1.234,56');
+  await phone.see('Bogotá · COP · 1.234,56');
 
   await phone.press(starting('Field work'));
   await choose(phone, 'Shifts end by', '5:30');

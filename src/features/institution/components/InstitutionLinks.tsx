@@ -37,6 +37,7 @@ const GROUPS = [
 
 export function InstitutionLinks() {
   const {t} = useTranslation('institution');
+  const {t: zoneText} = useTranslation('zones');
   const navigation = useNavigation();
   const format = useFormat();
   const {
@@ -48,7 +49,7 @@ export function InstitutionLinks() {
   } = useInstitution();
   const requests = useOpenRequestCount();
   const current = {
-    zone: zoneOption(timeZone).label,
+    zone: zoneOption(timeZone, zoneText).label,
     currency,
     numberFormat,
     time: format.clock(shiftCutoff),

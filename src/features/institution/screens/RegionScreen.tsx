@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useInstitution, useNow, useRecords} from '@core/hooks';
 import {
@@ -33,6 +34,11 @@ export function RegionScreen() {
   const hasForms = useRecords('formTemplate').length > 0;
   const form = useForm(typeRegion(institution), readRegion);
   const {typed} = form;
+  const {t: zoneText} = useTranslation('zones');
+  const zones = useMemo(
+    () => zoneOptions(typed.timeZone, zoneText),
+    [typed.timeZone, zoneText],
+  );
 
   function choice(name: keyof typeof typed, ifMissing: string) {
     const {value, error, onChangeText} = form.text(name, ifMissing);
@@ -75,7 +81,7 @@ export function RegionScreen() {
           ]
             .filter(Boolean)
             .join('\n')}
-          options={zoneOptions(typed.timeZone)}
+          options={zones}
           {...choice('timeZone', t('region.needsTimeZone'))}
         />
       </Card>

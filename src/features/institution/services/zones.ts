@@ -1,20 +1,33 @@
-import {timeZones} from '@vereda/domain/time/calendar';
+import type {TFunction} from 'i18next';
+import moment from 'moment-timezone';
+import {zones as english} from '@shared/i18n/en/zones';
+import {byLabel} from '@vereda/domain/text/order';
 
-/** Places, without the database's old aliases such as "US/Central". */
-const PLACE =
-  /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+const zonesOf = (country: string) => moment.tz.zonesForCountry(country);
 
-/** "America/Mexico_City" is Mexico City, in America. */
-export function zoneOption(zone: string) {
-  const parts = zone.replace(/_/g, ' ').split('/');
+/** "America/Mexico_City" is Mexico City, in Mexico. */
+export function zoneOption(zone: string, t: TFunction<'zones'>) {
+  const [region = '', ...places] = zone.split('/');
+  const city = places.pop();
+  const country = Object.keys(english.countries).find(code =>
+    zonesOf(code).includes(zone),
+  );
+  const nameOf = (kind: keyof typeof english, place: string) =>
+    t(`${kind}.${place}`, {defaultValue: place.replace(/_/g, ' ')});
   return {
     value: zone,
-    label: parts.pop() ?? zone,
-    description: parts.join(' · '),
+    label: nameOf('cities', city ?? zone),
+    description: country
+      ? nameOf('countries', country)
+      : city && nameOf('regions', region),
   };
 }
 
-export const zoneOptions = (chosen: string) =>
-  timeZones()
-    .filter(zone => PLACE.test(zone) || zone === 'UTC' || zone === chosen)
-    .map(zoneOption);
+/** Only the zones of countries, which leaves out old aliases such as "US/Central". */
+export function zoneOptions(chosen: string, t: TFunction<'zones'>) {
+  const current = moment.tz.countries().flatMap(zonesOf);
+  return [...new Set([...current, 'UTC', chosen])]
+    .filter(Boolean)
+    .map(zone => zoneOption(zone, t))
+    .sort(byLabel);
+}

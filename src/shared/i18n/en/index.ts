@@ -20,6 +20,7 @@ import {supervision} from './supervision';
 import {sync} from './sync';
 import {templates} from './templates';
 import {today} from './today';
+import {zones} from './zones';
 
 export const en = {
   accounts,
@@ -44,4 +45,5 @@ export const en = {
   sync,
   templates,
   today,
+  zones,
 };

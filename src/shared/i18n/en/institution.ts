@@ -71,7 +71,7 @@ export const institution = {
     products: 'Products',
     code: 'Code {{code}}',
     rate: '{{percent}}% a year',
-    noConnection: 'Needs a connection',
+    noConnection: 'Needs a core connection',
     noCode: 'Needs its core product',
     unchosen: 'Not set yet',
     noRate: 'No rate',
@@ -120,7 +120,8 @@ export const institution = {
     name: 'Institution name',
     timeZone: 'Time zone',
     timeThere: 'Time there now: {{time}}',
-    timeZoneHelp: 'Search by city. Visits and metrics count days in this zone.',
+    timeZoneHelp:
+      'Search for your country’s main city. Visits and metrics count days in this zone.',
     needsTimeZone: 'Choose a city that keeps your time.',
     amounts: 'Amounts',
     currency: 'Currency code',

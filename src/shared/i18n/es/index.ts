@@ -20,6 +20,7 @@ import {supervision} from './supervision';
 import {sync} from './sync';
 import {templates} from './templates';
 import {today} from './today';
+import {zones} from './zones';
 
 export const es = {
   accounts,
@@ -44,4 +45,5 @@ export const es = {
   sync,
   templates,
   today,
+  zones,
 };

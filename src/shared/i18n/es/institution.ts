@@ -72,7 +72,7 @@ export const institution: Translation<typeof english> = {
     products: 'Productos',
     code: 'Código {{code}}',
     rate: '{{percent}}% anual',
-    noConnection: 'Falta la conexión',
+    noConnection: 'Falta la conexión al core',
     noCode: 'Falta el producto del core',
     unchosen: 'Sin definir',
     noRate: 'Sin tasa',
@@ -122,7 +122,7 @@ export const institution: Translation<typeof english> = {
     timeZone: 'Zona horaria',
     timeThere: 'Hora local: {{time}}',
     timeZoneHelp:
-      'Búscala por ciudad. Las visitas y las métricas cuentan los días en esta zona.',
+      'Busca tu país o su ciudad principal. Las visitas y las métricas cuentan los días en esta zona.',
     needsTimeZone: 'Elige una ciudad que tenga tu misma hora.',
     amounts: 'Montos',
     currency: 'Código de moneda',
