@@ -34,6 +34,7 @@ export function PeopleScreen({navigation}: ScreenProps<'People'>) {
   };
   const page = {
     title: t('tabs.people'),
+    paired: true,
     onRefresh: () => sync.syncNow(),
     toolbar: (
       <SegmentedControl

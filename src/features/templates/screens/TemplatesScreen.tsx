@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useRecords} from '@core/hooks';
 import {SetupGuide, WaitingWork} from '@features/institution';
 import {SyncBadge, SyncNotices} from '@features/sync';
-import {EmptyState, GroupLabel, Page} from '@shared/components';
+import {EmptyState, ListPage} from '@shared/components';
 import type {Product} from '@vereda/domain/records/product';
 import {byName} from '@vereda/domain/text/order';
 import {ProductCard} from '../components/products/ProductCard';
@@ -26,32 +26,37 @@ export function TemplatesScreen() {
   const open = (id: string) => navigation.navigate('Product', {id});
 
   return (
-    <Page
-      title={t('tabs.templates')}
-      right={<SyncBadge />}
-      action={products.length > 0 ? create : undefined}>
-      <SyncNotices />
-      <SetupGuide onNewProduct={create.onPress} />
-      <WaitingWork />
-      {products.length === 0 && (
-        <EmptyState
-          icon="file-text-o"
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={create}
-        />
-      )}
-      {products.length > 0 && <GroupLabel title={t('product.list')} />}
-      {[...products].sort(activeFirst).map(product => (
-        <ProductCard
-          key={product.id}
-          product={product}
-          onPress={() => open(product.id)}
-        />
-      ))}
+    <>
+      <ListPage
+        paired
+        title={t('tabs.templates')}
+        right={<SyncBadge />}
+        action={products.length > 0 ? create : undefined}
+        before={
+          <>
+            <SyncNotices />
+            <SetupGuide onNewProduct={create.onPress} />
+            <WaitingWork />
+          </>
+        }
+        items={[...products].sort(activeFirst)}
+        keyOf={({id}) => id}
+        groupOf={() => t('product.list')}
+        renderItem={product => (
+          <ProductCard product={product} onPress={() => open(product.id)} />
+        )}
+        empty={
+          <EmptyState
+            icon="file-text-o"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={create}
+          />
+        }
+      />
       {creating && (
         <ProductSheet onSaved={open} onClose={() => setCreating(false)} />
       )}
-    </Page>
+    </>
   );
 }

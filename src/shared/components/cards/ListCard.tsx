@@ -116,6 +116,7 @@ export function ListCard({
 
 const styles = StyleSheet.create({
   card: {
+    width: '100%',
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
