@@ -39,7 +39,7 @@ export type ColumnName<Source extends MetricSource> =
   keyof (typeof COLUMNS)[Source];
 
 /** Takes apart a key such as "numbers.income" or "choices.purpose". */
-export function answerOf(source: MetricSource, key: string) {
+export function parseAnswerKey(source: MetricSource, key: string) {
   const [, group, fieldKey] = /^(numbers|choices)\.([^]+)$/.exec(key) ?? [];
   return source === 'applications' && fieldKey
     ? ({kind: group === 'numbers' ? 'number' : 'choice', fieldKey} as const)
@@ -50,7 +50,7 @@ export function columnOf(
   source: MetricSource,
   key: string,
 ): Column | undefined {
-  const kind = answerOf(source, key)?.kind;
+  const kind = parseAnswerKey(source, key)?.kind;
   if (kind) {
     return kind === 'number' ? {kind, unit: 'number'} : {kind};
   }
@@ -83,7 +83,7 @@ export function unitOf(
   if (aggregate === 'rate' || aggregate === 'count') {
     return aggregate === 'rate' ? 'ratio' : 'number';
   }
-  if (answerOf(source, field)) {
+  if (parseAnswerKey(source, field)) {
     const answer = figureFields(templates).find(({key}) => key === field);
     return answer?.type === 'currency' ? 'money' : 'number';
   }

@@ -4,6 +4,7 @@ import {toInstant} from '../time/units';
 import {visitEnd} from '../visits/overlap';
 import {isUpcoming} from '../visits/steps';
 import {
+  costOf,
   inStartOrder,
   routeAsBooked,
   scheduleRoute,
@@ -60,9 +61,7 @@ export function fitIn(
   const choices = [...request.stops, stop].map((_, place) => {
     const stops = [...request.stops];
     stops.splice(place, 0, stop);
-    const route = scheduleRoute({...request, stops}, settings);
-    const lateMin = route.stops.reduce((sum, each) => sum + each.lateMin, 0);
-    return {stops, lateMin, metres: route.totalDistanceM};
+    return {stops, ...costOf({...request, stops}, settings)};
   });
   return choices.reduce((best, next) =>
     (next.lateMin - best.lateMin || next.metres - best.metres) < 0

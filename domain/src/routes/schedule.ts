@@ -60,6 +60,12 @@ export function scheduleRoute(
   return route;
 }
 
+export function costOf(request: RouteRequest, settings: RouteSettings) {
+  const {stops, totalDistanceM} = scheduleRoute(request, settings);
+  const lateMin = stops.reduce((sum, stop) => sum + stop.lateMin, 0);
+  return {metres: totalDistanceM, lateMin};
+}
+
 export const inStartOrder = <Stop extends Pick<RouteStop, 'id' | 'start'>>(
   stops: readonly Stop[],
 ) =>

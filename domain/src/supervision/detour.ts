@@ -1,13 +1,9 @@
 import type {Appointment} from '../records/appointment';
 import type {Institution} from '../records/institution';
 import {fitIn, restOfDay} from '../routes/day';
-import {
-  inStartOrder,
-  scheduleRoute,
-  type RouteSettings,
-} from '../routes/schedule';
+import {costOf, inStartOrder} from '../routes/schedule';
 import {DEFAULT_SPEED_KMH} from '../routes/travel';
-import type {RouteRequest, RouteStop} from '../routes/wire';
+import type {RouteStop} from '../routes/wire';
 import {dayOf, isWithin, spanOf} from '../time/calendar';
 import {toInstant} from '../time/units';
 import {isRecent} from './freshness';
@@ -32,12 +28,6 @@ export interface Detour {
 type Circumstances = Pick<Institution, 'timeZone' | 'scheduledFlexMin'> & {
   nowMs: number;
 };
-
-function costOf(request: RouteRequest, settings: RouteSettings) {
-  const {stops, totalDistanceM} = scheduleRoute(request, settings);
-  const lateMin = stops.reduce((sum, stop) => sum + stop.lateMin, 0);
-  return {metres: totalDistanceM, lateMin};
-}
 
 function detourOn(
   day: string,

@@ -28,10 +28,7 @@ export const couldFollow = (laterMs: number, earlierMs: number) =>
   laterMs - earlierMs >= -CLOCK_TOLERANCE_MS &&
   laterMs - earlierMs <= LONGEST_OFFLINE_MS;
 
-export function correctStamp(
-  stamp: string,
-  {phoneMs, serverMs}: ClockReadings,
-) {
+function correctStamp(stamp: string, {phoneMs, serverMs}: ClockReadings) {
   const stampMs = Date.parse(stamp);
   const skew = serverMs - phoneMs;
   // A stamp from before the clock went wrong is already right.

@@ -1,7 +1,8 @@
 import {changeInstitution} from '@vereda/domain/institution/wire';
 import {audit} from '../platform/audit';
 import type {Subject} from '../platform/subject';
-import {migrations, readInstitution, saveInstitution} from './settings';
+import {readInstitution, saveInstitution} from './settings';
+import {migrations} from './tables';
 
 export const institution: Subject = {
   migrations,

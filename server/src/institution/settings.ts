@@ -7,20 +7,6 @@ import {PREPARED} from '../platform/database/statements';
 import {EVERYONE} from '../platform/feed/streams';
 import type {Reader, Transaction} from '../platform/transaction';
 
-declare module '../platform/database/connect' {
-  interface Tables {
-    /** One row, holding the settings that differ from a new institution's. */
-    institution: {settings: Partial<Institution>};
-  }
-}
-
-export const migrations = {
-  '001-c-institution': `
-    create table institution (settings jsonb not null);
-    insert into institution values ('{}');
-  `,
-};
-
 export async function readInstitution({db}: Reader): Promise<Institution> {
   const {settings} = await db
     .selectFrom('institution')

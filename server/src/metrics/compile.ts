@@ -1,7 +1,7 @@
 import {sql, type RawBuilder} from 'kysely';
 import {comparisonsOf, toClause} from '@vereda/domain/conditions/comparisons';
 import {entryOf} from '@vereda/domain/forms/fields';
-import {answerOf} from '@vereda/domain/metrics/columns';
+import {parseAnswerKey} from '@vereda/domain/metrics/columns';
 import type {Formula} from '@vereda/domain/metrics/formula';
 import type {Comparison, Condition} from '@vereda/domain/records/condition';
 import type {MetricSource} from '@vereda/domain/records/metricDefinition';
@@ -17,7 +17,7 @@ const OPERATORS = {
 };
 
 function columnSql(source: MetricSource, key: string) {
-  const answer = answerOf(source, key);
+  const answer = parseAnswerKey(source, key);
   if (answer) {
     return answer.kind === 'number'
       ? sql`(numbers ->> ${answer.fieldKey})::numeric`
@@ -60,7 +60,7 @@ export const readsAnswers = ({
   numerator,
 }: Formula) =>
   [{key: field}, ...comparisonsOf(filter), ...comparisonsOf(numerator)].some(
-    ({key}) => answerOf(source, key),
+    ({key}) => parseAnswerKey(source, key),
   );
 
 /** The two aggregates that make up a formula's tally. */

@@ -2,7 +2,7 @@ import {
   UNUSUAL_RATE_DAYS,
   unusualRatesIn,
   type UnusualRate,
-} from '@vereda/domain/metrics/outliers';
+} from '@vereda/domain/metrics/unusualRates';
 import {daysEnding} from '@vereda/domain/metrics/periods';
 import {anyOf} from '../platform/database/rows';
 import type {Services} from '../platform/subject';

@@ -1,9 +1,9 @@
 import {sql} from 'kysely';
+import type {OpenCase} from '@vereda/domain/supervision/insights/ageing';
 import type {
   FlaggedCheckIn,
-  OpenCase,
   SharedCapture,
-} from '@vereda/domain/supervision/insights/records';
+} from '@vereda/domain/supervision/insights/doubts';
 import {OTHER_AGENTS} from '../applications/otherAgents';
 import {anyOf} from '../platform/database/rows';
 import type {Reader} from '../platform/transaction';

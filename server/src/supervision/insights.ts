@@ -2,14 +2,14 @@ import {
   mostUrgentFirst,
   type Insight,
 } from '@vereda/domain/supervision/insights/insight';
+import {ageingCases} from '@vereda/domain/supervision/insights/ageing';
 import {
-  ageingCases,
   DOUBT_DAYS,
   doubtfulCheckIns,
   doubtfulTrails,
   SHARED_ID_DAYS,
   sharedIdNumbers,
-} from '@vereda/domain/supervision/insights/records';
+} from '@vereda/domain/supervision/insights/doubts';
 import {troubleIn} from '@vereda/domain/supervision/insights/workday';
 import {addDays, dayOf, spanOf} from '@vereda/domain/time/calendar';
 import {readInstitution} from '../institution/settings';

@@ -1,8 +1,8 @@
+import {ageingCases} from '@vereda/domain/supervision/insights/ageing';
 import {
-  ageingCases,
   doubtfulCheckIns,
   sharedIdNumbers,
-} from '@vereda/domain/supervision/insights/records';
+} from '@vereda/domain/supervision/insights/doubts';
 import {at, ms} from './builders';
 
 const happening = changes => ({

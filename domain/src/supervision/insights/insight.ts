@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {unusualRateSchema} from '../../metrics/outliers';
+import {unusualRateSchema} from '../../metrics/unusualRates';
 import {day, id, instant, optional} from '../../records/values';
 
 const insight = <Kind extends string, Evidence extends z.ZodRawShape>(

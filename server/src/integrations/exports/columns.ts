@@ -3,7 +3,7 @@ import type {
   ApplicationFacts,
   VisitFacts,
 } from '@vereda/domain/integrations/readApi';
-import {answerOf, figureFields} from '@vereda/domain/metrics/columns';
+import {figureFields, parseAnswerKey} from '@vereda/domain/metrics/columns';
 import type {ExportContext} from './context';
 import {idCell, numberCell, timeCell, type Cell} from './table';
 
@@ -21,7 +21,7 @@ const commonColumns = ({
 ];
 
 function figureCell({numbers, choices}: ApplicationFacts, key: string) {
-  const {kind, fieldKey = ''} = answerOf('applications', key) ?? {};
+  const {kind, fieldKey = ''} = parseAnswerKey('applications', key) ?? {};
   return kind === 'number'
     ? numberCell(entryOf(numbers, fieldKey))
     : entryOf(choices, fieldKey);

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {UNUSUAL_RATE_DAYS} from '@vereda/domain/metrics/outliers';
+import {UNUSUAL_RATE_DAYS} from '@vereda/domain/metrics/unusualRates';
 import type {Insight} from '@vereda/domain/supervision/insights/insight';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {useRecord} from '@core/hooks';

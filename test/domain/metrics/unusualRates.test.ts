@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {unusualRatesIn} from '@vereda/domain/metrics/outliers';
+import {unusualRatesIn} from '@vereda/domain/metrics/unusualRates';
 import {logPValue} from '@vereda/domain/metrics/significance';
 
 const choose = (n: number, k: number): number =>

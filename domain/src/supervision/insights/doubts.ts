@@ -1,25 +1,11 @@
 import type {CheckInFlag} from '../../records/appointment';
 import {spanOf} from '../../time/calendar';
-import {DAY_MS, HOUR_MS} from '../../time/units';
+import {isNoted, oldestFirst, type Happening} from './happening';
 import type {Insight} from './insight';
 
 /** How far back to look, long enough to outlast a weekend with no signal. */
 export const DOUBT_DAYS = 3;
 export const SHARED_ID_DAYS = 14;
-
-const AGEING = [
-  {kind: 'ageingErrors', status: 'error', afterMs: HOUR_MS},
-  {kind: 'ageingReferrals', status: 'referred', afterMs: 3 * DAY_MS},
-] as const;
-const QUIET_AFTER_NOTE_MS = 3 * DAY_MS;
-
-/** Something that happened to a record. A supervisor's later note on it deals with it. */
-interface Happening {
-  id: string;
-  agentId: string;
-  at: string;
-  notedAt: string | null;
-}
 
 export interface FlaggedCheckIn extends Happening {
   flags: CheckInFlag[];
@@ -32,21 +18,12 @@ export interface SharedCapture extends Happening {
   otherAgentId: string;
 }
 
-export interface OpenCase extends Happening {
-  status: string;
-}
-
 interface TrailDay {
   agentId: string;
   day: string;
   mocked: number;
   jumps: number;
 }
-
-const isNoted = ({at, notedAt}: Happening) => notedAt !== null && notedAt >= at;
-
-const oldestFirst = (a: {at: string}, b: {at: string}) =>
-  Date.parse(a.at) - Date.parse(b.at);
 
 const latestOfEach = <Item extends {at: string}>(
   items: Item[],
@@ -101,25 +78,3 @@ export const sharedIdNumbers = (
       since: at,
       otherAgentId: agentIds.find(known => known === otherAgentId),
     }));
-
-export function ageingCases(cases: OpenCase[], nowMs: number) {
-  const isOlder = (at: string | null, ageMs: number) =>
-    !at || nowMs - Date.parse(at) > ageMs;
-  return AGEING.flatMap(({kind, status, afterMs}): Insight[] => {
-    const ageing = cases
-      .filter(
-        open =>
-          open.status === status &&
-          isOlder(open.at, afterMs) &&
-          (!isNoted(open) || isOlder(open.notedAt, QUIET_AFTER_NOTE_MS)),
-      )
-      .sort(oldestFirst);
-    return ageing.slice(0, 1).map(({id, agentId, at}) => ({
-      kind,
-      agentId,
-      applicationId: id,
-      since: at,
-      count: ageing.length,
-    }));
-  });
-}
