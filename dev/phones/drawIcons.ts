@@ -1,7 +1,6 @@
 // Draws the icons and launch pictures in android/ and ios/ from the app's mark.
 import {join} from 'node:path';
-import {chromium} from '@playwright/test';
-import {findChromium} from '../chromium';
+import sharp from 'sharp';
 import {art} from './iconArt';
 
 const ANDROID = join(__dirname, '../../android/app/src/main/res');
@@ -29,18 +28,8 @@ const pictures: Picture[] = [
   [`${IOS}/LaunchMark.imageset/mark@3x.png`, art.mark, LAUNCH_MARK * 3],
 ];
 
-async function drawAll() {
-  const browser = await chromium.launch({executablePath: findChromium()});
-  try {
-    const page = await browser.newPage();
-    for (const [path, svg, px] of pictures) {
-      await page.setViewportSize({width: px, height: px});
-      await page.setContent(`<body style="margin: 0; display: grid">${svg}`);
-      await page.screenshot({path, omitBackground: true});
-    }
-  } finally {
-    await browser.close();
-  }
+for (const [path, svg, px] of pictures) {
+  const picture = sharp(Buffer.from(svg)).resize(px);
+  // The App Store refuses an icon with an alpha channel.
+  void (svg === art.square ? picture.removeAlpha() : picture).toFile(path);
 }
-
-void drawAll();

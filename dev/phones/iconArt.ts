@@ -9,7 +9,7 @@ const LONG_FOOTPATH = `${FOOTPATH}M15 64H39L30 80H1Z`;
 const ADAPTIVE_MARGIN = 16;
 
 const svg = (shapes: string, margin = 0) =>
-  `<svg viewBox="${-margin} ${-margin} ${64 + 2 * margin} ${64 + 2 * margin}">${shapes}</svg>`;
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-margin} ${-margin} ${64 + 2 * margin} ${64 + 2 * margin}">${shapes}</svg>`;
 
 const sun = (fill: string) =>
   `<circle cx="${SUN.cx}" cy="${SUN.cy}" r="${SUN.r}" fill="${fill}"/>`;
