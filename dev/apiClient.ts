@@ -11,12 +11,30 @@ import {
   type ReplyOf,
 } from '@vereda/domain/wire/endpoint';
 import {errorReplySchema, Refusal} from '@vereda/domain/wire/errors';
-import {pullChanges, pushItems, type Page} from '@vereda/domain/wire/sync';
+import {
+  pullChanges,
+  pushItems,
+  type Page,
+  type SyncItem,
+} from '@vereda/domain/wire/sync';
 
 export interface ServerAddress {
   url: string;
   fetch: typeof fetch;
 }
+
+export type Work = {[E in Entity]?: {id: string}[]};
+
+export const itemsOf = (work: Work, op: SyncItem['op'] = 'upsert') =>
+  Object.entries(work).flatMap(([entity, records]) =>
+    records.map((data): SyncItem => ({
+      id: randomUUID(),
+      entity: entity as Entity,
+      entityId: data.id,
+      op,
+      data,
+    })),
+  );
 
 /** Calls the API over HTTPS as a script would, for sample data, tests and benchmarks. */
 export class ApiClient {
@@ -60,14 +78,8 @@ export class ApiClient {
   }
 
   /** Gives each item's result, refused or not. */
-  async send(entity: Entity, records: {id: string}[], op = 'upsert') {
-    const items = records.map(data => ({
-      id: randomUUID(),
-      entity,
-      entityId: data.id,
-      op,
-      data,
-    }));
+  async send(entity: Entity, records: {id: string}[], op?: SyncItem['op']) {
+    const items = itemsOf({[entity]: records}, op);
     return (await this.call(pushItems, {body: {items}})).results;
   }
 

@@ -14,7 +14,7 @@ import {connectCore} from './core';
 import {createDice, idFor} from './dice';
 import {foundLender, type Colleague} from './lender';
 import {drawPictures} from './pictures';
-import {saveWork, sendTrail, uploadFiles, workDone} from './report';
+import {saveWork, sendTrail, uploadFiles, workDone} from './sending';
 import {localTime, planRound} from './round';
 
 const DAYS = 21;

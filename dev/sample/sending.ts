@@ -1,8 +1,8 @@
 import type {LocationPing, Shift} from '@vereda/domain/records/shift';
-import type {Entity} from '@vereda/domain/sync/entities';
 import {HOUR_MS, toInstant} from '@vereda/domain/time/units';
 import {sendPings} from '@vereda/domain/tracking/wire';
 import {pushItems} from '@vereda/domain/wire/sync';
+import {itemsOf, type Work} from '../apiClient';
 import type {Dossier} from './applications';
 import {idFor} from './dice';
 import type {Colleague} from './lender';
@@ -10,20 +10,11 @@ import type {Round} from './round';
 
 const BATTERY = {atStart: 96, usedPerHour: 7};
 
-type Work = {[E in Entity]?: {id: string}[]};
-
 /** Sends records in one batch, and gives those that were refused. */
 export async function sendWork(sender: Colleague, work: Work) {
-  const items = Object.entries(work).flatMap(([entity, records]) =>
-    records.map(data => ({
-      id: crypto.randomUUID(),
-      entity,
-      entityId: data.id,
-      op: 'upsert',
-      data,
-    })),
-  );
-  const {results} = await sender.call(pushItems, {body: {items}});
+  const {results} = await sender.call(pushItems, {
+    body: {items: itemsOf(work)},
+  });
   return results.filter(({code}) => code);
 }
 
@@ -41,7 +32,7 @@ export async function uploadFiles(agent: Colleague, files: Dossier['files']) {
 }
 
 /** From just after one time, up to another. */
-export interface Stretch {
+interface Stretch {
   fromMs: number;
   toMs: number;
 }

@@ -5,7 +5,7 @@ import type {Dossier, Request} from './applications';
 import {createDice} from './dice';
 import {SHIFT_CUTOFF, type Colleague} from './lender';
 import type {Pictures} from './pictures';
-import {sendTrail, sendWork, uploadFiles, workDone} from './report';
+import {sendTrail, sendWork, uploadFiles, workDone} from './sending';
 import {localTime, planRound, type Round} from './round';
 
 /** About 100 m on a motorbike. */

@@ -6,7 +6,7 @@ import {createDice} from './dice';
 import type {Colleague} from './lender';
 import {inventApplicant} from './people';
 import {INSURANCE, LOAN, SAVINGS} from './products';
-import {saveWork} from './report';
+import {saveWork} from './sending';
 import {bookVisit, localTime, toQuarterHour, villagesOf} from './round';
 
 const GAP_MS = 45 * MINUTE_MS;
