@@ -13,7 +13,7 @@ import {
   WITH_DOCUMENTS,
 } from './steps';
 
-/** Counts or deletes the phone's files, behind the app's back. */
+/** Counts or deletes the phone's pictures, behind the app's back. Its other files are empty. */
 const onFiles = (phone: Phone, action: 'count' | 'clear') =>
   phone.page.evaluate(async method => {
     const done = request =>
@@ -22,9 +22,14 @@ const onFiles = (phone: Phone, action: 'count' | 'clear') =>
       );
     const [{name}] = await indexedDB.databases();
     const disk = (await done(indexedDB.open(name))) as IDBDatabase;
-    return done(
-      disk.transaction('files', 'readwrite').objectStore('files')[method](),
+    const files = disk.transaction('files', 'readwrite').objectStore('files');
+    const pictures = (await done(files.getAll())).filter(
+      ({bytes}) => bytes.length,
     );
+    if (method === 'clear') {
+      await Promise.all(pictures.map(({path}) => done(files.delete(path))));
+    }
+    return pictures.length;
   }, action);
 
 const untilNoFiles = (phone: Phone) =>
