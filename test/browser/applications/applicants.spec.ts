@@ -106,7 +106,7 @@ test('a new applicant is stored only with their consent, which is theirs alone',
   await phone.press('Continue');
 
   await phone.press('Start application');
-  await phone.see('cannot start without their consent');
+  await expect(phone.text('without their consent')).toBeInViewport({ratio: 1});
   await phone.expectAccessible();
   await phone.press('Back');
   await phone.press('Discard');

@@ -26,5 +26,5 @@ export function Facts({facts}: {facts: Fact[]}) {
 
 const styles = StyleSheet.create({
   grid: {rowGap: spacing.md},
-  fact: {minWidth: '49.9%', maxWidth: '100%', paddingRight: spacing.sm},
+  fact: {minWidth: '49.9%', maxWidth: '100%', paddingRight: spacing.lg},
 });

@@ -28,7 +28,7 @@ export function SaveMark({
     <Stack accessible gap="none" align="flex-end" style={styles.mark}>
       <Row gap="xs">
         <Icon name={icon} size={12} color={tones[tone].text} />
-        <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.3}>
+        <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.2}>
           {t(`form.${state}`)}
         </AppText>
       </Row>
@@ -37,7 +37,7 @@ export function SaveMark({
           variant="meta"
           tone="secondary"
           tabular
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={1.2}>
           {isToday ? format.time(savedAt) : format.day(savedAt, 'short')}
         </AppText>
       )}
@@ -46,5 +46,6 @@ export function SaveMark({
 }
 
 const styles = StyleSheet.create({
-  mark: {minWidth: 84, paddingRight: spacing.md},
+  // As wide saved as editing, so that the title beside it does not reflow.
+  mark: {minWidth: 92, paddingRight: spacing.md},
 });

@@ -61,10 +61,13 @@ export function NewApplicationScreen({
   function start() {
     const template = product && currentVersion(templates, product.id);
     setShowsErrors(true);
-    if (!template || !applicant) {
-      scroller.current?.scrollTo({y: 0});
-    } else if (!hasConsent) {
-      scroller.current?.scrollToEnd();
+    if (!template) {
+      scroller.current?.scrollTo({y: 0, animated: false});
+    } else if (!applicant || !hasConsent) {
+      // Either is asked for last, and its error has yet to be laid out.
+      requestAnimationFrame(() =>
+        scroller.current?.scrollToEnd({animated: false}),
+      );
     } else if (!hasStarted.current) {
       hasStarted.current = trySaving(() => {
         const consenting = recordConsent(workspace, applicant, consentText);

@@ -18,6 +18,7 @@ interface ChipProps extends Action {
   multiple?: boolean;
   count?: number;
   tone?: Tone;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Chip({
@@ -28,6 +29,7 @@ export function Chip({
   multiple,
   count,
   tone = 'neutral',
+  maxFontSizeMultiplier = 2,
 }: ChipProps) {
   const choiceRole = multiple ? 'checkbox' : 'radio';
   return (
@@ -51,12 +53,16 @@ export function Chip({
               color={selected ? colors.onPrimary : tones[tone].mark}
             />
           )}
-          <AppText variant="label" tone={selected ? 'inverse' : tone}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            tone={selected ? 'inverse' : tone}>
             {label}
           </AppText>
           {count !== undefined && (
             <AppText
               variant="meta"
+              maxFontSizeMultiplier={maxFontSizeMultiplier}
               tone={selected ? 'inverseMuted' : 'muted'}
               tabular>
               {count}

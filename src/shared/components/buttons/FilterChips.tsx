@@ -66,6 +66,7 @@ export function FilterChips<Value extends string | number>({
           }>
           <Chip
             {...chip}
+            maxFontSizeMultiplier={1.3}
             selected={value === chosen}
             onPress={() => onChange(value)}
           />
