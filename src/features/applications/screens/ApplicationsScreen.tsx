@@ -45,6 +45,7 @@ export function ApplicationsScreen({navigation}: ScreenProps<'Applications'>) {
 
   return (
     <ListPage
+      paired
       title={t('tabs.applications')}
       toolbar={
         hasAny && (

@@ -89,8 +89,8 @@ export const common = {
   inputs: {
     choose: 'Choose',
     clearSearch: 'Clear search',
-    showPassword: 'Show password',
-    hidePassword: 'Hide password',
+    showPassword: 'Show what you typed',
+    hidePassword: 'Hide what you typed',
     datePlaceholder: 'DD/MM/YYYY',
   },
   sheet: {expand: 'Expand panel', collapse: 'Collapse panel'},

@@ -99,8 +99,8 @@ export const common: Translation<typeof english> = {
   inputs: {
     choose: 'Elegir',
     clearSearch: 'Borrar búsqueda',
-    showPassword: 'Mostrar contraseña',
-    hidePassword: 'Ocultar contraseña',
+    showPassword: 'Mostrar lo escrito',
+    hidePassword: 'Ocultar lo escrito',
     datePlaceholder: 'DD/MM/AAAA',
   },
   sheet: {expand: 'Ampliar panel', collapse: 'Reducir panel'},
