@@ -63,6 +63,8 @@ test('a returning applicant is found offline by name, ID or phone, with their hi
     'This person already has an open application for this product',
   );
   await phone.see('Referred');
+  await phone.press('Start application');
+  await expect(phone.text('without their consent')).toBeInViewport({ratio: 1});
   await consentAndStart(phone);
   await expect(phone.field('Name')).toHaveValue(NAME);
   await expect(phone.field('Card number')).toHaveValue('1075222333');
@@ -106,7 +108,7 @@ test('a new applicant is stored only with their consent, which is theirs alone',
   await phone.press('Continue');
 
   await phone.press('Start application');
-  await expect(phone.text('without their consent')).toBeInViewport({ratio: 1});
+  await phone.see('cannot start without their consent');
   await phone.expectAccessible();
   await phone.press('Back');
   await phone.press('Discard');
