@@ -20,4 +20,4 @@ export function useUnsentWork() {
   return unsentWork(records, attachments);
 }
 
-export const useNotices = () => useStore(useWorkspace().notices.state).unread;
+export const useNotices = () => useStore(useWorkspace().notices.state);

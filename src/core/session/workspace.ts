@@ -44,7 +44,7 @@ export async function openWorkspace(
     records,
     files,
     user: () => records.get('user', user.id) ?? user,
-    notices: new Notices(vault.slot('notices')),
+    notices: new Notices(vault),
     api: new Api(device, {token: credentials.token, onRefusal}),
   };
   const attachments = new Attachments(context);

@@ -88,7 +88,7 @@ export class Download {
       const visit =
         entity === 'appointment' ? records.get(entity, entityId) : undefined;
       if (visit?.agentId === user().id && !isClosed(visit.status)) {
-        notices.add('visitReassigned');
+        notices.add('visitReassigned', visit.applicantId);
       }
       withdraw(this.context, entry, false);
     }

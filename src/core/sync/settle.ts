@@ -1,3 +1,4 @@
+import type {Application} from '@vereda/domain/records/application';
 import type {AnyRecord} from '@vereda/domain/sync/entities';
 import type {Page, SyncResult} from '@vereda/domain/wire/sync';
 import type {ProblemCode} from '../Fault';
@@ -41,8 +42,11 @@ export function retryForbidden({records}: SyncContext, {reset, changes}: Page) {
   }
 }
 
-const isDraft = ({record}: Entry) =>
-  record && 'answers' in record && record.status === 'draft';
+/** Whether what another phone submitted lacks anything that was entered on this one. */
+const losesAnswers = ({record}: Entry, {answers}: Application) =>
+  Object.entries((record as Application | undefined)?.answers ?? {}).some(
+    ([key, answer]) => JSON.stringify(answer) !== JSON.stringify(answers[key]),
+  );
 
 /** An applicant who has left the user's scope stays for now, since other work may name them. */
 function dequeue({records}: SyncContext, entry: Entry, agreed?: AnyRecord) {
@@ -66,6 +70,7 @@ export function settle(
     return;
   }
   const {entity, id} = entry;
+  const applicantId = applicantIdOf(entry);
   const code = result?.code;
   const theirs = result?.data as AnyRecord | undefined;
 
@@ -75,15 +80,19 @@ export function settle(
     theirs &&
     (code === 'already_submitted' || code === 'superseded')
   ) {
-    if (code === 'superseded' ? entry.theirs : isDraft(entry)) {
-      notices.add('editSuperseded');
+    if (
+      code === 'superseded'
+        ? entry.theirs
+        : losesAnswers(entry, theirs as Application)
+    ) {
+      notices.add('editSuperseded', applicantId);
     }
     dequeue(context, entry, theirs);
   } else if (code === 'erased') {
-    forgetApplicant(context, applicantIdOf(entry) ?? id);
+    forgetApplicant(context, applicantId ?? id);
     records.adopt(entity, id, undefined);
   } else if (code === 'reassigned') {
-    notices.add('visitReassigned');
+    notices.add('visitReassigned', applicantId);
     records.adopt(entity, id, undefined);
   } else if (code && isDefinite(code)) {
     device.crashes.report(`sync.${entity}.${code}`);

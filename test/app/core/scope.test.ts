@@ -109,13 +109,22 @@ it.each(['supervisor', 'admin'])(
   },
 );
 
-it('tells an agent whose edit came after their other phone had submitted the draft', async () => {
-  const draft = await capture(phone, template, {status: 'draft'});
-  await phone.settle();
-  await agent.save('application', {...draft, status: 'queued'});
-  phone.records.save('application', {...draft, answers: {amount: '900'}});
-  await phone.settle();
-  expect(phone.workspace.notices.state.getState().unread).toEqual([
-    'editSuperseded',
-  ]);
-});
+it.each(['draft', 'queued'])(
+  'tells an agent whose %s answers came after their other phone had submitted others',
+  async status => {
+    const draft = await capture(phone, template, {status: 'draft'});
+    await phone.settle();
+    await agent.save('application', {...draft, status: 'queued'});
+    phone.records.save('application', {
+      ...draft,
+      status,
+      answers: {amount: '900'},
+    });
+    await phone.settle();
+    await phone.launch();
+    expect(phone.workspace.notices.state.getState()).toEqual({
+      unread: ['editSuperseded'],
+      applicantIds: {editSuperseded: [draft.applicantId]},
+    });
+  },
+);

@@ -1,18 +1,29 @@
 import {useTranslation} from 'react-i18next';
-import {useNotices, useSyncStatus, useWorkspace} from '@core/hooks';
+import {useNotices, useRecords, useSyncStatus, useWorkspace} from '@core/hooks';
+import type {Notice} from '@core/records/Notices';
 import {Banner} from '@shared/components';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
 
 /** What the user should know about their phone and its records. Usually nothing. */
 export function SyncNotices() {
   const {t} = useTranslation('sync');
-  const {notices} = useWorkspace();
+  const {notices, records} = useWorkspace();
   const trySaving = useTrySaving();
-  const unread = useNotices();
+  const {unread, applicantIds} = useNotices();
+  useRecords('applicant');
   const isClockWrong = useSyncStatus(status => status.isClockWrong);
   const isStorageFull = useSyncStatus(
     status => status.problem === 'storage_full',
   );
+
+  function messageOf(notice: Notice) {
+    const message = t(`notices.${notice}`);
+    const names = applicantIds[notice]
+      ?.flatMap(id => records.get('applicant', id)?.fullName || [])
+      .join(', ');
+    return names ? `${message} ${t('concerns', {names})}` : message;
+  }
+
   return (
     <>
       {isStorageFull && <Banner tone="error" message={t('storageFull')} />}
@@ -23,7 +34,7 @@ export function SyncNotices() {
         <Banner
           key={notice}
           tone={notice === 'vaultDamaged' ? 'warning' : 'info'}
-          message={t(`notices.${notice}`)}
+          message={messageOf(notice)}
           action={{
             label: t('dismiss'),
             onPress: () => trySaving(() => notices.dismiss(notice)),

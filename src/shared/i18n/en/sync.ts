@@ -68,11 +68,11 @@ export const sync = {
   storageFull:
     'This phone’s storage is full, so new work cannot be saved or downloaded. Free some space.',
   dismiss: 'Got it',
+  concerns: 'This concerns {{names}}.',
   notices: {
     visitReassigned:
       'Your supervisor gave one or more of your visits to another agent.',
-    editSuperseded:
-      'Someone changed a record after you did, so their version stands.',
+    editSuperseded: 'A change of yours was replaced by a later one.',
     workErased:
       'A person’s data was erased at their request, along with your unsent work about them.',
     vaultDamaged:

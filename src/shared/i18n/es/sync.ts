@@ -72,11 +72,11 @@ export const sync: Translation<typeof english> = {
   storageFull:
     'El almacenamiento está lleno: no se puede guardar ni descargar trabajo nuevo. Libera espacio.',
   dismiss: 'Entendido',
+  concerns: 'Se trata de {{names}}.',
   notices: {
     visitReassigned:
       'Tu supervisor le pasó una o más de tus visitas a otro asesor.',
-    editSuperseded:
-      'Alguien cambió un registro después que tú, así que queda su versión.',
+    editSuperseded: 'Un cambio más reciente reemplazó uno tuyo.',
     workErased:
       'Los datos de una persona se eliminaron a petición suya, junto con tu trabajo sin enviar sobre ella.',
     vaultDamaged:
