@@ -102,6 +102,8 @@ const NOT_ON_PHONES = {
     'MemberExpression.callee[property.name=/^(union|intersection|difference)$/][object.name!="z"]',
     // Iterator helpers, as in `map.values().filter()`.
     'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(values|entries)$/]',
+    // A typed array made from a set or an iterator comes out empty.
+    'MemberExpression[object.name=/[0-9]Array$/][property.name="from"]',
     'Literal[regex.flags=/v/]',
     // Flags within a pattern, as in `(?i:a)`.
     'Literal[regex.pattern=/[(][?][ims-]+:/]',

@@ -9,8 +9,10 @@ export type Pattern = (text: string) => boolean;
 export function compilePattern(source: string): Pattern | undefined {
   try {
     const compiled = RE2JS.compile(source);
+    // Not `testExact`, which gives wrong answers on Hermes: it makes a typed
+    // array from a set, and there that array is empty.
     return compiled.programSize() <= MAX_PROGRAM_SIZE
-      ? text => compiled.testExact(text)
+      ? text => compiled.matcher(text).matches()
       : undefined;
   } catch {
     return undefined;
