@@ -39,6 +39,6 @@ export async function startHeartbeat(
       .query(BEAT, [runnerId(), DEAD_AFTER])
       .catch(err => log.warn({err}, 'job heartbeat failed'));
   await beat();
-  const timer = setInterval(beat, BEAT_MS).unref();
+  const timer = setInterval(beat, BEAT_MS);
   return () => clearInterval(timer);
 }

@@ -98,8 +98,11 @@ export async function startJobs(pool: pg.Pool, services: Services) {
     async stop() {
       isWanted = false;
       await replacing;
-      await runner?.stop();
-      stopHeartbeat();
+      try {
+        await runner?.stop();
+      } finally {
+        stopHeartbeat();
+      }
     },
   };
 }
