@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {byLabel} from '@vereda/domain/text/order';
 import {useRecords} from '@core/hooks';
 import {SelectField} from '@shared/components';
 
@@ -14,7 +15,7 @@ export function ProductField({value, onChange}: ProductFieldProps) {
   const offered = useRecords('product')
     .filter(({id, active}) => active || id === value)
     .map(({id, name}) => ({value: id, label: name}))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort(byLabel);
   if (offered.length === 0) {
     return null;
   }

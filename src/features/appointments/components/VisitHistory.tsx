@@ -48,7 +48,7 @@ export function VisitHistory({
           },
         ]
       : []),
-  ].sort((a, b) => a.at.localeCompare(b.at));
+  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 
   if (events.length === 0) {
     return null;

@@ -1,12 +1,11 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Selection} from '@vereda/domain/metrics/wire';
+import {byLabel} from '@vereda/domain/text/order';
 import {useRecords, useUser} from '@core/hooks';
 import type {Option} from '@shared/components';
 
 export type Scope = Option & Pick<Selection, 'teamId' | 'agentId'>;
-
-const byLabel = (a: Scope, b: Scope) => a.label.localeCompare(b.label);
 
 export function useMyTeams() {
   const {id, role} = useUser();

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {byName} from '@vereda/domain/text/order';
 import {spanOf} from '@vereda/domain/time/calendar';
 import {
   useInstitution,
@@ -13,9 +14,7 @@ import {withUnsentOrders} from '../services/reassignment';
 export function useAgents() {
   const users = useRecords('user');
   return useMemo(() => {
-    const all = users
-      .filter(({role}) => role === 'agent')
-      .sort((a, b) => a.name.localeCompare(b.name));
+    const all = users.filter(({role}) => role === 'agent').sort(byName);
     return {all, active: all.filter(({active}) => active)};
   }, [users]);
 }
