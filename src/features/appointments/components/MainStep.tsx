@@ -41,8 +41,9 @@ export function MainStep({visit}: {visit: Appointment}) {
     );
   }
   return (
-    <Row align="stretch">
+    <Row wrap>
       <Button
+        fill
         variant="secondary"
         label={t('completed.short')}
         onPress={complete}

@@ -20,7 +20,6 @@ export function PlaceCard({visit}: {visit: Appointment}) {
         <AppText variant="meta" tone="secondary" selectable>
           {formatPoint(visit)}
         </AppText>
-
         <Button
           compact
           variant="secondary"

@@ -5,7 +5,7 @@ import {formatPoint} from '@vereda/domain/text/coordinates';
 import {useDevice, useRecords} from '@core/hooks';
 import {PointSheet, useLocate} from '@features/forms';
 import {usePosition} from '@features/visits';
-import {Button, Field, Stack} from '@shared/components';
+import {Button, Field, Row} from '@shared/components';
 import {PlaceMap} from './PlaceMap';
 
 interface PlaceFieldProps {
@@ -33,9 +33,10 @@ export function PlaceField({value, onChange, saved, error}: PlaceFieldProps) {
         error={failure ? t(`forms:geo.${failure}`) : error}>
         {value && <PlaceMap point={value} />}
       </Field>
-      <Stack gap="sm">
+      <Row wrap>
         <Button
           compact
+          fill
           variant="secondary"
           icon={views.Map ? 'map-marker' : 'keyboard-o'}
           label={t(views.Map ? 'place.pick' : 'place.type')}
@@ -43,6 +44,7 @@ export function PlaceField({value, onChange, saved, error}: PlaceFieldProps) {
         />
         <Button
           compact
+          fill
           variant="secondary"
           icon="crosshairs"
           label={t('forms:geo.locate')}
@@ -51,6 +53,7 @@ export function PlaceField({value, onChange, saved, error}: PlaceFieldProps) {
         {saved && formatPoint(saved) !== coordinates && (
           <Button
             compact
+            fill
             variant="secondary"
             icon="home"
             label={t('place.saved')}
@@ -60,12 +63,13 @@ export function PlaceField({value, onChange, saved, error}: PlaceFieldProps) {
         {failure === 'blocked' && (
           <Button
             compact
+            fill
             variant="quiet"
             label={t('actions.openSettings')}
             onPress={links.openSettings}
           />
         )}
-      </Stack>
+      </Row>
       {isPlacing && (
         <PointSheet
           title={t('place.title')}

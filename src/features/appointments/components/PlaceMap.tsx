@@ -6,6 +6,7 @@ import type {MapMarker} from '@core/device/views';
 import {useDevice} from '@core/hooks';
 import {PositionDot, StopPin} from '@features/visits';
 import {colors, radius} from '@shared/constants/theme';
+import {useIsTablet} from '@shared/hooks/useIsTablet';
 
 interface PlaceMapProps {
   point: Point;
@@ -17,6 +18,7 @@ interface PlaceMapProps {
 export function PlaceMap({point: {lat, lng}, stoodAt}: PlaceMapProps) {
   const {t} = useTranslation('appointments');
   const {views} = useDevice();
+  const isTablet = useIsTablet();
   if (!views.Map) {
     return null;
   }
@@ -32,7 +34,7 @@ export function PlaceMap({point: {lat, lng}, stoodAt}: PlaceMapProps) {
     });
   }
   return (
-    <View style={styles.map}>
+    <View style={[styles.map, isTablet && styles.tall]}>
       <views.Map
         label={t('place.map')}
         markers={markers}
@@ -54,4 +56,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     borderRadius: radius.group,
   },
+  tall: {height: 200},
 });

@@ -7,7 +7,6 @@ export function VisitGone() {
     <GonePage
       header={t('visit')}
       icon="calendar-times-o"
-
       title={t('detail.goneTitle')}
       message={t('detail.goneMessage')}
     />

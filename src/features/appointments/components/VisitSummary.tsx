@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Appointment} from '@vereda/domain/records/appointment';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {visitEnd} from '@vereda/domain/visits/overlap';
 import {canStep} from '@vereda/domain/visits/steps';
 import {useNow, useRecord} from '@core/hooks';
+import {NotesPill} from '@features/notes';
 import {CheckInFlags} from '@features/visits';
 import {
   AppointmentStatusPill,
@@ -34,9 +36,10 @@ export function VisitSummary({visit}: {visit: Appointment}) {
         {product && <AppText tone="secondary">{product.name}</AppText>}
       </Stack>
       <Row wrap justify="space-between">
-        <Row wrap gap="xs" fill={Boolean(visit.checkIn)}>
+        <Row wrap gap="xs" style={styles.pills}>
           <AppointmentStatusPill status={visit.status} />
           <CheckInFlags checkIn={visit.checkIn} />
+          <NotesPill subjectId={visit.id} />
         </Row>
         {canStep(visit.status, 'confirmed') && (
           <Button
@@ -57,3 +60,5 @@ export function VisitSummary({visit}: {visit: Appointment}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({pills: {flexShrink: 1}});

@@ -3,11 +3,19 @@ import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {useRecord} from '@core/hooks';
 import {ApplicantField} from '@features/applicants';
-import {Button, Card, Page, useLeaveGuard, useToast} from '@shared/components';
+import {
+  Button,
+  Card,
+  Columns,
+  Page,
+  useLeaveGuard,
+  useToast,
+} from '@shared/components';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
 import type {ScreenProps} from '@shared/types/navigation';
 import {ProductField} from '../components/ProductField';
-import {VisitFields} from '../components/VisitFields';
+import {WhenFields} from '../components/WhenFields';
+import {WhereCard} from '../components/WhereCard';
 import {useBooking} from '../hooks/useBooking';
 
 export function NewAppointmentScreen({
@@ -41,28 +49,43 @@ export function NewAppointmentScreen({
 
   return (
     <Page
+      wide
       title={t('form.newTitle')}
       subtitle={agent && t('form.forAgent', {name: agent.name})}
       scrollRef={page}
       footer={<Button label={t('form.save')} onPress={save} />}>
-      <Card>
-        <ApplicantField
-          value={applicant}
-          onChange={booking.pick}
-          error={hasTried && !applicant ? t('form.needsApplicant') : undefined}
+      <Columns>
+        <>
+          <Card>
+            <ApplicantField
+              value={applicant}
+              onChange={booking.pick}
+              error={
+                hasTried && !applicant ? t('form.needsApplicant') : undefined
+              }
+            />
+            <ProductField
+              value={draft.productId}
+              onChange={productId => change({productId})}
+            />
+          </Card>
+          <Card>
+            <WhenFields
+              visit={{agentId: booking.agentId}}
+              draft={draft}
+              onChange={change}
+            />
+          </Card>
+        </>
+        <WhereCard
+          draft={draft}
+          onChange={change}
+          savedPoint={booking.savedPoint}
+          pointError={
+            hasTried && !draft.point ? t('form.needsPoint') : undefined
+          }
         />
-        <ProductField
-          value={draft.productId}
-          onChange={productId => change({productId})}
-        />
-      </Card>
-      <VisitFields
-        visit={{agentId: booking.agentId}}
-        draft={draft}
-        onChange={change}
-        savedPoint={booking.savedPoint}
-        pointError={hasTried && !draft.point ? t('form.needsPoint') : undefined}
-      />
+      </Columns>
     </Page>
   );
 }

@@ -7,6 +7,7 @@ import {
   Banner,
   Button,
   Card,
+  Columns,
   Page,
   useLeaveGuard,
   useToast,
@@ -14,8 +15,9 @@ import {
 import {useTrySaving} from '@shared/hooks/useTrySaving';
 import type {ScreenProps} from '@shared/types/navigation';
 import {ProductField} from '../components/ProductField';
-import {VisitFields} from '../components/VisitFields';
 import {VisitGone} from '../components/VisitGone';
+import {WhenFields} from '../components/WhenFields';
+import {WhereCard} from '../components/WhereCard';
 import {changesBetween, draftOf, type VisitDraft} from '../services/draft';
 
 function RescheduleForm({visit, onDone}: {visit: Appointment; onDone(): void}) {
@@ -46,22 +48,21 @@ function RescheduleForm({visit, onDone}: {visit: Appointment; onDone(): void}) {
 
   return (
     <Page
+      wide
       title={t('form.editTitle')}
       subtitle={name}
       footer={<Button label={t('form.save')} onPress={save} />}>
       {visit.status === 'confirmed' && <Banner message={t('form.reconfirm')} />}
-      <VisitFields
-        visit={visit}
-        draft={draft}
-        onChange={change}
-        savedPoint={opened.point}
-      />
-      <Card>
-        <ProductField
-          value={draft.productId}
-          onChange={productId => change({productId})}
-        />
-      </Card>
+      <Columns>
+        <Card>
+          <WhenFields visit={visit} draft={draft} onChange={change} />
+          <ProductField
+            value={draft.productId}
+            onChange={productId => change({productId})}
+          />
+        </Card>
+        <WhereCard draft={draft} onChange={change} savedPoint={opened.point} />
+      </Columns>
     </Page>
   );
 }
