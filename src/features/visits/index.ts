@@ -2,6 +2,7 @@ export {CheckInFlags} from './components/CheckInFlags';
 export {GapNotice} from './components/GapNotice';
 export {LocationWarning} from './components/LocationWarning';
 export {NextVisitHero} from './components/NextVisitHero';
+export {PeriodStepper} from './components/PeriodStepper';
 export {PinMap, type Pin} from './components/PinMap';
 export {PositionDot} from './components/PositionDot';
 export {StopPin} from './components/StopPin';
@@ -14,6 +15,7 @@ export {useDirections} from './hooks/useDirections';
 export {usePosition} from './hooks/usePosition';
 export {useShift} from './hooks/useShift';
 export {useToday, useTodayVisits} from './hooks/useToday';
+export {useVisitPin} from './hooks/useVisitPin';
 export {
   bookVisit,
   changeVisit,

@@ -112,20 +112,27 @@ test('a pin opens the agent’s day, with the planned order and the gap in the t
   await field.startShift(agent, -61);
   await field.ping(agent, -60, -40, () => north(0));
   await field.ping(agent, -20, 0, () => north(2));
-  await field.complete(agent, 'Alba Rojas', -50);
+  await field.complete(agent, 'Alba Rojas', -50, north(1));
   await field.book(agent, 'Berta Cano', 60, {...north(6), routeOrder: 2});
   await field.book(agent, 'Ciro Lemus', 90, {...north(4), routeOrder: 1});
   const phone = await openPhone(lender.supervisor, {size: 'tablet'});
 
   await pin(phone, /^Ana Trujillo/).click();
-  await expect(pin(phone, '1, Ciro Lemus, Scheduled')).toBeVisible();
-  await expect(pin(phone, '2, Berta Cano, Scheduled')).toBeVisible();
+  await expect(pin(phone, 'Stop 1: Ciro Lemus, Scheduled')).toBeVisible();
+  await expect(pin(phone, 'Stop 2: Berta Cano, Scheduled')).toBeVisible();
   await expect(phone.field('Visits done, 1/3')).toBeVisible();
   await expect(phone.field('Km covered, 2.0')).toBeVisible();
   await phone.see('Battery 76%');
   await phone.see('Gaps in the trail');
   await phone.see('20 min');
   await phone.expectAccessible();
+
+  await phone.press('Resolve');
+  await phone.fill('Note', 'They met at the market.');
+  await phone.page.setViewportSize({width: 600, height: 960});
+  await expect(phone.page.getByLabel('Expand panel').last()).toBeAttached();
+  await phone.press('Save note');
+  await phone.seeNo('Resolve');
 
   await phone.press('The day before');
   await phone.see('No visits on this day.');

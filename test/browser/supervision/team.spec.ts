@@ -1,3 +1,4 @@
+import {inviteUser} from '@vereda/domain/accounts/wire';
 import {fieldDayAt} from '../../server/supervision/support';
 import {addWorkingAgent, plantProblems} from '../../server/supervision/team';
 import {seeOutcome} from '../applications/steps';
@@ -96,7 +97,15 @@ test('the supervisor of an ordinary team sees no problem, and nothing of another
   const {id: teamId} = await lender.addTeam();
   const irma = await addWorkingAgent(lender, field, 'Irma Vega', {teamId});
   await addWorkingAgent(lender, field, 'Jorge Mora', {teamId, km: 3});
-  await field.book(irma, 'Alba Rojas', 60, {status: 'confirmed'});
+  await field.book(irma, 'Alba Rojas', 24 * 60, {status: 'confirmed'});
+  await lender.admin.call(inviteUser, {
+    body: {
+      name: 'Abel Ruiz',
+      email: 'abel@lender.example',
+      role: 'agent',
+      teamId,
+    },
+  });
 
   const phone = await openPhone();
   const replies: Promise<string>[] = [];
@@ -107,12 +116,16 @@ test('the supervisor of an ordinary team sees no problem, and nothing of another
   await expect(pins(phone)).toHaveCount(2);
   await phone.openTab('Team');
   await phone.see('Nothing needs attention');
-  await phone.see('Agents · 2');
+  await phone.see('Agents · 3');
+  await phone.see('Has not signed in yet');
   await phone.openTab('Queue');
   await phone.see('No applications yet');
   await phone.press('Appointments');
   await phone.press('Reassign Alba Rojas’s visit');
-  await expect(phone.page.getByRole('radio')).toHaveText([/Jorge Mora/]);
+  await expect(phone.page.getByRole('radio')).toHaveText([
+    /Jorge Mora/,
+    /Abel Ruiz.*Has not signed in yet/,
+  ]);
 
   phone.page.removeAllListeners('requestfinished');
   const received = (await Promise.all(replies)).join();

@@ -90,7 +90,7 @@ test('a pin that covers another lists both, and zooming in parts them', async ({
   await phone.openTab('Route');
   await phone.see(/3 stops · 2\skm/);
   await phone.press('Stop 1: Alba Rojas, and 1 more here');
-  await phone.press('Stop 2: Berta Cano');
+  await phone.press(/^Berta Cano 11:00 AM/);
   await phone.see('11:00 AM – 11:30 AM');
 
   await phone.press('Back');

@@ -3,14 +3,9 @@ import {StyleSheet} from 'react-native';
 import {periodAround, type Days} from '@vereda/domain/metrics/periods';
 import type {Selection} from '@vereda/domain/metrics/wire';
 import {addPeriods, PERIODS, type Period} from '@vereda/domain/time/calendar';
-import {useToday} from '@features/visits';
-import {
-  AppText,
-  IconButton,
-  Row,
-  SegmentedControl,
-  Stack,
-} from '@shared/components';
+import {PeriodStepper, useToday} from '@features/visits';
+import {Row, SegmentedControl, Stack} from '@shared/components';
+import {spacing} from '@shared/constants/theme';
 import {useDaysText} from '../hooks/useDaysText';
 
 export type When = Pick<Selection, 'period' | 'day'>;
@@ -36,7 +31,7 @@ export function PeriodBar({value, onChange, shown}: PeriodBarProps) {
   }
 
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="none" style={styles.bar}>
       <Stack style={styles.part}>
         <SegmentedControl
           label={t('period.label')}
@@ -48,34 +43,24 @@ export function PeriodBar({value, onChange, shown}: PeriodBarProps) {
           onChange={next => show(next, value.day)}
         />
       </Stack>
-      <Row justify="center" style={styles.part}>
-        <IconButton
-          icon="chevron-left"
-          label={t('period.earlier')}
-          onPress={() => show(period, addPeriods(days.from, -1, period))}
+      <Stack style={styles.part}>
+        <PeriodStepper
+          title={periodText(period, days, today)}
+          meta={
+            shown?.compared &&
+            t('period.compared', {days: daysText(shown.compared)})
+          }
+          earlierLabel={t('period.earlier')}
+          laterLabel={t('period.later')}
+          isLatest={!value.day}
+          onStep={by => show(period, addPeriods(days.from, by, period))}
         />
-        <Stack fill gap="none" aria-live="polite" style={styles.name}>
-          <AppText variant="strong" align="center">
-            {periodText(period, days, today)}
-          </AppText>
-          {shown?.compared && (
-            <AppText variant="meta" tone="secondary" align="center">
-              {t('period.compared', {days: daysText(shown.compared)})}
-            </AppText>
-          )}
-        </Stack>
-        <IconButton
-          icon="chevron-right"
-          label={t('period.later')}
-          disabled={!value.day}
-          onPress={() => show(period, addPeriods(days.from, 1, period))}
-        />
-      </Row>
+      </Stack>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: {rowGap: spacing.xs, columnGap: spacing.md},
   part: {flexGrow: 1, flexBasis: 280},
-  name: {maxWidth: 260},
 });

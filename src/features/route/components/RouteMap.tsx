@@ -1,14 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import type {Appointment} from '@vereda/domain/records/appointment';
 import {isUpcoming} from '@vereda/domain/visits/steps';
 import type {MapMarker, MapProps} from '@core/device/views';
 import {
   type DayRoute,
   PinMap,
   PositionDot,
-  StopPin,
-  useApplicantName,
+  useVisitPin,
 } from '@features/visits';
 import {colors} from '@shared/constants/theme';
 
@@ -18,30 +15,17 @@ interface RouteMapProps extends Pick<MapProps, 'insets'> {
 
 export function RouteMap({day, insets}: RouteMapProps) {
   const {t} = useTranslation('route');
-  const navigation = useNavigation();
-  const nameOf = useApplicantName();
+  const pinOf = useVisitPin();
 
-  const pinAt = ({id, lat, lng}: Appointment) => ({
-    id,
-    lat,
-    lng,
-    onPress: () => navigation.navigate('AppointmentDetail', {id}),
-  });
   const here: MapMarker[] = day.position
     ? [{...day.position, id: 'here', label: t('you'), view: <PositionDot />}]
     : [];
   const behind = day.visits
     .filter(({status}) => !isUpcoming(status))
-    .map(visit => ({
-      ...pinAt(visit),
-      label: `${nameOf(visit)}: ${t(`appointmentStatus.${visit.status}`)}`,
-      view: <StopPin status={visit.status} />,
-    }));
-  const ahead = day.stops.map(({visit}, place) => ({
-    ...pinAt(visit),
-    label: t('stopLabel', {number: place + 1, name: nameOf(visit)}),
-    view: <StopPin number={place + 1} />,
-  }));
+    .map(visit => pinOf(visit, {status: visit.status}));
+  const ahead = day.stops.map(({visit}, place) =>
+    pinOf(visit, {number: place + 1}),
+  );
   const way = [...here, ...ahead];
   const framed = [...way, ...day.underWay];
 

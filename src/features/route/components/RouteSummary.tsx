@@ -4,14 +4,17 @@ import {useIsOnline} from '@core/hooks';
 import {useDirections, type DayRoute} from '@features/visits';
 import {AppText, Banner, Button, Row, Stack} from '@shared/components';
 import {useFormat} from '@shared/format';
-import {useOptimize} from '../hooks/useOptimize';
+import type {Optimizer} from '../hooks/useOptimize';
 
-export function RouteSummary({day}: {day: DayRoute}) {
+interface RouteSummaryProps extends Optimizer {
+  day: DayRoute;
+}
+
+export function RouteSummary({day, outcome, optimize}: RouteSummaryProps) {
   const {t} = useTranslation('route');
   const format = useFormat();
   const isOnline = useIsOnline();
   const navigateTo = useDirections();
-  const {outcome, optimize} = useOptimize(day);
   const {stops, totalDistanceM, order} = day;
   const [next] = stops;
   const last = stops[stops.length - 1];
@@ -33,7 +36,7 @@ export function RouteSummary({day}: {day: DayRoute}) {
           {t(`order.${order}`, {time: format.time(doneAt)})}
         </AppText>
       </Stack>
-      <Row>
+      <Row wrap>
         <Button
           fill
           compact

@@ -9,7 +9,6 @@ import {
   type DayRoute,
 } from '@features/visits';
 import {AppText, Banner, EmptyState, GroupLabel} from '@shared/components';
-import {RouteSummary} from './RouteSummary';
 import {StopRow} from './StopRow';
 
 export function StopList({day}: {day: DayRoute}) {
@@ -19,7 +18,6 @@ export function StopList({day}: {day: DayRoute}) {
   const whyEmpty = visits.length > 0 ? 'allDone' : 'empty';
   return (
     <>
-      <RouteSummary day={day} />
       <LocationWarning message={t('location.cost')} />
       <GapNotice />
       {underWay.map(visit => (

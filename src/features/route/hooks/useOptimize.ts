@@ -24,3 +24,5 @@ export function useOptimize(day: DayRoute) {
       ),
   };
 }
+
+export type Optimizer = ReturnType<typeof useOptimize>;

@@ -11,7 +11,9 @@ import {Button, MapSheet, Page, Stack} from '@shared/components';
 import {sizes, spacing} from '@shared/constants/theme';
 import {useMeasure} from '@shared/hooks/useMeasure';
 import {RouteMap} from '../components/RouteMap';
+import {RouteSummary} from '../components/RouteSummary';
 import {StopList} from '../components/StopList';
+import {useOptimize} from '../hooks/useOptimize';
 
 const SHEET_AT_REST = 230;
 
@@ -21,6 +23,7 @@ export function RouteScreen() {
   const {endsAt, start} = useShift();
   const [overlay, measureOverlay] = useMeasure();
   const day = useDayRoute();
+  const optimizer = useOptimize(day);
   usePosition();
 
   const startRoute = {
@@ -28,6 +31,12 @@ export function RouteScreen() {
     label: t('shift.start'),
     onPress: start,
   } as const;
+  const stops = (
+    <>
+      <RouteSummary day={day} {...optimizer} />
+      <StopList day={day} />
+    </>
+  );
 
   if (!views.Map || day.stops.length + day.underWay.length === 0) {
     return (
@@ -35,7 +44,7 @@ export function RouteScreen() {
         title={t('tabs.route')}
         footer={!endsAt && <Button {...startRoute} />}>
         <TrackingSign />
-        <StopList day={day} />
+        {stops}
       </Page>
     );
   }
@@ -57,7 +66,7 @@ export function RouteScreen() {
             </View>
           </>
         )}>
-        <StopList day={day} />
+        {stops}
       </MapSheet>
     </Page>
   );

@@ -1,19 +1,20 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import type {User} from '@vereda/domain/records/user';
 import type {Detour} from '@vereda/domain/supervision/detour';
 import {AppText, Avatar, IconTile, Pill, Row, Stack} from '@shared/components';
 import {colors, radius, shadows, spacing} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 
 interface CandidateRowProps {
-  name: string;
+  agent: User;
   detour: Detour;
   isChosen: boolean;
   onChoose: () => void;
 }
 
 export function CandidateRow({
-  name,
+  agent: {name, invited},
   detour,
   isChosen,
   onChoose,
@@ -21,6 +22,7 @@ export function CandidateRow({
   const {t} = useTranslation('supervision');
   const format = useFormat();
   const {addedM, addedLateMin, ownVisits, isOutOfTouch} = detour;
+  const mayNotHear = isOutOfTouch || invited;
 
   return (
     <Pressable
@@ -51,17 +53,24 @@ export function CandidateRow({
             ? t('reassign.ownVisits', {count: ownVisits})
             : t(addedM === undefined ? 'reassign.noPlace' : 'reassign.free')}
         </AppText>
-        {addedLateMin > 0 && (
-          <Pill
-            tone="warning"
-            icon="clock-o"
-            label={t('reassign.late', {
-              duration: format.duration(addedLateMin),
-            })}
-          />
-        )}
-        {isOutOfTouch && (
-          <Pill icon="chain-broken" label={t('reassign.outOfTouch')} />
+        {(addedLateMin > 0 || mayNotHear) && (
+          <Row wrap gap="xs" style={styles.warnings}>
+            {addedLateMin > 0 && (
+              <Pill
+                tone="warning"
+                icon="clock-o"
+                label={t('reassign.late', {
+                  duration: format.duration(addedLateMin),
+                })}
+              />
+            )}
+            {mayNotHear && (
+              <Pill
+                icon="chain-broken"
+                label={t(invited ? 'member.invited' : 'reassign.outOfTouch')}
+              />
+            )}
+          </Row>
         )}
       </Stack>
     </Pressable>
@@ -82,4 +91,5 @@ const styles = StyleSheet.create({
   chosen: {borderColor: colors.primary},
   pressed: {backgroundColor: colors.pressed},
   figure: {flexShrink: 0},
+  warnings: {marginTop: spacing.xs},
 });

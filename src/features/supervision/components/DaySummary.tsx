@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {addDays} from '@vereda/domain/time/calendar';
-import {AppText, IconButton, Row, Stack, StatTile} from '@shared/components';
+import {PeriodStepper} from '@features/visits';
+import {Row, Stack, StatTile} from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {AgentDay} from '../hooks/useAgentDay';
 import {useShiftText} from '../hooks/useShiftText';
 import {BatteryPill, FreshnessPill} from './MemberPills';
 
 export function DaySummary({
+  agent,
   member,
   progress,
   trail,
@@ -17,37 +19,20 @@ export function DaySummary({
 }: AgentDay & {onChangeDay: (day: string) => void}) {
   const {t} = useTranslation('supervision');
   const format = useFormat();
-  const shift = useShiftText(progress.latestShift, now);
+  const shift = useShiftText(agent, progress.latestShift, now);
 
   return (
-    <Stack gap="sm">
-      <Row gap="none">
-        <IconButton
-          icon="chevron-left"
-          tone="info"
-          label={t('day.before')}
-          onPress={() => onChangeDay(addDays(day, -1))}
-        />
-        <Stack aria-live="polite" gap="none" fill>
-          <AppText variant="title" align="center">
-            {format.dayLabel(day, now)}
-          </AppText>
-          {day <= today && (
-            <AppText variant="meta" tone="secondary" align="center">
-              {shift}
-            </AppText>
-          )}
-        </Stack>
-        <IconButton
-          icon="chevron-right"
-          tone="info"
-          label={t('day.after')}
-          onPress={() => onChangeDay(addDays(day, 1))}
-        />
-      </Row>
+    <Stack>
+      <PeriodStepper
+        title={format.dayLabel(day, now)}
+        meta={day <= today ? shift : undefined}
+        earlierLabel={t('day.before')}
+        laterLabel={t('day.after')}
+        onStep={by => onChangeDay(addDays(day, by))}
+      />
       {member?.position && (
         <Row wrap gap="xs" justify="center">
-          <FreshnessPill position={member.position} now={now} />
+          <FreshnessPill member={member} now={now} />
           {member.latestShift && member.battery !== undefined && (
             <BatteryPill battery={member.battery} />
           )}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Insight} from '@vereda/domain/supervision/insights/insight';
-import {NoteSheet, type NoteSubject} from '@features/notes';
+import type {NoteSubject} from '@features/notes';
 import {Button} from '@shared/components';
 import {keyOf} from '../services/insights';
 import {InsightCard} from './InsightCard';
@@ -13,24 +13,18 @@ interface InsightListProps {
   now: number;
   /** On an agent's own screen, the day that it shows. */
   dayShown?: string;
+  onResolve: (subject: NoteSubject) => void;
 }
 
 export function InsightList({insights, ...card}: InsightListProps) {
   const {t} = useTranslation('supervision');
   const [showsAll, setShowsAll] = useState(false);
-  // Held here, so that a note being typed outlives its card.
-  const [resolving, setResolving] = useState<NoteSubject>();
   const shown = showsAll ? insights : insights.slice(0, SHOWN_AT_FIRST);
 
   return (
     <>
       {shown.map(insight => (
-        <InsightCard
-          key={keyOf(insight)}
-          {...card}
-          insight={insight}
-          onResolve={setResolving}
-        />
+        <InsightCard key={keyOf(insight)} {...card} insight={insight} />
       ))}
       {shown.length < insights.length && (
         <Button
@@ -38,13 +32,6 @@ export function InsightList({insights, ...card}: InsightListProps) {
           icon="angle-down"
           label={t('actions.showMore', {count: insights.length - shown.length})}
           onPress={() => setShowsAll(true)}
-        />
-      )}
-      {resolving && (
-        <NoteSheet
-          subject={resolving}
-          title={t('steps.whatDidYouFind')}
-          onClose={() => setResolving(undefined)}
         />
       )}
     </>

@@ -1,12 +1,17 @@
+import {StyleSheet} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {useTranslation} from 'react-i18next';
 import {AppText, Row} from '@shared/components';
+import {colors, radius, shadows, spacing} from '@shared/constants/theme';
 import {LINE_LOOKS} from '../services/looks';
 
 export function MapKey({lines}: {lines: {kind: keyof typeof LINE_LOOKS}[]}) {
   const {t} = useTranslation('supervision');
+  if (lines.length === 0) {
+    return null;
+  }
   return (
-    <Row aria-hidden wrap gap="md" justify="center">
+    <Row aria-hidden style={styles.key}>
       {[...new Set(lines.map(({kind}) => kind))].map(kind => (
         <Row key={kind} gap="xs">
           <Svg width={18} height={4}>
@@ -19,7 +24,7 @@ export function MapKey({lines}: {lines: {kind: keyof typeof LINE_LOOKS}[]}) {
               strokeDasharray={LINE_LOOKS[kind].dashed ? '4 3' : undefined}
             />
           </Svg>
-          <AppText variant="caption" tone="secondary">
+          <AppText variant="caption" tone="secondary" allowFontScaling={false}>
             {t(`day.${kind}`)}
           </AppText>
         </Row>
@@ -27,3 +32,17 @@ export function MapKey({lines}: {lines: {kind: keyof typeof LINE_LOOKS}[]}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  key: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.group,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+    pointerEvents: 'none',
+  },
+});

@@ -5,7 +5,7 @@ import type {MapProps} from '@core/device/views';
 import {useDevice} from '@core/hooks';
 import {PinMap} from '@features/visits';
 import {IconButton, MapSheet, Page} from '@shared/components';
-import {colors, radius, shadows, sizes, spacing} from '@shared/constants/theme';
+import {sizes, spacing} from '@shared/constants/theme';
 
 interface MapPageProps extends ComponentProps<typeof Page> {
   map: MapProps;
@@ -49,7 +49,7 @@ export function MapPage({map, mapKey, children, ...page}: MapPageProps) {
                 onPress={() => setFramings(framings + 1)}
               />
             </View>
-            {mapKey ? <View style={styles.key}>{mapKey}</View> : null}
+            {mapKey}
           </>
         )}>
         {children}
@@ -60,16 +60,4 @@ export function MapPage({map, mapKey, children, ...page}: MapPageProps) {
 
 const styles = StyleSheet.create({
   reframe: {position: 'absolute', top: spacing.md, left: spacing.md},
-  key: {
-    position: 'absolute',
-    top: spacing.md,
-    right: spacing.md,
-    maxWidth: '75%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.group,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
-    pointerEvents: 'none',
-  },
 });

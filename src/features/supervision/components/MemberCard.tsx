@@ -1,7 +1,7 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {AppText, ListCard, Pill, ProgressBar, Stack} from '@shared/components';
+import {ListCard, Pill, ProgressBar} from '@shared/components';
 import {spacing} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 import type {Member} from '../hooks/useRoster';
@@ -22,28 +22,31 @@ export function MemberCard({member, now}: {member: Member; now: number}) {
     visitsDone,
     visitsDue,
   } = member;
-  const shift = useShiftText(latestShift, now);
+  const shift = useShiftText(agent, latestShift, now);
   const visits =
     visitsDue > 0
       ? t('member.visits', {done: visitsDone, count: visitsDue})
       : t('member.noVisits');
   const needsAttention = member.insights.length > 0;
   const count = member.applications.length;
+  const lines = [
+    shift,
+    count > 0 ? `${visits} · ${t('member.applications', {count})}` : visits,
+  ];
+  if (lastSyncAt && position?.freshness !== 'live') {
+    lines.push(t('member.synced', {ago: format.relative(lastSyncAt, now)}));
+  }
 
   return (
     <ListCard
       avatar={agent.name}
       tone={FRESHNESS_LOOKS[position?.freshness ?? 'offline'].tone}
       title={agent.name}
-      meta={
-        lastSyncAt
-          ? `${shift}\n${t('member.synced', {ago: format.relative(lastSyncAt, now)})}`
-          : shift
-      }
+      meta={lines.join('\n')}
       pill={
         (position || needsAttention) && (
           <>
-            {position && <FreshnessPill position={position} now={now} />}
+            <FreshnessPill member={member} now={now} />
             {latestShift && battery <= LOW_BATTERY && (
               <BatteryPill battery={battery} />
             )}
@@ -58,20 +61,15 @@ export function MemberCard({member, now}: {member: Member; now: number}) {
         )
       }
       onPress={() => navigation.navigate('AgentDay', {agentId: agent.id})}>
-      <Stack gap="xs" style={styles.progress}>
-        {visitsDue > 0 && (
+      {visitsDue > 0 && (
+        <View aria-hidden style={styles.progress}>
           <ProgressBar
             tone="success"
             label={visits}
             value={visitsDone / visitsDue}
           />
-        )}
-        <AppText variant="meta" tone="secondary">
-          {count > 0
-            ? `${visits} · ${t('member.applications', {count})}`
-            : visits}
-        </AppText>
-      </Stack>
+        </View>
+      )}
     </ListCard>
   );
 }

@@ -13,24 +13,23 @@ const BATTERY_ICONS = [
   'battery-4',
 ] as const;
 
-interface FreshnessPillProps {
-  position: NonNullable<Member['position']>;
-  now: number;
-}
-
-export function FreshnessPill({
-  position: {freshness, at},
-  now,
-}: FreshnessPillProps) {
+export function FreshnessPill({member, now}: {member: Member; now: number}) {
   const {t} = useTranslation('supervision');
   const format = useFormat();
+  if (!member.position) {
+    return null;
+  }
+  const {freshness, at} = member.position;
   const word = t(`freshness.${freshness}`);
+  const ago = format.relative(at, now);
+  // Off shift a phone sends no position, however good its signal.
+  const aged = member.isOnShift
+    ? `${word} · ${ago}`
+    : t('member.lastPosition', {ago});
   return (
     <Pill
       {...FRESHNESS_LOOKS[freshness]}
-      label={
-        freshness === 'live' ? word : `${word} · ${format.relative(at, now)}`
-      }
+      label={freshness === 'live' ? word : aged}
     />
   );
 }

@@ -1,9 +1,12 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '@core/hooks';
+import type {NoteSubject} from '@features/notes';
 import {Card, GroupLabel, ListCard, LoadingState} from '@shared/components';
 import type {Insights} from '../hooks/useInsights';
 import {InsightList} from './InsightList';
 import {OutOfDate} from './OutOfDate';
+import {ResolveSheet} from './ResolveSheet';
 
 export function NeedsAttention({
   insights,
@@ -11,6 +14,7 @@ export function NeedsAttention({
   now,
 }: Insights & {now: number}) {
   const {t} = useTranslation('supervision');
+  const [resolving, setResolving] = useState<NoteSubject>();
   const isCurrent = useIsOnline() && query.data && !query.error;
   const title = t('team.attention');
 
@@ -33,7 +37,11 @@ export function NeedsAttention({
           meta={t('team.allWellHint')}
         />
       )}
-      <InsightList insights={insights} now={now} />
+      <InsightList insights={insights} now={now} onResolve={setResolving} />
+      <ResolveSheet
+        subject={resolving}
+        onClose={() => setResolving(undefined)}
+      />
     </>
   );
 }

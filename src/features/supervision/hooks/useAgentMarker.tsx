@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Pin} from '@features/visits';
+import {sizes} from '@shared/constants/theme';
 import {AgentPin} from '../components/AgentPin';
 import type {Member} from './useRoster';
 
@@ -26,6 +27,15 @@ export function useAgentMarker() {
     }
     const {lat, lng} = member.position;
     const view = <AgentPin member={member} />;
-    return [{id: member.agent.id, lat, lng, view, ...textOf(member)}];
+    return [
+      {
+        id: member.agent.id,
+        lat,
+        lng,
+        view,
+        widthPx: sizes.touch,
+        ...textOf(member),
+      },
+    ];
   };
 }

@@ -39,7 +39,10 @@ export function useReassignment(appointmentIds: string[]) {
     return {
       visits: left,
       chosen: moved,
-      ranking: rankByDetour(moved, candidates, {...institution, nowMs}),
+      // Someone who is only invited has no phone to get the visit yet.
+      ranking: rankByDetour(moved, candidates, {...institution, nowMs}).sort(
+        (a, b) => Number(!b.agent.invited) - Number(!a.agent.invited),
+      ),
     };
   }, [teamVisits, leftIds, chosenIds, agents, live, institution, nowMs]);
   const agent = ranking.find(ranked => ranked.agent.id === agentId)?.agent;
@@ -72,3 +75,5 @@ export function useReassignment(appointmentIds: string[]) {
     nowMs,
   };
 }
+
+export type Reassigning = ReturnType<typeof useReassignment>;

@@ -11,7 +11,8 @@ import {
   type Position,
 } from '@vereda/domain/supervision/wire';
 import {SECOND_MS} from '@vereda/domain/time/units';
-import {useNow, useServerQuery} from '@core/hooks';
+import {isRunning} from '@vereda/domain/tracking/shifts';
+import {useInstitution, useNow, useServerQuery} from '@core/hooks';
 import {useToday} from '@features/visits';
 import {insightsAbout} from '../services/insights';
 import type {Progress} from '../services/progress';
@@ -25,6 +26,7 @@ export interface Member
   extends Progress, Pick<LiveAgent, 'battery' | 'lastSyncAt'> {
   agent: User;
   insights: Insight[];
+  isOnShift: boolean;
   position?: Position & {freshness: Freshness};
 }
 
@@ -35,6 +37,7 @@ export const useLiveAgents = () =>
 export function useRoster() {
   const now = useNow(AGEING_STEP_MS);
   const today = useToday();
+  const institution = useInstitution();
   const live = useLiveAgents();
   const attention = useInsights();
   const progressOf = useProgressOn(today);
@@ -42,10 +45,13 @@ export function useRoster() {
   const members = useAgents().active.map((agent): Member => {
     const latest = live.data?.agents.find(({agentId}) => agentId === agent.id);
     const position = positionOf(latest);
+    const progress = progressOf(agent.id);
+    const shift = progress.latestShift;
     return {
       agent,
       insights: insightsAbout(agent.id, attention.insights),
-      ...progressOf(agent.id),
+      ...progress,
+      isOnShift: shift !== undefined && isRunning(shift, institution, now),
       battery: latest?.battery,
       lastSyncAt: latest?.lastSyncAt,
       position: position && {

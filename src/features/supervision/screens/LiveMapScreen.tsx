@@ -5,15 +5,10 @@ import {
   type Freshness,
 } from '@vereda/domain/supervision/freshness';
 import {SyncBadge, SyncNotices} from '@features/sync';
-import {
-  AppText,
-  Chip,
-  ChipRow,
-  GroupLabel,
-  LoadingState,
-} from '@shared/components';
+import {Chip, ChipRow, GroupLabel, LoadingState} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {AttentionLink} from '../components/AttentionLink';
+import {GroupHint} from '../components/GroupHint';
 import {MapPage} from '../components/MapPage';
 import {MemberCard} from '../components/MemberCard';
 import {NoAgents} from '../components/NoAgents';
@@ -82,14 +77,12 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
       {live.data && unplaced.length > 0 && (
         <>
           <GroupLabel title={t('map.noPosition')} />
-          <AppText variant="meta" tone="secondary">
-            {t('map.noPositionHint')}
-          </AppText>
+          <GroupHint>{t('map.noPositionHint')}</GroupHint>
         </>
       )}
       {live.isLoading ? <LoadingState /> : unplaced.map(renderCard)}
       {only && placed.length === 0 && (
-        <AppText tone="secondary">{t(`map.nobody.${only}`)}</AppText>
+        <GroupHint>{t(`map.nobody.${only}`)}</GroupHint>
       )}
       {members.length === 0 && <NoAgents />}
     </MapPage>

@@ -89,7 +89,11 @@ export function QueueScreen({navigation}: ScreenProps<'Queue'>) {
       {isScheduling && (
         <OptionsSheet
           title={t('queue.scheduleFor')}
-          options={agents.map(({id, name}) => ({value: id, label: name}))}
+          options={agents.map(({id, name, invited}) => ({
+            value: id,
+            label: name,
+            description: invited ? t('member.invited') : undefined,
+          }))}
           isSelected={() => false}
           onPick={scheduleFor}
           onClose={() => setIsScheduling(false)}

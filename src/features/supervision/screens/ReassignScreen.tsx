@@ -1,18 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {useIsOnline, useRecord} from '@core/hooks';
 import {
-  AppText,
   Banner,
   Button,
   Card,
+  Columns,
   EmptyState,
   GroupLabel,
   Page,
-  Stack,
   useToast,
 } from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
-import {CandidateRow} from '../components/CandidateRow';
+import {Candidates} from '../components/Candidates';
 import {VisitChoice} from '../components/VisitChoice';
 import {useReassignment} from '../hooks/useReassignment';
 
@@ -20,8 +19,8 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
   const {t} = useTranslation('supervision');
   const toast = useToast();
   const isOnline = useIsOnline();
-  const {visits, chosen, toggle, ranking, agent, chooseAgent, reassign, nowMs} =
-    useReassignment(route.params.appointmentIds);
+  const reassigning = useReassignment(route.params.appointmentIds);
+  const {visits, chosen, toggle, ranking, agent, reassign, nowMs} = reassigning;
   const from = useRecord('user', visits[0]?.agentId);
   const page = {
     title: t('steps.reassign'),
@@ -58,6 +57,7 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
   return (
     <Page
       {...page}
+      wide
       footer={
         <Button
           disabled={!agent || chosen.length === 0}
@@ -76,44 +76,27 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
           message={t('reassign.offline')}
         />
       )}
-      <Card gap="xxs">
-        {visits.map(visit => (
-          <VisitChoice
-            key={visit.id}
-            visit={visit}
-            now={nowMs}
-            isChosen={chosen.includes(visit)}
-            onToggle={
-              visits.length > 1 || chosen.length === 0
-                ? () => toggle(visit.id)
-                : undefined
-            }
-          />
-        ))}
-      </Card>
-      {chosen.length === 0 ? (
-        <AppText tone="secondary" align="center">
-          {t('reassign.chooseVisits')}
-        </AppText>
-      ) : (
+      <Columns>
         <>
-          <GroupLabel title={t('reassign.ranking')} />
-          <Stack role="radiogroup" aria-label={t('reassign.ranking')} gap="sm">
-            {ranking.map(({agent: {id, name}, ...detour}) => (
-              <CandidateRow
-                key={id}
-                name={name}
-                detour={detour}
-                isChosen={id === agent?.id}
-                onChoose={() => chooseAgent(id)}
+          <GroupLabel title={t('reassign.visits', {count: visits.length})} />
+          <Card gap="xxs">
+            {visits.map(visit => (
+              <VisitChoice
+                key={visit.id}
+                visit={visit}
+                now={nowMs}
+                isChosen={chosen.includes(visit)}
+                onToggle={
+                  visits.length > 1 || chosen.length === 0
+                    ? () => toggle(visit.id)
+                    : undefined
+                }
               />
             ))}
-          </Stack>
-          <AppText variant="meta" tone="secondary">
-            {t('reassign.method')}
-          </AppText>
+          </Card>
         </>
-      )}
+        <Candidates {...reassigning} />
+      </Columns>
     </Page>
   );
 }

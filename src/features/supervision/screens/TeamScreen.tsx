@@ -17,14 +17,12 @@ export function TeamScreen() {
       wide
       title={t('tabs.team')}
       subtitle={teams.map(({name}) => name).join(', ')}>
+      {members.length > 1 && <TeamAtAGlance members={members} />}
       {members.length + attention.insights.length === 0 ? (
         <NoAgents />
       ) : (
         <Columns>
-          <>
-            {members.length > 1 && <TeamAtAGlance members={members} />}
-            <NeedsAttention {...attention} now={now} />
-          </>
+          <NeedsAttention {...attention} now={now} />
           <>
             <GroupLabel title={`${t('team.agents')} · ${members.length}`} />
             {members.map(member => (

@@ -8,8 +8,9 @@ import {colors, radius, sizes, spacing} from '@shared/constants/theme';
 import {pileUp} from '../services/piles';
 
 export interface Pin extends MapMarker {
-  /** Its row in a list, where its label alone would be too long. */
+  /** Its row in the list of a pile. With none, it is a dot that joins no pile. */
   row?: {title: string; meta: string};
+  widthPx?: number;
 }
 
 interface PinMapProps extends MapProps {
@@ -56,7 +57,7 @@ export function PinMap({markers, ...map}: PinMapProps) {
   if (!views.Map) {
     return null;
   }
-  const pins = markers.filter(({onPress, row}) => onPress ?? row);
+  const pins = markers.filter(({row}) => row);
   const dots = markers.filter(marker => !pins.includes(marker));
   return (
     <>

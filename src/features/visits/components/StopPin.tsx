@@ -5,7 +5,7 @@ import {colors, radius, tones} from '@shared/constants/theme';
 
 const PLACE = {tone: 'info', icon: 'home'} as const;
 
-interface StopPinProps {
+export interface StopPinProps {
   /** Its place in the route. Without one, it shows an icon. */
   number?: number;
   /** Gives it the colour and icon of this status. */

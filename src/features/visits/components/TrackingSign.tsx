@@ -6,6 +6,9 @@ import {spacing} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 import {useShift} from '../hooks/useShift';
 
+// It lies over the map, which larger words would crowd out.
+const LARGEST_TEXT = 1.15;
+
 /** Says, for as long as a shift runs, whether the location is shared, and ends the day. */
 export function TrackingSign() {
   const {t} = useTranslation('route');
@@ -26,8 +29,13 @@ export function TrackingSign() {
         size={32}
       />
       <Stack role="status" aria-live="polite" gap="none" fill>
-        <AppText variant="label">{t(`shift.${state}`)}</AppText>
-        <AppText variant="meta" tone="secondary">
+        <AppText variant="label" maxFontSizeMultiplier={LARGEST_TEXT}>
+          {t(`shift.${state}`)}
+        </AppText>
+        <AppText
+          variant="meta"
+          tone="secondary"
+          maxFontSizeMultiplier={LARGEST_TEXT}>
           {t('shift.until', {time: format.time(endsAt)})}
         </AppText>
       </Stack>

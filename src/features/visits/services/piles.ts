@@ -1,17 +1,20 @@
 import type {Point} from '@vereda/domain/records/values';
 
-const NEAREST_APART_PX = 32;
+const USUAL_WIDTH_PX = 32;
 
 /** Gathers the pins that would hide each other. A pile starts with its top pin, the latest given. */
-export function pileUp<Pin extends Point>(
+export function pileUp<Pin extends Point & {widthPx?: number}>(
   pins: readonly Pin[],
   degreesPerPixel: number,
 ) {
-  const reach = NEAREST_APART_PX * degreesPerPixel;
-  // A map stretches latitude more the further it is from the equator.
-  const covers = (top: Pin, {lat, lng}: Pin) =>
-    Math.abs(top.lng - lng) < reach &&
-    Math.abs(top.lat - lat) < reach * Math.cos((lat * Math.PI) / 180);
+  function covers(top: Pin, {lat, lng}: Pin) {
+    const reach = (top.widthPx ?? USUAL_WIDTH_PX) * degreesPerPixel;
+    // A map stretches latitude more the further it is from the equator.
+    return (
+      Math.abs(top.lng - lng) < reach &&
+      Math.abs(top.lat - lat) < reach * Math.cos((lat * Math.PI) / 180)
+    );
+  }
 
   const piles: [Pin, ...Pin[]][] = [];
   for (const pin of [...pins].reverse()) {

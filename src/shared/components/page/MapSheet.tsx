@@ -46,11 +46,18 @@ interface MapSheetProps {
   children: ReactNode;
 }
 
-/** A map under a sheet that never closes; on a tablet, beside a panel. */
+/**
+ * A map under a sheet that never closes; on a tablet, beside a panel. Turning the
+ * device mounts the children anew, so their state belongs to the screen.
+ */
 export function MapSheet({renderMap, peek = 220, children}: MapSheetProps) {
   const isTablet = useIsTablet();
   const [expanded, setExpanded] = useState(false);
-  const snapPoints = useMemo(() => [peek, '85%'], [peek]);
+  const snapPoints = useMemo(() => [peek, '100%'], [peek]);
+  // The sheet comes back at rest.
+  if (isTablet && expanded) {
+    setExpanded(false);
+  }
 
   return (
     <View style={styles.split}>

@@ -19,9 +19,9 @@ export const route = {
   disclosure: {
     title: 'Your location during your shift',
     message_one:
-      'Vereda sends your location and battery level to your supervisors every 2 minutes or 100 m, even when the app is out of view or locked.\n\nIt stops when you tap “End day”, or at {{cutoff}}. The trail is kept for {{count}} day.',
+      'Vereda sends your location and battery level to your supervisors every 2 minutes or 100\u00a0m, even when the app is out of view or locked.\n\nIt stops when you tap “End day”, or at {{cutoff}}. The trail is kept for {{count}} day.',
     message_other:
-      'Vereda sends your location and battery level to your supervisors every 2 minutes or 100 m, even when the app is out of view or locked.\n\nIt stops when you tap “End day”, or at {{cutoff}}. The trail is kept for {{count}} days.',
+      'Vereda sends your location and battery level to your supervisors every 2 minutes or 100\u00a0m, even when the app is out of view or locked.\n\nIt stops when you tap “End day”, or at {{cutoff}}. The trail is kept for {{count}} days.',
     agree: 'Agree and start',
     decline: 'Not now',
   },
@@ -35,7 +35,7 @@ export const route = {
     sharing: 'Sharing your location',
     silent: 'Waiting for GPS',
     notSharing: 'Location not shared',
-    until: 'Until {{time}}',
+    until: 'On shift until {{time}}',
     endTitle: 'End your day?',
     endMessage: 'Your location will no longer be shared.',
     stillOpen_one: '{{count}} visit is still open.',

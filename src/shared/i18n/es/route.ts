@@ -23,9 +23,9 @@ export const route: Translation<typeof english> = {
   disclosure: {
     title: 'Tu ubicación durante la jornada',
     message_one:
-      'Vereda envía tu ubicación y el nivel de batería a tus supervisores cada 2 minutos o 100 m, aunque la app esté en segundo plano o bloqueada.\n\nSe detiene cuando tocas “Terminar día”, o a las {{cutoff}}. El recorrido se guarda {{count}} día.',
+      'Vereda envía tu ubicación y el nivel de batería a tus supervisores cada 2 minutos o 100\u00a0m, aunque la app esté en segundo plano o bloqueada.\n\nSe detiene cuando tocas “Terminar día”, o a las {{cutoff}}. El recorrido se guarda {{count}} día.',
     message_other:
-      'Vereda envía tu ubicación y el nivel de batería a tus supervisores cada 2 minutos o 100 m, aunque la app esté en segundo plano o bloqueada.\n\nSe detiene cuando tocas “Terminar día”, o a las {{cutoff}}. El recorrido se guarda {{count}} días.',
+      'Vereda envía tu ubicación y el nivel de batería a tus supervisores cada 2 minutos o 100\u00a0m, aunque la app esté en segundo plano o bloqueada.\n\nSe detiene cuando tocas “Terminar día”, o a las {{cutoff}}. El recorrido se guarda {{count}} días.',
     agree: 'Aceptar e iniciar',
     decline: 'Ahora no',
   },
@@ -39,7 +39,7 @@ export const route: Translation<typeof english> = {
     sharing: 'Ubicación activa',
     silent: 'Buscando GPS',
     notSharing: 'Sin ubicación',
-    until: 'Hasta las {{time}}',
+    until: 'Jornada hasta las {{time}}',
     endTitle: '¿Terminar tu jornada?',
     endMessage: 'Tu ubicación dejará de compartirse.',
     stillOpen_one: 'Queda {{count}} visita abierta.',

@@ -24,10 +24,12 @@ export const supervision: Translation<typeof english> = {
     },
   },
   member: {
+    invited: 'Aún no ha iniciado sesión',
     noShift: 'Ruta sin iniciar',
     onShift: 'En jornada desde las {{from}}',
     shiftEnded: 'Trabajó de {{from}} a {{to}}',
     synced: 'Sincronizó {{ago}}',
+    lastPosition: 'Última ubicación {{ago}}',
     battery: 'Batería {{percent}}%',
     noVisits: 'Sin visitas hoy',
     visits_one: '{{done}} de {{count}} visita',
@@ -46,7 +48,7 @@ export const supervision: Translation<typeof english> = {
     reassignDay: 'Reasignar el día',
     trail: 'Recorrido',
     gap: 'Sin datos',
-    planned: 'Por recorrer',
+    planned: 'Pendiente',
     gaps: 'Tramos sin datos',
     gapsHint:
       'En estos tramos el teléfono estuvo apagado, sin GPS o dio ubicaciones poco confiables.',
@@ -84,9 +86,11 @@ export const supervision: Translation<typeof english> = {
   reassign: {
     from: 'De {{name}}',
     visitOf: 'Reasignar la visita de {{name}}',
+    visits_one: 'Visita por reasignar',
+    visits_other: 'Visitas por reasignar',
     ranking: 'Primero la mejor opción',
     method:
-      'La cifra es la distancia en línea recta que se suma al día del asesor. Quienes llegarían tarde aparecen más abajo.',
+      'Según el retraso y la distancia en línea recta que se suman a su día.',
     ownVisits_one: 'Tiene {{count}} visita pendiente',
     ownVisits_other: 'Tiene {{count}} visitas pendientes',
     free: 'No tiene visitas pendientes',
@@ -94,7 +98,7 @@ export const supervision: Translation<typeof english> = {
     late: 'Suma {{duration}} de retraso',
     outOfTouch: 'Lleva rato sin sincronizar',
     chooseAgent: 'Elige un asesor',
-    chooseVisits: 'Marca las visitas que quieres reasignar.',
+    chooseVisits: 'Marca las visitas que quieres reasignar',
     to: 'Reasignar a {{name}}',
     done_one: 'Visita reasignada a {{name}}',
     done_other: '{{count}} visitas reasignadas a {{name}}',

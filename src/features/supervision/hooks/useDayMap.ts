@@ -1,7 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Point} from '@vereda/domain/records/values';
-import {StopPin, useApplicantName} from '@features/visits';
+import {useVisitPin} from '@features/visits';
 import {LINE_LOOKS} from '../services/looks';
 import type {AgentDay} from './useAgentDay';
 import {useAgentMarker} from './useAgentMarker';
@@ -18,25 +17,14 @@ const linesOf = (kind: keyof typeof LINE_LOOKS, paths: Point[][]) =>
 
 export function useDayMap({agent, member, plan, trail, day}: AgentDay) {
   const {t} = useTranslation('supervision');
-  const navigation = useNavigation();
-  const nameOf = useApplicantName();
+  const pinOf = useVisitPin();
   const markerOf = useAgentMarker();
   const {segments = [], gaps = []} = trail.data ?? {};
 
   const here = member?.latestShift ? markerOf(member) : [];
   const stops = plan.stops
     .filter(({visit}) => visit.status !== 'cancelled')
-    .map(({visit, number}) => ({
-      id: visit.id,
-      lat: visit.lat,
-      lng: visit.lng,
-      label: [number, nameOf(visit), t(`appointmentStatus.${visit.status}`)]
-        .filter(Boolean)
-        .join(', '),
-      row: {title: nameOf(visit), meta: t(`appointmentStatus.${visit.status}`)},
-      view: <StopPin number={number} status={visit.status} />,
-      onPress: () => navigation.navigate('AppointmentDetail', {id: visit.id}),
-    }));
+    .map(({visit, number}) => pinOf(visit, {number, status: visit.status}));
   const markers = [...stops, ...here];
 
   return {
