@@ -66,6 +66,10 @@ test('offline, the last figures show with their time, also after a restart', asy
   await expect(requested).toContainText('USD 800.00');
   await phone.press('Month');
   await phone.see('no figures for this period');
+  await phone.press('Ranking: Amount requested');
+  await phone.see('no figures for this period');
+  await phone.seeNo(/Loading|No ranking/);
+  await phone.press('Back');
 
   await phone.goOnline();
   await expect(requested).toContainText('USD 950.00');

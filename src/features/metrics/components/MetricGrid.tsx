@@ -48,7 +48,7 @@ export function MetricGrid({report, renderActions, children}: MetricGridProps) {
                 <MetricFiguresView figures={figures} report={report} />
               ) : (
                 <AppText variant="meta" tone="muted">
-                  {t('awaitingFigures')}
+                  {t(report ? 'awaitingFigures' : 'notLoaded')}
                 </AppText>
               )}
             </MetricCard>

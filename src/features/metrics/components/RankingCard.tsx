@@ -60,7 +60,7 @@ export function RankingCard({
         {isLoading && <LoadingState />}
         {!isLoading && places.length === 0 && (
           <AppText variant="meta" tone="muted">
-            {t(data ? 'ranking.empty' : 'awaitingFigures')}
+            {t(data ? 'ranking.empty' : 'notLoaded')}
           </AppText>
         )}
         {data &&

@@ -49,8 +49,8 @@ export function RankingRow({
       </AppText>
       <Avatar name={name} size={36} tone={by === 'agent' ? 'info' : 'accent'} />
       <Stack fill gap="xs">
-        <Row wrap gap="none" justify="space-between" style={styles.words}>
-          <AppText variant="strong" numberOfLines={2}>
+        <Row wrap gap="none" align="flex-end" style={styles.words}>
+          <AppText variant="strong" style={styles.name}>
             {name}
           </AppText>
           <AppText variant="label" tabular>
@@ -83,4 +83,6 @@ const styles = StyleSheet.create({
   pressed: {backgroundColor: colors.pressed},
   rank: {minWidth: spacing.lg, flexShrink: 0},
   words: {columnGap: spacing.sm},
+  // A long name wraps beside its figure, unless that leaves it too little room.
+  name: {flexGrow: 1, flexBasis: '50%'},
 });

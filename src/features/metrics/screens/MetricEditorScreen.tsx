@@ -1,22 +1,15 @@
-import {useState} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useRecord} from '@core/hooks';
-import {
-  Button,
-  FormProblem,
-  IconButton,
-  Page,
-  Row,
-  Stack,
-} from '@shared/components';
+import {Button, FormProblem, IconButton, Page, Row} from '@shared/components';
 import {sizes, spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import type {ScreenProps} from '@shared/types/navigation';
 import {FormulaFields} from '../components/editor/FormulaFields';
 import {MetricPreview} from '../components/editor/MetricPreview';
 import {TargetFields} from '../components/editor/TargetFields';
-import {useMetricEditor, type MetricEditor} from '../hooks/useMetricEditor';
+import {useMetricEditor} from '../hooks/useMetricEditor';
 
 export function MetricEditorScreen({route}: ScreenProps<'MetricEditor'>) {
   const {t} = useTranslation('metrics');
@@ -24,15 +17,11 @@ export function MetricEditorScreen({route}: ScreenProps<'MetricEditor'>) {
   // What was opened stays, even if a colleague changes or deletes it meanwhile.
   const [stored] = useState(useRecord('metricDefinition', route.params?.id));
   const editor = useMetricEditor(stored);
-  const panes = [
-    <Fields key="fields" editor={editor} />,
-    <MetricPreview key="preview" editor={editor} />,
-  ];
+  const preview = <MetricPreview editor={editor} />;
 
   return (
     <Page
-      wide
-      scroll={!isTablet}
+      scroll={false}
       title={t(stored ? 'editor.edit' : 'editor.new')}
       right={
         stored && (
@@ -45,37 +34,32 @@ export function MetricEditorScreen({route}: ScreenProps<'MetricEditor'>) {
         )
       }
       footer={
-        <Stack gap="sm" align={isTablet ? 'flex-end' : 'stretch'}>
+        <>
           <FormProblem mistakes={editor.mistakes} />
           <Button label={t('editor.save')} onPress={editor.save} />
-        </Stack>
+        </>
       }>
-      {isTablet ? (
-        <Row fill gap="none" align="stretch" style={styles.panes}>
-          {panes.map(pane => (
-            <ScrollView
-              key={pane.key}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              style={styles.pane}
-              contentContainerStyle={styles.paneContent}>
-              {pane}
-            </ScrollView>
-          ))}
-        </Row>
-      ) : (
-        panes
-      )}
+      <Row fill gap="none" align="stretch" style={styles.panes}>
+        <Pane>
+          <FormulaFields editor={editor} />
+          <TargetFields editor={editor} />
+          {!isTablet && preview}
+        </Pane>
+        {isTablet && <Pane>{preview}</Pane>}
+      </Row>
     </Page>
   );
 }
 
-function Fields({editor}: {editor: MetricEditor}) {
+function Pane({children}: PropsWithChildren) {
   return (
-    <>
-      <FormulaFields editor={editor} />
-      <TargetFields editor={editor} />
-    </>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={styles.pane}
+      contentContainerStyle={styles.paneContent}>
+      {children}
+    </ScrollView>
   );
 }
 

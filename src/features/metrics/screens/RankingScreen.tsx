@@ -6,6 +6,7 @@ import {useRecord} from '@core/hooks';
 import {
   Card,
   EmptyState,
+  GonePage,
   ListPage,
   LoadingState,
   SegmentedControl,
@@ -31,35 +32,39 @@ export function RankingScreen({
   const [when, setWhen] = useState<When>({period, day});
   const [by, setBy] = useState<Ranked>('agent');
   const query = useRanking(metricId, {...when, teamId}, by);
-  const places = (definition && query.data?.places) ?? [];
+  const places = query.data?.places ?? [];
+  const name = useMetricName()(definition);
 
   const open = (id: string) =>
     by === 'agent'
       ? navigation.navigate('AgentMetrics', {...when, agentId: id})
       : navigation.push('MetricRanking', {...when, metricId, teamId: id});
 
+  if (!definition) {
+    return (
+      <GonePage header={t('ranking.title')} icon="bar-chart" title={name} />
+    );
+  }
   return (
     <ListPage
-      title={useMetricName()(definition)}
+      title={name}
       subtitle={[t('ranking.title'), team?.name].filter(Boolean).join(' · ')}
-      toolbar={
-        <>
-          <PeriodBar value={when} onChange={setWhen} shown={query.data} />
-          {definition && <Freshness query={query} />}
-        </>
-      }
+      toolbar={<PeriodBar value={when} onChange={setWhen} shown={query.data} />}
       before={
-        hasTeams && (
-          <SegmentedControl
-            label={t('ranking.title')}
-            options={RANKED.map(value => ({
-              value,
-              label: t(`ranking.by.${value}`),
-            }))}
-            value={by}
-            onChange={setBy}
-          />
-        )
+        <>
+          {hasTeams && (
+            <SegmentedControl
+              label={t('ranking.title')}
+              options={RANKED.map(value => ({
+                value,
+                label: t(`ranking.by.${value}`),
+              }))}
+              value={by}
+              onChange={setBy}
+            />
+          )}
+          <Freshness query={query} />
+        </>
       }
       items={places}
       keyOf={place => place.id}
@@ -77,15 +82,16 @@ export function RankingScreen({
         )
       }
       empty={
-        query.isLoading ? (
-          <LoadingState />
-        ) : (
-          <EmptyState
-            icon="list-ol"
-            tone="neutral"
-            title={t('ranking.empty')}
-          />
-        )
+        <>
+          {query.isLoading && <LoadingState />}
+          {query.data && (
+            <EmptyState
+              icon="list-ol"
+              tone="neutral"
+              title={t('ranking.empty')}
+            />
+          )}
+        </>
       }
       onRefresh={query.refetch}
     />

@@ -1,11 +1,10 @@
 import {scaleBand, scaleLinear} from 'd3-scale';
 import type {MetricFigures} from '@vereda/domain/metrics/wire';
 
-export const CHART_HEIGHT = 140;
 export const WEEK = 7;
 
 const TOP = 12;
-const BOTTOM = CHART_HEIGHT - 22;
+const DAY_LABELS_HEIGHT = 22;
 const TICKS = 3;
 const CHARACTER_WIDTH = 7;
 const AXIS_GAP = 10;
@@ -15,6 +14,7 @@ interface ChartInput {
   series: MetricFigures['series'];
   target: number | undefined;
   width: number;
+  height: number;
   isWhole: boolean;
   tickText: (value: number) => string;
 }
@@ -24,14 +24,16 @@ export function layOutChart({
   series,
   target,
   width,
+  height,
   isWhole,
   tickText,
 }: ChartInput) {
   const extent = [0, target ?? 0, ...series.map(({value}) => Number(value))];
   const [low, high] = [Math.min(...extent), Math.max(...extent)];
-  const y = scaleLinear([low, high > low ? high : 1], [BOTTOM, TOP]).nice(
-    TICKS,
-  );
+  const y = scaleLinear(
+    [low, high > low ? high : 1],
+    [height - DAY_LABELS_HEIGHT, TOP],
+  ).nice(TICKS);
   const ticks = y
     .ticks(TICKS)
     .filter(value => !isWhole || Number.isInteger(value))
@@ -52,8 +54,6 @@ export function layOutChart({
   return {
     left,
     width,
-    top: TOP,
-    bottom: BOTTOM,
     zero: y(0),
     step: x.bandwidth(),
     barWidth: Math.min(x.bandwidth() * 0.66, MAX_BAR_WIDTH),

@@ -56,6 +56,7 @@ export const metrics = {
     blank: 'Nothing to chart in these days.',
   },
   awaitingFigures: 'The figures will appear after the next sync.',
+  notLoaded: 'Not loaded',
   stale: {
     failed: 'The figures could not be updated',
     asOf: 'Figures from {{when}}',

@@ -63,6 +63,7 @@ export const metrics: Translation<typeof english> = {
     blank: 'No hay nada que graficar en estos días.',
   },
   awaitingFigures: 'Las cifras aparecerán tras la próxima sincronización.',
+  notLoaded: 'Sin cargar',
   stale: {
     failed: 'No se pudieron actualizar las cifras',
     asOf: 'Cifras del {{when}}',
@@ -165,7 +166,7 @@ export const metrics: Translation<typeof english> = {
     pings: 'Reportes del día',
   },
   checkIn: {clean: 'En el lugar', flagged: 'Con alerta'},
-  directions: {higher: 'Más', lower: 'Menos', neither: 'Ninguno'},
+  directions: {higher: 'Más', lower: 'Menos', neither: 'Da igual'},
   editor: {
     new: 'Nueva métrica',
     edit: 'Editar métrica',

@@ -10,12 +10,7 @@ import {colors, tones} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 import {useMeasure} from '@shared/hooks/useMeasure';
 import {useValueText} from '../../hooks/useValueText';
-import {
-  CHART_HEIGHT,
-  layOutChart,
-  nearestDay,
-  WEEK,
-} from '../../services/chartLayout';
+import {layOutChart, nearestDay, WEEK} from '../../services/chartLayout';
 import {AxisLabels} from './AxisLabels';
 import {Bars, Trend} from './marks';
 
@@ -37,7 +32,7 @@ export function MetricChart({figures, report}: MetricChartProps) {
   const format = useFormat();
   const {definition, series, target} = figures;
   const {unit, symbol, valueText, tickText} = useValueText(definition);
-  const [{width}, onLayout] = useMeasure();
+  const [{width, height}, onLayout] = useMeasure();
   const [tapped, setTapped] = useState<string>();
 
   const isTotal = addsUp(definition.aggregate);
@@ -50,6 +45,7 @@ export function MetricChart({figures, report}: MetricChartProps) {
       ({day}, index) => index < WEEK || day <= report.today,
     ),
     width,
+    height,
     tickText,
     isWhole: definition.aggregate === 'count',
     target:
@@ -106,7 +102,7 @@ export function MetricChart({figures, report}: MetricChartProps) {
         }}>
         {width > 0 && (
           <View style={styles.drawing}>
-            <Svg width={width} height={CHART_HEIGHT}>
+            <Svg width={width} height={height}>
               {layout.ticks.map(({y}) => (
                 <Line key={y} {...across(y)} stroke={colors.border} />
               ))}
@@ -124,8 +120,8 @@ export function MetricChart({figures, report}: MetricChartProps) {
 }
 
 const styles = StyleSheet.create({
-  // Cards side by side line their charts up at the foot.
-  chart: {marginTop: 'auto'},
-  plot: {height: CHART_HEIGHT},
+  // Beside a taller card, the chart takes up the difference.
+  chart: {flexGrow: 1},
+  plot: {flexGrow: 1, minHeight: 140},
   drawing: {position: 'absolute', pointerEvents: 'none'},
 });
