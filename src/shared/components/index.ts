@@ -58,6 +58,7 @@ export {TextField} from './inputs/TextField';
 
 export {MenuSheet} from './overlays/MenuSheet';
 export {Sheet} from './overlays/Sheet';
+export {TextSheet} from './overlays/TextSheet';
 export {useConfirm, useToast} from './overlays/uiContext';
 export {UiProvider} from './overlays/UiProvider';
 export {useLeaveGuard} from './overlays/unsavedChanges';

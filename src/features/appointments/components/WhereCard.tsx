@@ -24,6 +24,7 @@ export function WhereCard({
       <TextField
         label={t('form.address')}
         optional
+        wraps
         placeholder={t('form.addressHint')}
         maxLength={MAX_ADDRESS_LENGTH}
         value={draft.address}

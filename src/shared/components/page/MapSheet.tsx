@@ -14,7 +14,6 @@ import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {colors, spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import {Grabber, SHEET_SURFACE} from '../overlays/sheetParts';
-import {InSheetContext} from '../overlays/uiContext';
 
 const SIDE_PANEL_WIDTH = 360;
 
@@ -77,13 +76,11 @@ export function MapSheet({renderMap, peek = 220, children}: MapSheetProps) {
             snapPoints={snapPoints}
             animateOnMount={false}
             handleComponent={Handle}
-            keyboardBehavior="extend"
             onChange={index => setExpanded(index > 0)}>
             <BottomSheetScrollView
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}>
-              <InSheetContext value>{children}</InSheetContext>
+              {children}
             </BottomSheetScrollView>
           </BottomSheet>
         </ExpandedContext>
