@@ -45,7 +45,7 @@ test('an administrator builds “average approved amount, target 2,000”, and a
   ).toHaveCount(0);
 });
 
-test('offline, the last figures show with their time, also after a restart', async ({
+test('offline, the last figures show with their age, also after a restart', async ({
   lender,
   openPhone,
 }) => {
@@ -62,7 +62,7 @@ test('offline, the last figures show with their time, also after a restart', asy
   await lender.submit(template, {answers: {amount: '150'}});
   await phone.reload();
   await phone.openTab('Metrics');
-  await phone.see(/Figures from .*\d:\d\d/);
+  await phone.see('No connection. Last updated');
   await expect(requested).toContainText('USD 800.00');
   await phone.press('Month');
   await phone.see('no figures for this period');

@@ -23,11 +23,7 @@ export function ScopePicker({scopes, value, onChange}: ScopePickerProps) {
       {isOpen && (
         <OptionsSheet
           title={t('scope.label')}
-          options={scopes.map(scope => ({
-            value: scope.value,
-            label: scope.label,
-            description: scope.description,
-          }))}
+          options={scopes}
           isSelected={each => each === value.value}
           onClose={() => setIsOpen(false)}
           onPick={picked => {

@@ -31,8 +31,6 @@ function useFigures<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
   return query;
 }
 
-export type FiguresQuery = ReturnType<typeof useFigures>;
-
 export const useReport = (selection: Selection) =>
   useFigures(getMetrics, {query: selection});
 

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecord, useUser} from '@core/hooks';
+import {OutOfDate} from '@features/sync';
 import {EmptyState, GonePage, LoadingState, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
-import {Freshness} from '../components/Freshness';
 import {MetricGrid} from '../components/MetricGrid';
 import {PeriodBar, type When} from '../components/PeriodBar';
 import {TipCard} from '../components/TipCard';
@@ -32,7 +32,7 @@ export function AgentMetricsScreen({route}: ScreenProps<'AgentMetrics'>) {
       wide
       title={isMine ? t('agent.mine') : agent.name}
       toolbar={<PeriodBar value={when} onChange={setWhen} shown={report} />}>
-      <Freshness query={query} />
+      <OutOfDate query={query} missing={t('offline')} />
       {query.isLoading && <LoadingState />}
       {report?.metrics.length === 0 && (
         <EmptyState

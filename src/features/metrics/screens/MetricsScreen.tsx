@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_METRICS} from '@vereda/domain/records/metricDefinition';
 import {useUser} from '@core/hooks';
+import {OutOfDate} from '@features/sync';
 import {
   EmptyState,
   IconButton,
@@ -10,7 +11,6 @@ import {
   useToast,
 } from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
-import {Freshness} from '../components/Freshness';
 import {MetricGrid} from '../components/MetricGrid';
 import {PeriodBar, type When} from '../components/PeriodBar';
 import {RankingCard} from '../components/RankingCard';
@@ -77,7 +77,7 @@ export function MetricsScreen({navigation}: ScreenProps<'Metrics'>) {
       toolbar={
         <PeriodBar value={when} onChange={setWhen} shown={query.data} />
       }>
-      <Freshness query={query} />
+      <OutOfDate query={query} missing={t('offline')} />
       {!ranked && (
         <EmptyState
           icon="bar-chart"

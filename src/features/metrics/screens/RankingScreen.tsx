@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {RANKED, type Ranked} from '@vereda/domain/metrics/wire';
 import {useRecord} from '@core/hooks';
+import {OutOfDate} from '@features/sync';
 import {
   Card,
   EmptyState,
@@ -14,7 +15,6 @@ import {
 import {spacing} from '@shared/constants/theme';
 import {useMetricName} from '@shared/hooks/useMetricName';
 import type {ScreenProps} from '@shared/types/navigation';
-import {Freshness} from '../components/Freshness';
 import {PeriodBar, type When} from '../components/PeriodBar';
 import {RankingRow} from '../components/RankingRow';
 import {useRanking} from '../hooks/useFigures';
@@ -63,7 +63,7 @@ export function RankingScreen({
               onChange={setBy}
             />
           )}
-          <Freshness query={query} />
+          <OutOfDate query={query} missing={t('offline')} />
         </>
       }
       items={places}

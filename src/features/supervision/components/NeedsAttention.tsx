@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsOnline} from '@core/hooks';
 import type {NoteSubject} from '@features/notes';
+import {OutOfDate} from '@features/sync';
 import {Card, GroupLabel, ListCard, LoadingState} from '@shared/components';
 import type {Insights} from '../hooks/useInsights';
 import {InsightList} from './InsightList';
-import {OutOfDate} from './OutOfDate';
 import {ResolveSheet} from './ResolveSheet';
 
 export function NeedsAttention({
@@ -23,7 +23,7 @@ export function NeedsAttention({
       <GroupLabel
         title={insights.length > 0 ? `${title} · ${insights.length}` : title}
       />
-      <OutOfDate query={query} missing={t('outOfDate.insights')} now={now} />
+      <OutOfDate query={query} missing={t('outOfDate.insights')} />
       {query.isLoading && (
         <Card>
           <LoadingState />

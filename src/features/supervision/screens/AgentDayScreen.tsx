@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ApplicationRow} from '@features/applicants';
 import type {NoteSubject} from '@features/notes';
+import {OutOfDate} from '@features/sync';
 import {GonePage, GroupLabel, IconButton} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {DaySummary} from '../components/DaySummary';
@@ -9,7 +10,6 @@ import {DayVisits} from '../components/DayVisits';
 import {InsightList} from '../components/InsightList';
 import {MapKey} from '../components/MapKey';
 import {MapPage} from '../components/MapPage';
-import {OutOfDate} from '../components/OutOfDate';
 import {ResolveSheet} from '../components/ResolveSheet';
 import {TrailGaps} from '../components/TrailGaps';
 import {useAgentDay} from '../hooks/useAgentDay';
@@ -46,7 +46,7 @@ export function AgentDayScreen({route, navigation}: ScreenProps<'AgentDay'>) {
           onChangeDay={chosen => navigation.setParams({day: chosen})}
         />
         {day <= today && (
-          <OutOfDate query={trail} missing={t('outOfDate.trail')} now={now} />
+          <OutOfDate query={trail} missing={t('outOfDate.trail')} />
         )}
         <InsightList
           insights={member?.insights ?? []}

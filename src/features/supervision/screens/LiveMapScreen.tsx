@@ -4,7 +4,7 @@ import {
   FRESHNESSES,
   type Freshness,
 } from '@vereda/domain/supervision/freshness';
-import {SyncBadge, SyncNotices} from '@features/sync';
+import {OutOfDate, SyncBadge, SyncNotices} from '@features/sync';
 import {Chip, ChipRow, GroupLabel, LoadingState} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {AttentionLink} from '../components/AttentionLink';
@@ -12,7 +12,6 @@ import {GroupHint} from '../components/GroupHint';
 import {MapPage} from '../components/MapPage';
 import {MemberCard} from '../components/MemberCard';
 import {NoAgents} from '../components/NoAgents';
-import {OutOfDate} from '../components/OutOfDate';
 import {useAgentMarker} from '../hooks/useAgentMarker';
 import {useRoster, type Member} from '../hooks/useRoster';
 import {FRESHNESS_LOOKS} from '../services/looks';
@@ -64,7 +63,7 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
           ))}
         </ChipRow>
       )}
-      <OutOfDate query={live} missing={t('outOfDate.positions')} now={now} />
+      <OutOfDate query={live} missing={t('outOfDate.positions')} />
       <SyncNotices />
       {mostUrgent && !only && (
         <AttentionLink

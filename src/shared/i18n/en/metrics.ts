@@ -57,11 +57,8 @@ export const metrics = {
   },
   awaitingFigures: 'The figures will appear after the next sync.',
   notLoaded: 'Not loaded',
-  stale: {
-    failed: 'The figures could not be updated',
-    asOf: 'Figures from {{when}}',
-    none: 'This phone has no figures for this period. They will load when you have signal.',
-  },
+  offline:
+    'This phone has no figures for this period. They will load when you have signal.',
   empty: {
     title: 'No metrics yet',
     admin: 'Add one to follow applications, visits or distance.',

@@ -1,7 +1,6 @@
 export const supervision = {
   freshness: {live: 'Live', stale: 'Stale', offline: 'Offline'},
   outOfDate: {
-    asOf: 'Last updated {{ago}}.',
     positions: 'Positions will appear when you have signal.',
     insights: 'This list will appear when you have signal.',
     trail: 'The trail will appear when you have signal.',

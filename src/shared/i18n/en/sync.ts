@@ -1,5 +1,6 @@
 export const sync = {
   title: 'Sync',
+  lastUpdated: 'Last updated {{ago}}.',
   badge: {
     label: 'Sync status: {{state}}',
     synced: 'Synced',

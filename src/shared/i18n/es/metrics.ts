@@ -64,11 +64,8 @@ export const metrics: Translation<typeof english> = {
   },
   awaitingFigures: 'Las cifras aparecerán tras la próxima sincronización.',
   notLoaded: 'Sin cargar',
-  stale: {
-    failed: 'No se pudieron actualizar las cifras',
-    asOf: 'Cifras del {{when}}',
-    none: 'Este teléfono no tiene cifras de este periodo. Se cargarán cuando tengas señal.',
-  },
+  offline:
+    'Este teléfono no tiene cifras de este periodo. Se cargarán cuando tengas señal.',
   empty: {
     title: 'Aún no hay métricas',
     admin: 'Agrega una para seguir solicitudes, visitas o distancia.',

@@ -4,7 +4,6 @@ import type {Translation} from '../translation';
 export const supervision: Translation<typeof english> = {
   freshness: {live: 'En vivo', stale: 'Reciente', offline: 'Sin señal'},
   outOfDate: {
-    asOf: 'Última actualización: {{ago}}.',
     positions: 'Las ubicaciones aparecerán cuando tengas señal.',
     insights: 'Esta lista aparecerá cuando tengas señal.',
     trail: 'El recorrido aparecerá cuando tengas señal.',

@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 
 export const sync: Translation<typeof english> = {
   title: 'Sincronización',
+  lastUpdated: 'Actualizado {{ago}}.',
   badge: {
     label: 'Estado de sincronización: {{state}}',
     synced: 'Al día',

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useIsOnline} from '@core/hooks';
+import {MINUTE_MS} from '@vereda/domain/time/units';
+import {useIsOnline, useNow} from '@core/hooks';
 import {Banner} from '@shared/components';
 import {useFormat} from '@shared/format';
 import {useErrorText} from '@shared/hooks/useErrorText';
@@ -8,17 +9,17 @@ interface OutOfDateProps {
   query: {error: unknown; asOf?: string; refetch: () => unknown};
   /** Says what cannot be shown with no connection. */
   missing: string;
-  now: number;
 }
 
 /** Says so when the server could not be asked, and how old its last answer is. */
-export function OutOfDate({query, missing, now}: OutOfDateProps) {
-  const {t} = useTranslation('supervision');
+export function OutOfDate({query, missing}: OutOfDateProps) {
+  const {t} = useTranslation('sync');
   const format = useFormat();
   const errorText = useErrorText();
   const isOnline = useIsOnline();
+  const now = useNow(MINUTE_MS);
   const {error, asOf, refetch} = query;
-  const age = asOf && t('outOfDate.asOf', {ago: format.relative(asOf, now)});
+  const age = asOf && t('lastUpdated', {ago: format.relative(asOf, now)});
 
   if (!isOnline) {
     return (
