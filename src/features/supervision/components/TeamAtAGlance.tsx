@@ -17,7 +17,7 @@ export function TeamAtAGlance({members}: {members: Member[]}) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}>
         {[...members]
-          .sort((a, b) => b.insights.length - a.insights.length)
+          .sort((a, b) => b.urgency - a.urgency)
           .map(member => (
             <Pressable
               key={member.agent.id}

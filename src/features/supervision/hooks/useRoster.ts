@@ -26,6 +26,8 @@ export interface Member
   extends Progress, Pick<LiveAgent, 'battery' | 'lastSyncAt'> {
   agent: User;
   insights: Insight[];
+  /** Highest for whoever heads the list of what needs attention, and 0 for those not on it. */
+  urgency: number;
   isOnShift: boolean;
   position?: Position & {freshness: Freshness};
 }
@@ -45,11 +47,15 @@ export function useRoster() {
   const members = useAgents().active.map((agent): Member => {
     const latest = live.data?.agents.find(({agentId}) => agentId === agent.id);
     const position = positionOf(latest);
+    const insights = insightsAbout(agent.id, attention.insights);
     const progress = progressOf(agent.id);
     const shift = progress.latestShift;
     return {
       agent,
-      insights: insightsAbout(agent.id, attention.insights),
+      insights,
+      urgency: insights[0]
+        ? attention.insights.length - attention.insights.indexOf(insights[0])
+        : 0,
       ...progress,
       isOnShift: shift !== undefined && isRunning(shift, institution, now),
       battery: latest?.battery,

@@ -27,10 +27,10 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
   const placed = only ? thatAre(only) : FRESHNESSES.flatMap(thatAre);
   const unplaced = only ? [] : thatAre(undefined);
   const [mostUrgent] = attention.insights;
-  // The last is drawn on top: whoever needs attention, and then the freshest.
+  // The last is drawn on top: the most urgent, and then the freshest.
   const markers = [...placed]
     .reverse()
-    .sort((a, b) => a.insights.length - b.insights.length)
+    .sort((a, b) => a.urgency - b.urgency)
     .flatMap(markerOf)
     .map(marker => ({
       ...marker,
