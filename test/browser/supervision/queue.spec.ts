@@ -13,6 +13,9 @@ test('with no signal, the queue is narrowed by status, agent, day and search', a
   const field = fieldDayAt(lender);
   const {agents, records} = await plantProblems(lender, field);
   await field.book(agents.absent, 'Zoila Núñez', 24 * 60);
+  await lender.admin.request('PATCH', `/users/${agents.late.id}`, {
+    active: false,
+  });
   const {coreRef} = await lender.supervisor.find(
     'application',
     records.referral.id,
@@ -34,6 +37,9 @@ test('with no signal, the queue is narrowed by status, agent, day and search', a
 
   await phone.press('Appointments');
   await phone.press('Clear the filters');
+  await phone.press('Flagged, 3');
+  await expect(row(phone, 'Marleny')).toContainText('Agent deactivated');
+  await phone.press(/^All, /);
   await phone.press('All agents');
   await phone.press('Darío Quintero');
   await seeCounts('All 3', 'Scheduled 2', 'Confirmed 1');

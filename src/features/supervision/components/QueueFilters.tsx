@@ -1,7 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {APPLICATION_STATUSES} from '@vereda/domain/records/application';
 import {APPOINTMENT_STATUSES} from '@vereda/domain/records/appointment';
-import {ChipRow, FilterChips, SearchField, Stack} from '@shared/components';
+import {
+  ChipRow,
+  FilterChips,
+  Row,
+  SearchField,
+  Stack,
+} from '@shared/components';
+import {spacing} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 import type {Queue} from '../hooks/useQueue';
 import {useAgents} from '../hooks/useTeam';
@@ -46,33 +54,39 @@ export function QueueFilters({queue}: {queue: Queue}) {
 
   return (
     <Stack gap="xs">
-      <SearchField
-        label={t('filters.search')}
-        value={filter.query}
-        onChangeText={query => change({query})}
-      />
-      <ChipRow>
-        <ChoiceChip
-          icon="user"
-          title={t('queue.agent')}
-          anyLabel={t('queue.allAgents')}
-          values={agents.map(({id}) => id)}
-          labelOf={id =>
-            agents.find(agent => agent.id === id)?.name ?? t('queue.agent')
-          }
-          value={filter.agentId}
-          onChange={agentId => change({agentId})}
-        />
-        <ChoiceChip
-          icon="calendar"
-          title={t('queue.day')}
-          anyLabel={t('queue.anyDay')}
-          values={days}
-          labelOf={day => format.dayLabel(day, now)}
-          value={filter.day}
-          onChange={day => change({day})}
-        />
-      </ChipRow>
+      <Row wrap gap="none" style={styles.finders}>
+        <Stack style={styles.search}>
+          <SearchField
+            label={t('filters.search')}
+            value={filter.query}
+            onChangeText={query => change({query})}
+          />
+        </Stack>
+        <Stack style={styles.choices}>
+          <ChipRow>
+            <ChoiceChip
+              icon="user"
+              title={t('queue.agent')}
+              anyLabel={t('queue.allAgents')}
+              values={agents.map(({id}) => id)}
+              labelOf={id =>
+                agents.find(agent => agent.id === id)?.name ?? t('queue.agent')
+              }
+              value={filter.agentId}
+              onChange={agentId => change({agentId})}
+            />
+            <ChoiceChip
+              icon="calendar"
+              title={t('queue.day')}
+              anyLabel={t('queue.anyDay')}
+              values={days}
+              labelOf={day => format.dayLabel(day, now)}
+              value={filter.day}
+              onChange={day => change({day})}
+            />
+          </ChipRow>
+        </Stack>
+      </Row>
       <FilterChips
         label={t('filters.status')}
         options={chips}
@@ -82,3 +96,9 @@ export function QueueFilters({queue}: {queue: Queue}) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  finders: {rowGap: spacing.xs, columnGap: spacing.md},
+  search: {flexGrow: 1, flexBasis: 280},
+  choices: {maxWidth: '100%'},
+});

@@ -34,13 +34,14 @@ export function useQueue() {
   const applicants = useDirectory();
   const applications = useRecords('application');
   const visits = useTeamVisits();
+  const users = useRecords('user');
 
   const all = useMemo(
     () =>
       kind === 'application'
         ? applicationQueue(applications, timeZone)
-        : visitQueue(visits, today, timeZone),
-    [kind, applications, visits, today, timeZone],
+        : visitQueue(visits, users, today, timeZone),
+    [kind, applications, visits, users, today, timeZone],
   );
   const days = useMemo(() => [...new Set(all.map(item => item.day))], [all]);
 

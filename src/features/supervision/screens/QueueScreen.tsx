@@ -3,14 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useWorkspace} from '@core/hooks';
 import {ApplicationRow} from '@features/applicants';
 import {SyncBadge} from '@features/sync';
-import {
-  EmptyState,
-  ListPage,
-  OptionsSheet,
-  SegmentedControl,
-} from '@shared/components';
+import {ListPage, OptionsSheet, SegmentedControl} from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {ScreenProps} from '@shared/types/navigation';
+import {EmptyQueue} from '../components/EmptyQueue';
 import {QueueFilters} from '../components/QueueFilters';
 import {TeamVisitRow} from '../components/TeamVisitRow';
 import {useQueue} from '../hooks/useQueue';
@@ -47,6 +43,7 @@ export function QueueScreen({navigation}: ScreenProps<'Queue'>) {
   return (
     <>
       <ListPage
+        paired
         title={t('tabs.queue')}
         right={<SyncBadge />}
         toolbar={
@@ -69,22 +66,7 @@ export function QueueScreen({navigation}: ScreenProps<'Queue'>) {
         groupOf={({day}) => format.dayLabel(day, queue.now)}
         renderItem={renderItem}
         onRefresh={() => sync.run()}
-        empty={
-          queue.isEmpty ? (
-            <EmptyState
-              icon="inbox"
-              title={t(`queue.empty.${kind}`)}
-              message={t(`queue.emptyHint.${kind}`)}
-            />
-          ) : (
-            <EmptyState
-              icon="search"
-              tone="neutral"
-              title={t('states.noMatches')}
-              action={{label: t('queue.clear'), onPress: queue.clear}}
-            />
-          )
-        }
+        empty={<EmptyQueue queue={queue} />}
       />
       {isScheduling && (
         <OptionsSheet

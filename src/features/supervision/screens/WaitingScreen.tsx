@@ -16,6 +16,7 @@ export function WaitingScreen({route}: ScreenProps<'Waiting'>) {
   );
   return (
     <ListPage
+      paired
       title={t(`waiting.${route.params.status}`)}
       subtitle={t('waiting.order')}
       items={newestFirst(waiting, ({updatedAt}) => updatedAt).reverse()}

@@ -3,7 +3,9 @@ import type {
   ApplicationStatus,
 } from '@vereda/domain/records/application';
 import type {AppointmentStatus} from '@vereda/domain/records/appointment';
+import type {User} from '@vereda/domain/records/user';
 import {dayOf, isWithin, spanOf, type Span} from '@vereda/domain/time/calendar';
+import {isUpcoming} from '@vereda/domain/visits/steps';
 import {filedAt, newestFirst} from '@features/applicants';
 import type {TeamVisit} from './reassignment';
 
@@ -47,14 +49,20 @@ export function applicationQueue(
   }));
 }
 
+/** Nobody will make the visit until it is reassigned. */
+export const isStranded = ({status}: TeamVisit, agent: User | undefined) =>
+  isUpcoming(status) && agent?.active === false;
+
 /** Today and the days to come in order, then the past from the latest. */
 export function visitQueue(
   visits: readonly TeamVisit[],
+  agents: readonly User[],
   today: string,
   timeZone: string,
 ): QueueItem[] {
   const {from} = spanOf(today, 'day', timeZone);
   const dayAt = dayFinder(timeZone);
+  const agentOf = new Map(agents.map(agent => [agent.id, agent]));
   const latestFirst = newestFirst(visits, ({start}) => start);
   return [
     ...latestFirst.filter(({start}) => start >= from).reverse(),
@@ -62,7 +70,11 @@ export function visitQueue(
   ].map(record => ({
     record,
     day: dayAt(record.start),
-    tags: tagsOf(record.status, record.checkIn?.flags.length),
+    tags: tagsOf(
+      record.status,
+      record.checkIn?.flags.length ||
+        isStranded(record, agentOf.get(record.agentId)),
+    ),
   }));
 }
 

@@ -21,6 +21,7 @@ export const supervision = {
   },
   member: {
     invited: 'Has not signed in yet',
+    deactivated: 'Agent deactivated',
     noShift: 'Route not started',
     onShift: 'On shift since {{from}}',
     shiftEnded: 'Worked {{from}} to {{to}}',

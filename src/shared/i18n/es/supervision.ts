@@ -24,6 +24,7 @@ export const supervision: Translation<typeof english> = {
   },
   member: {
     invited: 'Aún no ha iniciado sesión',
+    deactivated: 'Asesor desactivado',
     noShift: 'Ruta sin iniciar',
     onShift: 'En jornada desde las {{from}}',
     shiftEnded: 'Trabajó de {{from}} a {{to}}',
