@@ -19,6 +19,10 @@ export const ERRORS = {
   email_taken: [409, 'Another account uses this email.'],
   last_admin: [409, 'The last administrator cannot be removed.'],
   in_use: [409, 'Other records still depend on this one.'],
+  core_still_answers: [
+    409,
+    'The core at the present address may have booked a failed application. Retry the failures first, or add a second connection.',
+  ],
   erased: [410, 'This person’s data has been erased.'],
   reassigned: [410, 'This visit now belongs to another agent.'],
   too_large: [413, 'The request is too large.'],

@@ -90,19 +90,23 @@ export async function storeConnection(
   return {...row.settings, id};
 }
 
-/** A product names it, or it may hold the account of an undecided application or of its originals. */
+/** The ids of applications that are still open, and of their originals. */
+export const UNDECIDED = sql<string>`(
+  with recursive undecided as (
+    select id, replaces from applications
+    where status in ('submitted', 'qualifying', 'referred', 'error')
+      and replaced_by is null and sealed_form is not null
+      and failure is distinct from 'original_has_account'
+    union
+    select original.id, original.replaces
+    from undecided join applications original on original.id = undecided.replaces
+  )
+  select id from undecided
+)`;
+
 async function isInUse({db}: Reader, id: string) {
   const {rows} = await sql`
-    with recursive undecided as (
-      select id, replaces from applications
-      where status in ('submitted', 'qualifying', 'referred', 'error')
-        and replaced_by is null and sealed_form is not null
-        and failure is distinct from 'original_has_account'
-      union
-      select original.id, original.replaces
-      from undecided join applications original on original.id = undecided.replaces
-    )
-    select from undecided join core_cases on application_id = id where connection_id = ${id}
+    select from core_cases where connection_id = ${id} and application_id in ${UNDECIDED}
     union all
     select from products where record ->> 'connectionId' = ${id}
     limit 1

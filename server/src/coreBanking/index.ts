@@ -16,6 +16,7 @@ import {
 } from './connections';
 import {readFailures, retryAllFailed} from './failures';
 import {qualify} from './qualify';
+import {checkNewAddress} from './readdressing';
 import {sweepCoreCases} from './sweep';
 import {migrations} from './tables';
 
@@ -33,9 +34,10 @@ export const coreBanking: Subject = {
         id,
       })),
     }));
-    api.route(saveConnection, ['admin'], ({viewer, params, body}) =>
-      write(tx => storeConnection(tx, viewer, params.id, body)),
-    );
+    api.route(saveConnection, ['admin'], async ({viewer, params, body}) => {
+      await checkNewAddress(services, params.id, body);
+      return write(tx => storeConnection(tx, viewer, params.id, body));
+    });
     api.route(removeConnection, ['admin'], async ({viewer, params}) => {
       await write(tx => deleteConnection(tx, viewer, params.id));
       return {};

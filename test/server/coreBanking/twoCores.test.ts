@@ -91,6 +91,22 @@ describe('when a product moves to another core', () => {
   });
 });
 
+test('a connection is not pointed at another core while the first may hide a loan', async () => {
+  const application = await failed('lostReply');
+  const pointAtSecond = () =>
+    lender.admin.call(saveConnection, {
+      params: toFirst,
+      body: second.connection,
+    });
+
+  await expect(pointAtSecond()).rejects.toMatchObject({
+    code: 'core_still_answers',
+  });
+  expect(await retried(application)).toBe('approved');
+  await pointAtSecond();
+  expect(booked()).toEqual([1, 0]);
+});
+
 test('after a restore, what another core booked since the backup is not booked again', async () => {
   const [moved, copied] = [
     await failed({status: 404}),

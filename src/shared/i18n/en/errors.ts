@@ -37,6 +37,8 @@ export const errors = {
   email_taken: 'Another account uses this email.',
   last_admin:
     'The last administrator cannot be removed. Add another one first.',
+  core_still_answers:
+    'The core at the present address may have booked an application that failed. Retry the failures first, or add a second connection.',
   in_use: 'This is still in use, so it cannot be removed.',
   erased: 'This person’s data has been erased.',
   reassigned: 'This visit now belongs to another agent.',

@@ -39,6 +39,8 @@ export const errors: Translation<typeof english> = {
   email_taken: 'Otra cuenta usa este correo.',
   last_admin:
     'No se puede quitar al último administrador. Agrega otro primero.',
+  core_still_answers:
+    'Puede que el core de la dirección actual haya registrado una solicitud que falló. Reintenta primero las fallidas, o agrega una segunda conexión.',
   in_use: 'Todavía está en uso, así que no se puede quitar.',
   erased: 'Los datos de esta persona fueron eliminados.',
   reassigned: 'Esta visita ahora es de otro asesor.',
