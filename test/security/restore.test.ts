@@ -8,7 +8,7 @@ import {getMetrics} from '@vereda/domain/metrics/wire';
 import {listReceipts} from '@vereda/server/privacy/receipts';
 import {replayReceipts} from '@vereda/server/privacy/replay';
 import {signInClient} from '../../dev/apiClient';
-import {NEW_PASSWORD, tryCode} from '../server/accounts/support';
+import {invite, NEW_PASSWORD, tryCode} from '../server/accounts/support';
 import {openSite} from '../server/operations/site';
 import {dump, restore} from '../support/backup';
 import {eventually} from '../support/eventually';
@@ -163,6 +163,22 @@ test('a replay spares someone who has consented again since', async () => {
   );
 
   expect(await agent.download('applicant')).toMatchObject([{idNumber}]);
+});
+
+test('an invitation that the backup lacks gives the same id again, and an erased user’s is not reused', async () => {
+  const backup = await dump(lender.databaseUrl);
+  const inviteLuz = () => invite(lender, 'luz@lender.example');
+  const {id} = await inviteLuz();
+  await erase(lender.admin, 'user', {id});
+  expect((await inviteLuz()).id).not.toBe(id);
+  const now = new Date().toISOString();
+  const receipts = await listReceipts(lender.server.services, now);
+
+  await lender.restartServer(() => restore(lender.databaseUrl, backup));
+  expect((await inviteLuz()).id).toBe(id);
+  expect(await replayReceipts(lender.server.services, receipts)).toMatchObject({
+    erased: 0,
+  });
 });
 
 test('a forged, cut or missing receipt stops the replay, and erases nobody', async () => {

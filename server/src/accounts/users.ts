@@ -17,6 +17,7 @@ import {
   findByEmail,
   loadAdministrators,
   loadTeams,
+  loadUsers,
   lockRoster,
   lockUser,
   toUser,
@@ -62,6 +63,16 @@ const teamFor = ({role, teamId = null}: UserDetails) =>
 export const createTeam = (tx: Transaction, name: string) =>
   writeTeam(tx, {id: randomUUID(), name, supervisorIds: []});
 
+/** An invitation that is repeated after a restore gives the same id, so the phone's vault opens again. */
+async function idFor(reader: Reader, email: string) {
+  const id = reader.keyring
+    .fingerprint(`user/${email}`)
+    .toString('hex')
+    .replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+  const [holder] = await loadUsers(reader, [id]);
+  return holder ? randomUUID() : id;
+}
+
 export async function createUser(
   tx: Transaction,
   details: UserDetails & {passwordHash?: string; language?: MailLanguage},
@@ -72,7 +83,7 @@ export async function createUser(
     .values({
       ...details,
       teamId: teamFor(details),
-      id: randomUUID(),
+      id: await idFor(tx, details.email),
       createdAt: tx.now,
     })
     .returningAll()

@@ -50,12 +50,13 @@ const ERASE_AGAIN: Record<Erasure, Replay> = {
     return true;
   },
 
-  async 'erased:user'(services, tx, {key: id}) {
+  async 'erased:user'(services, tx, {key: id, at}) {
     // Goes before the usual steps, which would spare the backup's only administrator.
     const found = await tx.db
       .updateTable('users')
       .set({active: false})
       .where(eb => eb.and({id, erased: false}))
+      .where('createdAt', '<=', at)
       .returning('id')
       .executeTakeFirst();
     if (found) {
