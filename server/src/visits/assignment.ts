@@ -37,8 +37,8 @@ export const outOfScope = ({agentIds}: Viewer, {history}: VisitRow) =>
       : 'forbidden',
   );
 
-/** Keeps what an agent did before they learned that the visit had moved. */
-export async function noteFormerAgent(
+/** Keeps what an agent did before they learned that the visit had been moved or changed. */
+export async function noteOverruledWork(
   tx: Transaction,
   agentId: string,
   stored: VisitRow,
@@ -48,7 +48,7 @@ export async function noteFormerAgent(
     entry => entry.kind === 'reassigned' && entry.fromAgentId === agentId,
   );
   const isNoted = stored.history
-    .slice(leftAt)
+    .slice(leftAt + 1)
     .some(
       entry =>
         entry.kind === 'formerAgent' &&

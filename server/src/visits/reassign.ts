@@ -9,7 +9,6 @@ import type {Apply} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
 import {outOfScope, readAssignees} from './assignment';
-import type {VisitRow} from './tables';
 
 /** Locks the applicant too, so that no new work names them while they change hands. */
 async function lockVisit({db}: Transaction, id: string) {
@@ -33,11 +32,17 @@ async function move(
   toAgentId: string,
   at: string,
 ) {
-  const {id, applicant, agentId: fromAgentId} = visit;
-  const history: VisitRow['history'] = [
-    ...visit.history,
-    {kind: 'reassigned', at, fromAgentId, toAgentId},
-  ];
+  const {id, applicant, checkedInAt, agentId: fromAgentId} = visit;
+  const history = [...visit.history];
+  if (checkedInAt) {
+    history.push({
+      kind: 'formerAgent',
+      at: checkedInAt,
+      agentId: fromAgentId,
+      status: 'checkedIn',
+    });
+  }
+  history.push({kind: 'reassigned', at, fromAgentId, toAgentId});
   // Before the move, or the visit itself would make its new agent count as a holder.
   await handOverApplicant(tx, viewer, toAgentId, applicant);
   await tx.db
@@ -45,7 +50,10 @@ async function move(
     .set({
       agentId: toAgentId,
       routeOrder: null,
-      // A visit that was reopened may still say where the former agent stood.
+      // A visit that was reopened still has its check-in, which is not the new agent's to answer for.
+      checkedInAt: null,
+      checkInDistanceM: null,
+      checkInFlags: [],
       sealedFix: null,
       history: JSON.stringify(history),
     })

@@ -16,7 +16,7 @@ import {saveRows} from '../platform/database/saveRows';
 import {remark, type Apply, type Refusals} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
-import {noteFormerAgent, outOfScope, readAssignees} from './assignment';
+import {noteOverruledWork, outOfScope, readAssignees} from './assignment';
 import {toAppointment} from './read';
 import {sealedDetails, sealedFix} from './tables';
 
@@ -46,6 +46,14 @@ function routeOrderOf(viewer: Viewer, sent: Visit, before?: Appointment) {
 const isEarlyNoShow = (sent: Visit, now: string) =>
   sent.status === 'noShow' &&
   Date.parse(now) + CLOCK_TOLERANCE_MS < noShowFrom(sent);
+
+/** A check-in or an outcome that loses by the clock alone, to an edit that knew nothing of it. */
+const isOverruled = (sent: Visit, before: Appointment) =>
+  !isUpcoming(sent.status) &&
+  sent.status !== before.status &&
+  !before.checkIn &&
+  isOlderEdit(sent, before) &&
+  !isOlderEdit({edit: sent.edit}, {edit: before.edit});
 
 function judge(viewer: Viewer, sent: Visit, now: string, before?: Appointment) {
   if (before && isOlderEdit(sent, before)) {
@@ -128,7 +136,7 @@ async function take(
     const isFormerAgent =
       refusal.code === 'reassigned' && viewer.role === 'agent';
     if (isFormerAgent && stored.sealedDetails) {
-      await noteFormerAgent(tx, viewer.id, stored, sent);
+      await noteOverruledWork(tx, viewer.id, stored, sent);
     }
     return refusal;
   }
@@ -141,6 +149,14 @@ async function take(
   }
   const before = stored && toAppointment(stored, applicant.key);
   const stamped = {...sent, updatedAt: sent.updatedAt ?? tx.now};
+  if (
+    stored &&
+    before &&
+    viewer.role === 'agent' &&
+    isOverruled(stamped, before)
+  ) {
+    await noteOverruledWork(tx, viewer.id, stored, sent);
+  }
   const visit = judge(viewer, stamped, tx.now, before);
   if (visit instanceof Refusal) {
     return visit;

@@ -110,6 +110,27 @@ describe('conflicts', () => {
     });
   });
 
+  it('keeps in the history an outcome that lost to a supervisor who knew nothing of it', async () => {
+    const {agent, supervisor} = lender;
+    const visit = await book(agent);
+    await supervisor.save('appointment', {
+      ...visit,
+      durationMin: 90,
+      updatedAt: minutesAgo(5),
+    });
+
+    const done = {...visit, status: 'completed', updatedAt: minutesAgo(10)};
+    for (const sent of [{...done, status: 'confirmed'}, done, done]) {
+      expect((await resultOf(agent, 'appointment', sent)).code).toBe(
+        'superseded',
+      );
+    }
+    expect(await supervisor.find('appointment', visit.id)).toMatchObject({
+      status: 'scheduled',
+      history: [{agentId: agent.id, status: 'completed', at: done.updatedAt}],
+    });
+  });
+
   it.each([
     ['a year ahead', new Date(Date.now() + 365 * DAY_MS).toISOString()],
     ['at 1970', '1970-01-01T00:10:00.000Z'],

@@ -104,6 +104,23 @@ it('leaves a moved visit with its new agent when the former one confirms it offl
   });
 });
 
+it('does not pass a reopened visit’s check-in on to its new agent', async () => {
+  const visit = await book(ana, {status: 'checkedIn'});
+  await supervisor.save('appointment', {
+    ...visit,
+    status: 'scheduled',
+    updatedAt: minutesAgo(5),
+  });
+  await supervisor.save('reassignment', aReassignment(visit, beto));
+
+  const {checkIn, history} = await beto.find('appointment', visit.id);
+  expect(checkIn).toBeUndefined();
+  expect(history).toMatchObject([
+    {agentId: ana.id, status: 'checkedIn'},
+    {kind: 'reassigned'},
+  ]);
+});
+
 it('never lets a resent or delayed order undo a later one', async () => {
   const visit = await book(ana);
   const unstamped = {...aReassignment(visit, beto), updatedAt: undefined};
