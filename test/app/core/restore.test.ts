@@ -165,16 +165,15 @@ describe('after the server is restored from a backup', () => {
     },
   );
 
-  it('an agent sends another’s applicant once it is clear that nobody else will', async () => {
+  it('an agent sends another’s applicant once it seems that nobody else will, and their creator’s work still arrives', async () => {
+    const creator = await lender.addUser('agent');
+    const creatorsPhone = await TestPhone.signedIn(lender, creator);
     const goBack = await backUp();
-    const {supervisor} = lender;
-    const applicant = await supervisor.save(
-      'applicant',
-      anApplicant(supervisor),
-    );
-    const {id} = await supervisor.save(
+    const draft = await capture(creatorsPhone, template, {status: 'draft'});
+    await creatorsPhone.settle();
+    const {id} = await lender.supervisor.save(
       'appointment',
-      anAppointment(agent, applicant),
+      anAppointment(agent, {id: draft.applicantId}),
     );
     await phone.syncNow();
 
@@ -183,5 +182,56 @@ describe('after the server is restored from a backup', () => {
       await phone.syncNow();
     }
     expect(await agent.find('appointment', id)).toBeDefined();
+
+    await creatorsPhone.syncNow();
+    expect(await creator.find('application', draft.id)).toBeDefined();
+    expect(creatorsPhone.unsent).toEqual([]);
+  });
+
+  it('work on an applicant whose hand-over is lost arrives once a supervisor books the visit again', async () => {
+    const {supervisor} = lender;
+    const applicant = await supervisor.save(
+      'applicant',
+      anApplicant(supervisor),
+    );
+    const handOver = async () => {
+      await supervisor.save('appointment', anAppointment(agent, applicant));
+      await phone.syncNow();
+    };
+    const goBack = await backUp();
+    await handOver();
+    const {id} = phone.records.save(
+      'application',
+      anApplication(agent, applicant, template, {status: 'draft'}),
+    );
+    await phone.settle();
+
+    await goBack();
+    await phone.syncNow();
+    expect(phone.records.entry('application', id).item.isRefused).toBe(true);
+    await handOver();
+    expect(await agent.find('application', id)).toBeDefined();
+    expect(phone.unsent).toEqual([]);
+  });
+
+  it('an agent whom the backup lacks is added again, and all their work arrives', async () => {
+    const goBack = await backUp();
+    const hire = async () =>
+      lender.addUser('agent', {
+        email: 'luz@lender.example',
+        teamId: (await lender.addTeam()).id,
+      });
+    await phone.signIn(await hire());
+    await capture(phone, template, {status: 'draft'});
+    await phone.settle();
+    await phone.setSignal(false);
+    await capture(phone, template, {status: 'draft'});
+
+    await goBack();
+    await phone.setSignal(true);
+    const luz = await hire();
+    await phone.signIn(luz);
+    expect(await luz.download('application')).toHaveLength(2);
+    expect(phone.unsent).toEqual([]);
   });
 });
