@@ -62,12 +62,9 @@ export function NewApplicationScreen({
     const template = product && currentVersion(templates, product.id);
     setShowsErrors(true);
     if (!template) {
-      scroller.current?.scrollTo({y: 0, animated: false});
+      scroller.current?.scrollTo({y: 0});
     } else if (!applicant || !hasConsent) {
-      // Either is asked for last, and its error has yet to be laid out.
-      requestAnimationFrame(() =>
-        scroller.current?.scrollToEnd({animated: false}),
-      );
+      scroller.current?.scrollToEnd();
     } else if (!hasStarted.current) {
       hasStarted.current = trySaving(() => {
         const consenting = recordConsent(workspace, applicant, consentText);
@@ -83,7 +80,7 @@ export function NewApplicationScreen({
 
   if (products.length === 0) {
     return (
-      <Page title={t('start.title')}>
+      <Page title={t('start.title')} scrollRef={scroller}>
         <EmptyState
           icon="file-text-o"
           title={t('start.noForms')}

@@ -10,17 +10,19 @@ import {useDeliveryText} from '../hooks/useDeliveryText';
 export function SyncTrouble({entity, id}: {entity: Entity; id: string}) {
   const {t} = useTranslation('sync');
   const navigation = useNavigation();
-  const delivery = useUnsentWork().find(
-    work => work.entity === entity && work.id === id,
-  )?.delivery;
-  const message = useDeliveryText(delivery);
-  if (!delivery || !message) {
+  const work = useUnsentWork().find(
+    each => each.entity === entity && each.id === id,
+  );
+  const message = useDeliveryText(work?.delivery);
+  if (!work || !message) {
     return null;
   }
   return (
     <Banner
-      tone={needsAttention(delivery) ? 'error' : 'warning'}
-      title={t('onlyHere')}
+      tone={needsAttention(work.delivery) ? 'error' : 'warning'}
+      title={
+        work.item ? t('onlyHere') : t('item.files', {count: work.files.length})
+      }
       message={message}
       action={{
         label: t('badge.attention'),
