@@ -55,24 +55,25 @@ export async function readPings(
   agentId: string,
   {from, to}: Span,
 ) {
-  const key = await findKey(reader, agentId);
-  if (!key) {
-    return [];
-  }
-  const rows = await reader.db
-    .selectFrom('pings')
-    .select(['id', 'at', 'sealed'])
-    .where('agentId', '=', agentId)
-    .where('at', '>=', from)
-    .where('at', '<', to)
-    .orderBy('at')
-    .orderBy('id')
-    .execute();
-  return rows.map(({id, at, sealed}) => ({
-    id,
-    at,
-    ...sealedPing.open(key, id, sealed),
-  }));
+  const [key, rows] = await Promise.all([
+    findKey(reader, agentId),
+    reader.db
+      .selectFrom('pings')
+      .select(['id', 'at', 'sealed'])
+      .where('agentId', '=', agentId)
+      .where('at', '>=', from)
+      .where('at', '<', to)
+      .orderBy('at')
+      .orderBy('id')
+      .execute(),
+  ]);
+  return key
+    ? rows.map(({id, at, sealed}) => ({
+        id,
+        at,
+        ...sealedPing.open(key, id, sealed),
+      }))
+    : [];
 }
 
 /** The latest plausible ping of each agent who has one. Checks no scope. */

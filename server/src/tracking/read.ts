@@ -59,8 +59,10 @@ export async function readTrail(
   institution: Institution,
 ) {
   const whole = spanOf(day, 'day', institution.timeZone);
-  const shifts = await readShiftsDuring(reader, [agentId], whole, institution);
-  const pings = await readPings(reader, agentId, whole);
+  const [shifts, pings] = await Promise.all([
+    readShiftsDuring(reader, [agentId], whole, institution),
+    readPings(reader, agentId, whole),
+  ]);
   // Two phones can run overlapping shifts, so a ping belongs to the first that holds it.
   const places = pings.map(({at}) =>
     shifts.findIndex(({span}) => isWithin(at, span)),

@@ -35,14 +35,16 @@ async function causesToDiscard(
   const recent = pings.filter(({at}) => at >= oldest);
   const [from = tx.now] = recent.map(({at}) => at).sort();
   const since = {from, to: tx.now};
-  const shifts = await readShiftsDuring(tx, [agentId], since, institution);
-  const fullDays = await tx.db
-    .selectFrom('pingDays')
-    .select('day')
-    .where('agentId', '=', agentId)
-    .where('day', '>=', dayOf(from, institution.timeZone))
-    .where('pings', '>=', MAX_PINGS_IN_A_DAY)
-    .execute();
+  const [shifts, fullDays] = await Promise.all([
+    readShiftsDuring(tx, [agentId], since, institution),
+    tx.db
+      .selectFrom('pingDays')
+      .select('day')
+      .where('agentId', '=', agentId)
+      .where('day', '>=', dayOf(from, institution.timeZone))
+      .where('pings', '>=', MAX_PINGS_IN_A_DAY)
+      .execute(),
+  ]);
   const full = fullDays.map(({day}) =>
     spanOf(day, 'day', institution.timeZone),
   );

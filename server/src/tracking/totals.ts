@@ -2,19 +2,13 @@ import {sql} from 'kysely';
 import type {Institution} from '@vereda/domain/records/institution';
 import {dayOf, spanOf} from '@vereda/domain/time/calendar';
 import {sumTrips} from '@vereda/domain/tracking/speed';
+import {lockUser} from '../accounts/store';
 import type {Transaction} from '../platform/transaction';
 import {readTrail} from './read';
 
 /** Puts one agent's shifts, pings and erasure in a line. False once they are deactivated. */
-export async function lockTrail({db}: Transaction, agentId: string) {
-  const {active} = await db
-    .selectFrom('users')
-    .select('active')
-    .where('id', '=', agentId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  return active;
-}
+export const lockTrail = async (tx: Transaction, agentId: string) =>
+  (await lockUser(tx, agentId)).active;
 
 async function totalDay(
   tx: Transaction,
@@ -30,11 +24,12 @@ async function totalDay(
     distanceM: trail.distanceM,
     ...sumTrips(trail.segments),
   };
-  await tx.db
-    .insertInto('pingDays')
-    .values({agentId, day, ...totals})
-    .onConflict(row => row.columns(['agentId', 'day']).doUpdateSet(totals))
-    .execute();
+  tx.send(
+    tx.db
+      .insertInto('pingDays')
+      .values({agentId, day, ...totals})
+      .onConflict(row => row.columns(['agentId', 'day']).doUpdateSet(totals)),
+  );
   return trail.segments.at(-1)?.at(-1);
 }
 
@@ -57,12 +52,12 @@ export async function retotal(
     doneUntil = spanOf(day, 'day', institution.timeZone).to;
     const last = await totalDay(tx, agentId, day, institution);
     if (last) {
-      await sql`
+      tx.send(sql`
         update trails set latest_ping_id = ${last.id}
         where id = ${agentId} and not exists (
           select from pings where pings.id = latest_ping_id and at >= ${doneUntil}
         )
-      `.execute(tx.db);
+      `);
     }
   }
 }
