@@ -7,6 +7,7 @@ import {PINS, read, ROOT, settingsOf} from './project';
 
 const info = plist.parse(read('ios/Vereda/Info.plist'));
 const appDelegate = read('ios/Vereda/AppDelegate.swift');
+const sceneDelegate = read('ios/Vereda/SceneDelegate.swift');
 const project = xcode
   .project(join(ROOT, 'ios/Vereda.xcodeproj/project.pbxproj'))
   .parseSync();
@@ -69,12 +70,26 @@ test('no link, file browser or computer reaches into the app', () => {
   expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
 });
 
-test('screens are covered in the app switcher', () => {
-  expect(appDelegate).toMatch(
-    /func applicationWillResignActive[^}]*cover\.isHidden = false/,
+test('the app has one scene, as Xcode 27 demands, whose window the camera library can find', () => {
+  const {uuid} = project.getFirstTarget();
+  expect(info.UIApplicationSceneManifest).toMatchObject({
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [
+        {UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate'},
+      ],
+    },
+  });
+  expect(project.pbxSourcesBuildPhaseObj(uuid).files).toContainEqual(
+    expect.objectContaining({comment: 'SceneDelegate.swift in Sources'}),
   );
-  // An app with scenes is never sent that call.
-  expect(info.UIApplicationSceneManifest).toBeUndefined();
+  expect(sceneDelegate).toContain('app.window = window');
+});
+
+test('screens are covered in the app switcher', () => {
+  expect(sceneDelegate).toMatch(
+    /func sceneWillResignActive[^]*cover\.isHidden = false/,
+  );
 });
 
 test("replies are not cached, and other makers' keyboards are refused", () => {
