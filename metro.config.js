@@ -1,17 +1,10 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
-const {readSettings} = require('./buildSettings');
+const {bundleVariables} = require('./buildSettings');
 
-const {serverUrl, mapsKeys} = readSettings();
-
-// Babel writes these into index.js, so a change must also empty Metro's cache.
-const inlined = {
-  VEREDA_SERVER_URL: serverUrl,
-  VEREDA_MAP_PLATFORMS: Object.keys(mapsKeys)
-    .filter(platform => mapsKeys[platform])
-    .join(),
-};
+const inlined = bundleVariables();
 Object.assign(process.env, inlined);
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Or else a changed setting would leave the old one in Metro's cache.
   cacheVersion: JSON.stringify(inlined),
 });

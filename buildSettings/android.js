@@ -1,4 +1,4 @@
-const {readSettings} = require('.');
+const {bundleVariables, readSettings} = require('.');
 
 // Metro speaks plain HTTP, and a developer's server has a certificate of its own.
 const DEBUG_NETWORK = `<network-security-config>
@@ -32,6 +32,7 @@ function gradleSettings(settings = readSettings()) {
     version: settings.version,
     buildNumber: settings.buildNumber,
     mapsKey: settings.mapsKeys.android ?? '',
+    bundleVariables: JSON.stringify(bundleVariables(settings)),
     signing: settings.androidSigning,
     networkSecurityConfigs: {
       debug: DEBUG_NETWORK,

@@ -7,7 +7,7 @@ const {version} = require('../package.json');
 const ROOT = join(__dirname, '..');
 
 const ADDRESS = 'must be an address such as https://vereda.example.org';
-const serverUrl = z
+const httpsAddress = z
   .url({protocol: /^https$/, hostname: /^[a-z0-9.-]+$/, error: ADDRESS})
   .refine(url => !/[?#@]/.test(url), ADDRESS)
   .transform(url => new URL(url).href.replace(/\/+$/, ''));
@@ -27,7 +27,7 @@ const pins = z
 
 const BUILD_NUMBER = 'must be a whole number from 1 to 2100000000';
 const variablesSchema = z.object({
-  VEREDA_SERVER_URL: serverUrl,
+  VEREDA_SERVER_URL: httpsAddress,
   VEREDA_CERTIFICATE_PINS: pins.default([]),
   VEREDA_BUILD_NUMBER: z.coerce
     .number(BUILD_NUMBER)
@@ -78,4 +78,12 @@ function readSettings(environment = process.env, root = ROOT) {
   };
 }
 
-module.exports = {readSettings};
+/** What Babel writes into index.js. */
+const bundleVariables = ({serverUrl, mapsKeys} = readSettings()) => ({
+  VEREDA_SERVER_URL: serverUrl,
+  VEREDA_MAP_PLATFORMS: Object.keys(mapsKeys)
+    .filter(platform => mapsKeys[platform])
+    .join(),
+});
+
+module.exports = {bundleVariables, readSettings};

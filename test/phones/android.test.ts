@@ -132,6 +132,15 @@ test('a release is minified, and never signed with the debug key', () => {
   expect(release).not.toContain('debug');
 });
 
+test('the bundle is built again when the server changes', () => {
+  const inputFor = (VEREDA_SERVER_URL: string) =>
+    gradleSettings(settingsOf({VEREDA_SERVER_URL})).bundleVariables;
+  expect(inputFor('https://a.example')).not.toBe(inputFor('https://b.example'));
+  expect(gradle).toMatch(
+    /JsAndAssets[^}]*inputs\.property\(.*vereda\.bundleVariables/,
+  );
+});
+
 test('every setting that Gradle reads is one that it is given', () => {
   const given = gradleSettings(
     settingsOf({
