@@ -92,6 +92,7 @@ const NOT_ON_PHONES = {
     'isSubsetOf',
     'isSupersetOf',
     'isWellFormed',
+    'localeCompare',
     'symmetricDifference',
     'throwIfAborted',
     'toSorted',
@@ -112,7 +113,7 @@ const NOT_ON_PHONES = {
 
 const notOnPhones = use => ({
   ...use,
-  message: 'On a phone, it is missing or incomplete.',
+  message: 'On a phone, it is missing, incomplete or far slower.',
 });
 
 module.exports = {
