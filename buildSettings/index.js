@@ -40,7 +40,9 @@ const variablesSchema = z.object({
 /** Variables from `.env.phone`, under those of the environment. Blank means unset. */
 function readVariables(environment, root) {
   const file = join(root, '.env.phone');
-  const saved = existsSync(file) ? parseEnv(readFileSync(file, 'utf8')) : {};
+  const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
+  // Node 20 would lose the setting that follows a line of spaces.
+  const saved = parseEnv(text.replace(/^\s+/gm, ''));
   return Object.fromEntries(
     [...Object.entries(saved), ...Object.entries(environment)].filter(
       ([, value]) => value?.trim(),

@@ -41,7 +41,10 @@ test('the example file needs only an address, and the environment wins over it',
   const root = mkdtempSync(join(tmpdir(), 'vereda-'));
   writeFileSync(
     join(root, '.env.phone'),
-    read('.env.phone.example').replace('URL=', 'URL=https://file.example.org'),
+    read('.env.phone.example').replace(
+      'VEREDA_SERVER_URL=',
+      '  \nVEREDA_SERVER_URL=https://file.example.org',
+    ),
   );
   const fromFile = readSettings({}, root);
   const overridden = readSettings(
