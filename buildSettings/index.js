@@ -42,7 +42,7 @@ function readVariables(environment, root) {
   const file = join(root, '.env.phone');
   const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
   // Node 20 would lose the setting that follows a line of spaces.
-  const saved = parseEnv(text.replace(/^\s+/gm, ''));
+  const saved = parseEnv(text.trim().replace(/[\r\n]\s*/g, '\n'));
   return Object.fromEntries(
     [...Object.entries(saved), ...Object.entries(environment)].filter(
       ([, value]) => value?.trim(),

@@ -43,7 +43,7 @@ test('the example file needs only an address, and the environment wins over it',
     join(root, '.env.phone'),
     read('.env.phone.example').replace(
       'VEREDA_SERVER_URL=',
-      '  \nVEREDA_SERVER_URL=https://file.example.org',
+      '# From Windows\r\n  \r\nVEREDA_SERVER_URL=https://file.example.org',
     ),
   );
   const fromFile = readSettings({}, root);
