@@ -114,7 +114,11 @@ export class Session {
     await credentials?.check(kind, secret);
     await this.inTurn(async () => {
       const {workspace} = this;
-      if (workspace && workspace.credentials === credentials) {
+      if (
+        workspace &&
+        workspace.credentials === credentials &&
+        !credentials.needsOnlineSignIn
+      ) {
         this.open(workspace);
       }
     });

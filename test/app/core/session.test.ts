@@ -78,6 +78,16 @@ describe('the lock', () => {
     await launching;
   });
 
+  it('stays closed when a 401 overtakes a right password', async () => {
+    await phone.launch();
+    phone.device.files.list = async () => {
+      phone.workspace.credentials.expire();
+      return [];
+    };
+    await unlock();
+    expect(phone.state.phase).toBe('locked');
+  });
+
   it('opens with a PIN once one is set', async () => {
     await phone.workspace.credentials.set('pin', '482913');
     await phone.launch();

@@ -34,7 +34,7 @@ test('an unsaved sheet waits behind the lock for its user, and for nobody else',
   await lender.publishForm();
   const colleague = await lender.addUser('agent');
   const phone = await openPhone(lender.agent);
-  const typedName = phone.page.locator(`input[value="${NAME}"]`);
+  const typedName = phone.page.getByLabel('Full name');
   await phone.press('New application');
   await phone.press('New applicant');
   await phone.fill('Full name', NAME);
@@ -44,7 +44,7 @@ test('an unsaved sheet waits behind the lock for its user, and for nobody else',
   await phone.see('Your sign-in has ended');
   await expect(typedName).toBeHidden();
   await phone.unlock();
-  await expect(typedName).toBeVisible();
+  await expect(phone.field('Full name')).toHaveValue(NAME);
 
   await passTime(16 * MINUTE_MS);
   await phone.press('Sign in as someone else');
