@@ -86,7 +86,7 @@ describe('publishing', () => {
       fields: [{...AMOUNT_FIELD, meaning: undefined}],
     });
     await expect(publish(draft)).rejects.toThrow(
-      'The form has no field for the core field amount.',
+      'The form has no required, unconditional field for the core field amount.',
     );
   });
 

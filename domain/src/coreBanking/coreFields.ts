@@ -1,3 +1,4 @@
+import {isCalculated} from '../forms/fields';
 import type {Answers} from '../records/application';
 import type {Field, FieldMeaning, FieldType} from '../records/formTemplate';
 import type {ProductType} from '../records/product';
@@ -50,16 +51,20 @@ export const targetsOf = ({coreField, meaning}: Mappable) =>
     name => name || [],
   );
 
-/** What the core needs and no field supplies. Publishing names these. */
+const isAlwaysAnswered = (field: Field) =>
+  (field.required || isCalculated(field)) && !field.showIf;
+
+/** What the core needs and no field is sure to supply. Publishing names these. */
 export const missingCoreFields = (
   kind: AdapterKind,
   productType: ProductType,
-  fields: Mappable[],
+  fields: Field[],
 ) =>
   (NEEDED[kind][productType] ?? []).filter(
     name =>
       !fields.some(
         field =>
+          isAlwaysAnswered(field) &&
           targetsOf(field).includes(name) &&
           coreFieldsFor(field.type).includes(name),
       ),

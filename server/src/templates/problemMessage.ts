@@ -21,7 +21,7 @@ const FAULTS: Record<TemplateProblemCode, string> = {
   meaning_mismatch: 'has a meaning that does not fit its type or options',
   duplicate_meaning: 'has the meaning of another field',
   duplicate_core_field: 'fills the same core field as another field',
-  missing_core_field: 'has no field for the core field',
+  missing_core_field: 'has no required, unconditional field for the core field',
   too_many_photos: `is past the limit of ${MAX_PHOTOS} required photos`,
   too_many_signatures: `is past the limit of ${MAX_SIGNATURES} signatures`,
   no_reason: 'has no reason',

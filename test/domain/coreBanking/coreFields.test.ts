@@ -3,7 +3,7 @@ import {
   missingCoreFields,
 } from '@vereda/domain/coreBanking/coreFields';
 
-const amount = {key: 'asked', type: 'currency'};
+const amount = {key: 'asked', type: 'currency', required: true};
 
 test('a Fineract loan needs an amount, from a mapping or a meaning', () => {
   const missing = field => missingCoreFields('fineract', 'loan', [field]);
@@ -14,6 +14,17 @@ test('a Fineract loan needs an amount, from a mapping or a meaning', () => {
   expect(missing({key: 'a', type: 'photo', coreField: 'amount'})).toEqual([
     'amount',
   ]);
+});
+
+test('an amount that an agent may leave blank does not supply the core', () => {
+  const missing = changes =>
+    missingCoreFields('fineract', 'loan', [
+      {...amount, meaning: 'amount', ...changes},
+    ]);
+
+  expect(missing({required: false})).toEqual(['amount']);
+  expect(missing({showIf: {key: 'kind', equals: 'New'}})).toEqual(['amount']);
+  expect(missing({required: false, formula: 'seed + tools'})).toEqual([]);
 });
 
 test('savings accounts and HTTP cores need no mapping', () => {

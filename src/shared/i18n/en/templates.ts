@@ -279,7 +279,7 @@ export const templates = {
     duplicate_meaning: 'Another field has the same meaning.',
     duplicate_core_field: 'Another field fills the same core field.',
     missing_core_field:
-      'The core needs “{{name}}”. Give a field that core field.',
+      'The core needs “{{name}}”. Give that core field to a required field that always shows.',
     too_many_photos: 'A form can require ten photos at most.',
     too_many_signatures: 'A form can hold ten signatures at most.',
     no_reason: 'Give the rule a reason.',

@@ -287,7 +287,7 @@ export const templates: Translation<typeof english> = {
     duplicate_meaning: 'Otro campo tiene el mismo significado.',
     duplicate_core_field: 'Otro campo llena el mismo campo del core.',
     missing_core_field:
-      'El core necesita “{{name}}”. Elígelo en “Campo del core” de algún campo.',
+      'El core necesita “{{name}}”. Elígelo en “Campo del core” de un campo obligatorio que siempre se muestre.',
     too_many_photos: 'Un formulario puede exigir diez fotos como máximo.',
     too_many_signatures: 'Un formulario admite diez firmas como máximo.',
     no_reason: 'Indica el motivo de la regla.',
