@@ -62,9 +62,10 @@ export function VersionView({title, template, onMoved}: VersionViewProps) {
       footer={
         <>
           <FormProblem error={retiring.error} />
-          <Row>
+          <Row wrap>
             {status === 'published' && (
               <Button
+                fill
                 variant="danger"
                 label={t('retire.action')}
                 onPress={retire}

@@ -1,10 +1,11 @@
 import {useStore, type StoreApi} from 'zustand';
 import type {Editor, EditorSheet} from '../../services/editor';
 import {FieldSheet} from '../fieldSheet/FieldSheet';
+import {FieldMenu} from './FieldMenu';
 import {FieldTypeSheet} from './FieldTypeSheet';
-import {FieldMenu, SectionMenu} from './menus';
 import {ProblemsSheet} from './ProblemsSheet';
 import {RuleSheet} from './RuleSheet';
+import {SectionMenu} from './SectionMenu';
 import {SectionSheet} from './SectionSheet';
 
 export function EditorSheets({

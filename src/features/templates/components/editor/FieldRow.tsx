@@ -56,7 +56,7 @@ export function FieldRow({
           <AppText variant="strong">
             {field.label || t('field.unlabelled')}
           </AppText>
-          <Row wrap gap="xxs" style={styles.traits}>
+          <Row wrap gap="none" style={styles.traits}>
             <AppText variant="meta" tone="secondary">
               {traits.filter(Boolean).join(' · ')}
             </AppText>
@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   alone: {paddingRight: spacing.md},
-  traits: {columnGap: spacing.sm},
+  traits: {columnGap: spacing.sm, rowGap: spacing.xxs},
   pressed: {backgroundColor: colors.pressed},
 });

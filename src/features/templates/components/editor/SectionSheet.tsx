@@ -38,6 +38,7 @@ export function SectionSheet({
       onClose={editor.close}
       footer={<Button label={t('section.save')} onPress={save} />}>
       <TextField
+        wraps
         label={t('section.title')}
         help={t('section.help')}
         error={showErrors && !title ? t('section.needsTitle') : undefined}

@@ -85,6 +85,7 @@ export function FieldSheet({editor, section, field}: FieldSheetProps) {
         </>
       }>
       <TextField
+        wraps
         label={t('field.label')}
         error={errors.label}
         maxLength={200}
@@ -114,6 +115,7 @@ export function FieldSheet({editor, section, field}: FieldSheetProps) {
       {takesPattern(draft.type) && <PatternPart {...part} />}
       <TextField
         optional
+        wraps
         label={t('field.help')}
         help={t('field.helpHelp')}
         maxLength={500}

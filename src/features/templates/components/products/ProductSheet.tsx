@@ -62,6 +62,7 @@ export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
       onClose={onClose}
       footer={<Button label={t('product.save')} onPress={save} />}>
       <TextField
+        wraps
         label={t('product.name')}
         error={showErrors && !name ? t('product.needsName') : undefined}
         maxLength={120}
