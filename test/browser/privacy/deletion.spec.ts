@@ -48,7 +48,7 @@ test('a colleague reads why their request was rejected, a reason first typed wit
   const agent = await openPhone(lender.agent);
   await agent.openTab('Settings');
   await agent.press('Request data deletion');
-  await agent.press('Request deletion');
+  await agent.press('Ask to delete my data');
   await agent.press('Send request');
   await agent.see('An administrator has yet to decide.');
 

@@ -1,7 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DeletionRequest} from '@vereda/domain/records/deletionRequest';
-import {Awaiting, Button, FormProblem, Page, Row} from '@shared/components';
+import {
+  Awaiting,
+  Button,
+  Columns,
+  FormProblem,
+  Page,
+  Row,
+  Stack,
+} from '@shared/components';
 import {useReview} from '../hooks/useReview';
 import {Effects} from './Effects';
 import {HoldingsCard} from './HoldingsCard';
@@ -25,12 +33,14 @@ export function ReviewPage({request}: {request: DeletionRequest}) {
   }
   return (
     <Page
+      wide
       title={t('review.title')}
       footer={
         <>
           <FormProblem error={eraseError} />
-          <Row>
+          <Row wrap>
             <Button
+              fill
               variant="secondary"
               label={t('review.reject')}
               onPress={() => setIsRejecting(true)}
@@ -44,10 +54,18 @@ export function ReviewPage({request}: {request: DeletionRequest}) {
           </Row>
         </>
       }>
-      {holdings && <HoldingsCard holdings={holdings} />}
-      {user && activity && <UserUnderReview user={user} activity={activity} />}
-      <Effects subjectType={request.subjectType} />
-      <RequestFacts request={request} />
+      <Columns>
+        <Stack>
+          {holdings && <HoldingsCard holdings={holdings} />}
+          {user && activity && (
+            <UserUnderReview user={user} activity={activity} />
+          )}
+        </Stack>
+        <Stack>
+          <Effects subjectType={request.subjectType} />
+          <RequestFacts request={request} />
+        </Stack>
+      </Columns>
       {isRejecting && (
         <RejectSheet id={request.id} onClose={() => setIsRejecting(false)} />
       )}

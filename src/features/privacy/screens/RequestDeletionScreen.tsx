@@ -66,7 +66,7 @@ export function RequestDeletionScreen({route}: ScreenProps<'RequestDeletion'>) {
           <Button
             variant="danger"
             icon="eraser"
-            label={t('ask.action')}
+            label={t(`ask.action.${subjectType}`)}
             onPress={ask}
           />
         )

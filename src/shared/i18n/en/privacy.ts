@@ -31,7 +31,7 @@ export const privacy = {
   },
   ask: {
     title: 'Data deletion',
-    action: 'Request deletion',
+    action: {applicant: 'Request deletion', user: 'Ask to delete my data'},
     confirm: {
       applicant: 'Ask to delete {{name}}’s data?',
       user: 'Ask to delete your data?',

@@ -34,7 +34,10 @@ export const privacy: Translation<typeof english> = {
   },
   ask: {
     title: 'Eliminación de datos',
-    action: 'Pedir la eliminación',
+    action: {
+      applicant: 'Pedir la eliminación',
+      user: 'Pedir eliminar mis datos',
+    },
     confirm: {
       applicant: '¿Pedir que se eliminen los datos de {{name}}?',
       user: '¿Pedir que se eliminen tus datos?',
