@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   isAuditAction,
   TOPIC_OF,
@@ -14,8 +15,9 @@ import {
   Stack,
   type IconName,
 } from '@shared/components';
-import type {Tone} from '@shared/constants/theme';
+import {spacing, type Tone} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
+import {useIsTablet} from '@shared/hooks/useIsTablet';
 import {useSubjectName} from '../hooks/useSubjectName';
 
 const LOOKS: Record<AuditTopic | 'failure', {icon: IconName; tone: Tone}> = {
@@ -35,6 +37,7 @@ interface AuditRowProps {
 export function AuditRow({entry, serverName}: AuditRowProps) {
   const {t} = useTranslation('audit');
   const format = useFormat();
+  const isTablet = useIsTablet();
   const {action, actorId, subjectId, at} = entry;
   const actor = useRecord('user', actorId);
   const subjectName = useSubjectName(subjectId) ?? serverName;
@@ -47,21 +50,29 @@ export function AuditRow({entry, serverName}: AuditRowProps) {
   const who = actorId
     ? (actor?.name ?? shortId(actorId))
     : t(isFailure ? 'actors.stranger' : 'actors.operator');
+  const subject =
+    subjectId && subjectId !== actorId
+      ? (subjectName ?? shortId(subjectId))
+      : undefined;
+  const column = isTablet && styles.column;
 
   return (
-    <Card>
-      <Row gap="md" align="flex-start">
+    <Card style={isTablet && styles.dense}>
+      <Row gap="md" align={isTablet ? 'center' : 'flex-start'}>
         <IconTile {...LOOKS[isFailure ? 'failure' : topic]} size={36} />
-        <Stack gap="xxs" fill>
-          <AppText variant="strong">
+        <Stack
+          gap={isTablet ? 'lg' : 'xxs'}
+          fill
+          style={isTablet && styles.columns}>
+          <AppText variant="strong" style={column}>
             {isKnown ? t(`events.${action}`) : action}
           </AppText>
-          {subjectId && subjectId !== actorId ? (
-            <AppText variant="meta">
-              {subjectName ?? shortId(subjectId)}
+          {subject || isTablet ? (
+            <AppText variant="meta" style={column}>
+              {subject}
             </AppText>
           ) : null}
-          <AppText variant="meta" tone="secondary">
+          <AppText variant="meta" tone="secondary" style={column}>
             {t('byLine', {time: format.time(at), who})}
           </AppText>
         </Stack>
@@ -69,3 +80,9 @@ export function AuditRow({entry, serverName}: AuditRowProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  dense: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+  columns: {flexDirection: 'row', alignItems: 'center'},
+  column: {flex: 1},
+});

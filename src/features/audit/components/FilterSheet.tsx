@@ -34,10 +34,11 @@ export function FilterSheet({value, onClose}: FilterSheetProps) {
       title={t('filter.title')}
       onClose={() => onClose(value)}
       footer={
-        <Row>
+        <Row wrap>
           <Button
+            fill
             variant="secondary"
-            label={t('actions.clear')}
+            label={t('filter.clear')}
             onPress={() => onClose({})}
           />
           <Button fill label={t('actions.apply')} onPress={apply} />

@@ -1,8 +1,10 @@
+import {useTranslation} from 'react-i18next';
 import {useRecord} from '@core/hooks';
 import {useMetricName} from '@shared/hooks/useMetricName';
 
 /** The log holds ids alone, so a name shows only while this phone holds its record. */
 export function useSubjectName(id: string | undefined) {
+  const {t} = useTranslation('templates');
   const metricName = useMetricName();
   const user = useRecord('user', id);
   const team = useRecord('team', id);
@@ -11,7 +13,7 @@ export function useSubjectName(id: string | undefined) {
   const product = useRecord('product', template?.productId ?? id);
 
   if (template && product) {
-    return `${product.name} · v${template.version}`;
+    return `${product.name} · ${t('version.name', {version: template.version})}`;
   }
   return (user ?? team ?? product)?.name ?? (metric && metricName(metric));
 }

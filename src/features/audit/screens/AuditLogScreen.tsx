@@ -41,6 +41,7 @@ export function AuditLogScreen() {
   return (
     <>
       <ListPage
+        wide
         title={t('title')}
         subtitle={narrowedTo.join(' · ')}
         right={

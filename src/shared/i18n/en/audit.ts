@@ -20,6 +20,7 @@ export const audit = {
   emptyHint: 'Choose another kind of event, or clear the filter.',
   filter: {
     title: 'Filter',
+    clear: 'Clear filter',
     person: 'Person',
     personHelp: 'What they did, and what was done to their account.',
     everyone: 'Everyone',

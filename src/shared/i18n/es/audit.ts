@@ -23,6 +23,7 @@ export const audit: Translation<typeof english> = {
   emptyHint: 'Elige otro tipo de evento o quita el filtro.',
   filter: {
     title: 'Filtrar',
+    clear: 'Quitar filtro',
     person: 'Persona',
     personHelp: 'Lo que hizo y lo que se hizo con su cuenta.',
     everyone: 'Todas',
