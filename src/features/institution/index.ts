@@ -11,6 +11,7 @@ export {SetupGuide} from './components/SetupGuide';
 export {WaitingWork} from './components/WaitingWork';
 export {useConnections} from './hooks/useCore';
 export {useTermsText} from './hooks/useTermsText';
+export {hostOf, shortAddress, withScheme} from './services/webAddress';
 
 declare module '@shared/types/navigation' {
   interface Routes {

@@ -100,6 +100,23 @@ test('a connection needs https, keeps its secret hidden, and asks for it again f
   });
 });
 
+test('a failure that a wrong token caused leads to its connection', async ({
+  lender,
+  openPhone,
+}) => {
+  await lender.connectCore({...lender.core.connection, secret: 'mistyped'});
+  await lender.untilStatus(
+    await lender.submit(await lender.publishForm()),
+    'error',
+  );
+  const phone = await openPhone(lender.admin, {language: 'es', size: 'tablet'});
+
+  await phone.press('1 solicitud falló');
+  await phone.press('Abrir la conexión');
+  await expect(phone.field('Nombre')).toHaveValue('Head office core');
+  await phone.expectAccessible();
+});
+
 test('with no signal, a product’s code is typed and goes when the signal returns', async ({
   lender,
   openPhone,

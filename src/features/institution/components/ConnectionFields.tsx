@@ -1,5 +1,13 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, SegmentedControl, TextField} from '@shared/components';
+import {
+  AppText,
+  Card,
+  Columns,
+  SegmentedControl,
+  Stack,
+  TextField,
+} from '@shared/components';
 import {
   ADAPTER_KINDS,
   MAX_CONCURRENCY,
@@ -17,100 +25,110 @@ const VERBATIM = {
 interface ConnectionFieldsProps {
   form: Form<TypedConnection>;
   hasSecret: boolean;
+  /** Follows the last card. */
+  children: ReactNode;
 }
 
 export function ConnectionFields({
   form: {typed, text, change},
   hasSecret,
+  children,
 }: ConnectionFieldsProps) {
   const {t} = useTranslation('institution');
   const {kind} = typed;
 
   return (
-    <>
-      <SegmentedControl
-        label={t('connection.kind')}
-        options={ADAPTER_KINDS.map(value => ({
-          value,
-          label: t(`kinds.${value}.name`),
-        }))}
-        value={kind}
-        onChange={chosen => change({kind: chosen})}
-      />
-      <Card gap="lg">
-        <AppText variant="meta" tone="secondary">
-          {t(`kinds.${kind}.about`)}
-        </AppText>
-        <TextField
-          label={t('connection.name')}
-          maxLength={80}
-          {...text('name', t('needsName'))}
+    <Columns>
+      <Stack>
+        <SegmentedControl
+          label={t('connection.kind')}
+          options={ADAPTER_KINDS.map(value => ({
+            value,
+            label: t(`kinds.${value}.name`),
+          }))}
+          value={kind}
+          onChange={chosen => change({kind: chosen})}
         />
-        <TextField
-          label={t('connection.address')}
-          help={t(`kinds.${kind}.addressHelp`)}
-          placeholder="https://"
-          inputMode="url"
-          {...VERBATIM}
-          {...text('baseUrl', t('connection.needsAddress'))}
-        />
-        {kind === 'fineract' && (
+        <Card gap="lg">
+          <AppText variant="meta" tone="secondary">
+            {t(`kinds.${kind}.about`)}
+          </AppText>
           <TextField
-            label={t('connection.username')}
-            help={t('connection.usernameHelp')}
-            {...VERBATIM}
-            {...text('username', t('connection.needsUsername'))}
+            wraps
+            label={t('connection.name')}
+            maxLength={80}
+            {...text('name', t('needsName'))}
           />
-        )}
-        <TextField
-          label={t(`kinds.${kind}.secret`)}
-          help={t(
-            hasSecret ? 'connection.secretKept' : 'connection.secretHelp',
+          <TextField
+            wraps
+            label={t('connection.address')}
+            help={t(`kinds.${kind}.addressHelp`)}
+            placeholder="https://"
+            inputMode="url"
+            {...VERBATIM}
+            {...text('baseUrl', t('connection.needsAddress'))}
+          />
+          {kind === 'fineract' && (
+            <TextField
+              label={t('connection.username')}
+              help={t('connection.usernameHelp')}
+              {...VERBATIM}
+              {...text('username', t('connection.needsUsername'))}
+            />
           )}
-          placeholder={hasSecret ? '••••••••' : undefined}
-          password
-          {...VERBATIM}
-          {...text('secret', t(`kinds.${kind}.needsSecret`))}
-        />
-      </Card>
-      {kind === 'fineract' && (
-        <Card gap="lg" title={t('connection.clients')}>
           <TextField
-            label={t('connection.tenant')}
+            label={t(`kinds.${kind}.secret`)}
+            help={t(
+              hasSecret ? 'connection.secretKept' : 'connection.secretHelp',
+            )}
+            placeholder={hasSecret ? '••••••••' : undefined}
+            password
             {...VERBATIM}
-            {...text('tenant', t('connection.needsTenant'))}
-          />
-          <TextField
-            label={t('connection.office')}
-            help={t('connection.officeHelp')}
-            inputMode="numeric"
-            {...text('officeId', t('connection.needsOffice'))}
-          />
-          <TextField
-            label={t('connection.idType')}
-            help={t('connection.idTypeHelp')}
-            maxLength={100}
-            {...text('idType', t('connection.needsIdType'))}
+            {...text('secret', t(`kinds.${kind}.needsSecret`))}
           />
         </Card>
-      )}
-      <Card gap="lg" title={t('connection.limits')}>
-        <TextField
-          label={t('connection.timeout')}
-          suffix={t('connection.seconds')}
-          inputMode="numeric"
-          {...text(
-            'timeoutSeconds',
-            t('needsWhole', {max: MAX_TIMEOUT_SECONDS}),
-          )}
-        />
-        <TextField
-          label={t('connection.concurrency')}
-          help={t('connection.concurrencyHelp')}
-          inputMode="numeric"
-          {...text('concurrency', t('needsWhole', {max: MAX_CONCURRENCY}))}
-        />
-      </Card>
-    </>
+      </Stack>
+      <Stack>
+        {kind === 'fineract' && (
+          <Card gap="lg" title={t('connection.clients')}>
+            <TextField
+              label={t('connection.tenant')}
+              {...VERBATIM}
+              {...text('tenant', t('connection.needsTenant'))}
+            />
+            <TextField
+              label={t('connection.office')}
+              help={t('connection.officeHelp')}
+              inputMode="numeric"
+              {...text('officeId', t('connection.needsOffice'))}
+            />
+            <TextField
+              label={t('connection.idType')}
+              help={t('connection.idTypeHelp')}
+              maxLength={100}
+              {...text('idType', t('connection.needsIdType'))}
+            />
+          </Card>
+        )}
+        <Card gap="lg" title={t('connection.limits')}>
+          <TextField
+            label={t('connection.timeout')}
+            suffix={t('connection.seconds')}
+            inputMode="numeric"
+            {...text(
+              'timeoutSeconds',
+              t('needsWhole', {max: MAX_TIMEOUT_SECONDS}),
+            )}
+          />
+          <TextField
+            label={t('connection.concurrency')}
+            help={t('connection.concurrencyHelp')}
+            inputMode="numeric"
+            {...text('concurrency', t('needsWhole', {max: MAX_CONCURRENCY}))}
+          />
+        </Card>
+        {children}
+      </Stack>
+    </Columns>
   );
 }

@@ -14,8 +14,6 @@ import type {ConnectionInput} from '@vereda/domain/coreBanking/connection';
 import {testConnection} from '@vereda/domain/coreBanking/wire';
 import {CoreSaid} from './CoreSaid';
 
-const PRODUCTS_SHOWN = 4;
-
 interface ConnectionTestProps {
   id: string;
   check: () => ConnectionInput | undefined;
@@ -69,16 +67,14 @@ export function ConnectionTest({id, check}: ConnectionTestProps) {
               message={t('test.products', {count: result.products.length})}
             />
             <Stack gap="none">
-              {result.products
-                .slice(0, PRODUCTS_SHOWN)
-                .map(({code, name, type}) => (
-                  <SettingsRow
-                    key={type + code}
-                    icon={PRODUCT_ICONS[type]}
-                    label={name}
-                    value={t(`productTypes.${type}`)}
-                  />
-                ))}
+              {result.products.map(({code, name, type}) => (
+                <SettingsRow
+                  key={type + code}
+                  icon={PRODUCT_ICONS[type]}
+                  label={name}
+                  value={t(`productTypes.${type}`)}
+                />
+              ))}
             </Stack>
           </>
         )}

@@ -6,8 +6,7 @@ import type {Product} from '@vereda/domain/records/product';
 import {byName} from '@vereda/domain/text/order';
 import {useConnections} from '../hooks/useCore';
 import {useTermsText} from '../hooks/useTermsText';
-
-const hostOf = (address: string) => address.split('/')[2];
+import {hostOf} from '../services/webAddress';
 
 export function CoreSetup() {
   const {t} = useTranslation('institution');

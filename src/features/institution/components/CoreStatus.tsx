@@ -19,6 +19,17 @@ export function CoreStatus() {
   };
 
   function describe(): {title: string; meta: string; action?: Action} {
+    if (connections?.length === 0) {
+      return {
+        title: t('status.unconnected'),
+        meta: t('status.unconnectedHint'),
+        action: {
+          label: t('status.connect'),
+          icon: 'plug',
+          onPress: () => navigation.navigate('CoreConnection', {}),
+        },
+      };
+    }
     if (error) {
       return {
         title: t('status.unknown'),
@@ -31,17 +42,6 @@ export function CoreStatus() {
     }
     if (!connections || !data) {
       return {title: t('status.checking'), meta: t('status.checkingHint')};
-    }
-    if (connections.length === 0) {
-      return {
-        title: t('status.unconnected'),
-        meta: t('status.unconnectedHint'),
-        action: {
-          label: t('status.connect'),
-          icon: 'plug',
-          onPress: () => navigation.navigate('CoreConnection', {}),
-        },
-      };
     }
     if (data.total > 0) {
       return {

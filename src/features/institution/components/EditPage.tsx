@@ -6,6 +6,7 @@ import type {Form} from '@shared/hooks/useForm';
 export interface EditPageProps<Value> {
   title: string;
   subtitle?: string;
+  wide?: boolean;
   form: Pick<Form<object, Value>, 'errorCount' | 'check' | 'leave'>;
   /** Gives something truthy once it is saved. */
   save: (value: Value) => unknown;
@@ -36,7 +37,7 @@ export function EditPage<Value>({
       footer={
         <>
           <FormProblem error={saveError} mistakes={form.errorCount} />
-          <Row gap="sm">
+          <Row wrap>
             {besideSave}
             <Button fill label={t('actions.save')} onPress={submit} />
           </Row>

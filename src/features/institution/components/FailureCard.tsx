@@ -4,15 +4,25 @@ import {useRecord} from '@core/hooks';
 import {AppText, Button, Card, IconTile, Row, Stack} from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {FailedApplication} from '@vereda/domain/coreBanking/wire';
+import {
+  connectionFor,
+  type Connection,
+} from '@vereda/domain/coreBanking/connection';
 import {CoreSaid} from './CoreSaid';
 
-export function FailureCard({failure}: {failure: FailedApplication}) {
+interface FailureCardProps {
+  failure: FailedApplication;
+  connections: Connection[];
+}
+
+export function FailureCard({failure, connections}: FailureCardProps) {
   const {t} = useTranslation('institution');
   const format = useFormat();
   const navigation = useNavigation();
   const {code, at, detail, productId, agentId} = failure;
   const product = useRecord('product', productId);
   const agent = useRecord('user', agentId);
+  const connection = product && connectionFor(product, connections);
 
   return (
     <Card>
@@ -30,12 +40,26 @@ export function FailureCard({failure}: {failure: FailedApplication}) {
       <AppText>{t(`causes.${code}.advice`)}</AppText>
       {code !== 'core_not_connected' && <CoreSaid detail={detail} />}
       {(code === 'core_not_connected' || code === 'core_misconfigured') && (
-        <Button
-          compact
-          variant="secondary"
-          label={t('failures.openProduct')}
-          onPress={() => navigation.navigate('ProductTerms', {productId})}
-        />
+        <Row wrap>
+          {code === 'core_misconfigured' && connection && (
+            <Button
+              fill
+              compact
+              variant="secondary"
+              label={t('failures.openConnection')}
+              onPress={() =>
+                navigation.navigate('CoreConnection', {id: connection.id})
+              }
+            />
+          )}
+          <Button
+            fill
+            compact
+            variant="secondary"
+            label={t('failures.openProduct')}
+            onPress={() => navigation.navigate('ProductTerms', {productId})}
+          />
+        </Row>
       )}
     </Card>
   );

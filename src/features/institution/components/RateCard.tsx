@@ -1,6 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useInstitution} from '@core/hooks';
-import {Banner, Card, SegmentedControl, TextField} from '@shared/components';
+import {
+  Banner,
+  Card,
+  Field,
+  SegmentedControl,
+  TextField,
+} from '@shared/components';
 import {useFormat} from '@shared/format';
 import {estimateLoan} from '@vereda/domain/loans/estimate';
 import type {Product} from '@vereda/domain/records/product';
@@ -35,15 +41,17 @@ export function RateCard({form}: {form: Form<TypedTerms, Product>}) {
           }),
         )}
       />
-      <SegmentedControl
-        label={t('terms.method')}
-        options={METHODS.map(value => ({
-          value,
-          label: t(`terms.methods.${value}`),
-        }))}
-        value={form.typed.method}
-        onChange={method => form.change({method})}
-      />
+      <Field label={t('terms.method')}>
+        <SegmentedControl
+          label={t('terms.method')}
+          options={METHODS.map(value => ({
+            value,
+            label: t(`terms.methods.${value}`),
+          }))}
+          value={form.typed.method}
+          onChange={method => form.change({method})}
+        />
+      </Field>
       {example && (
         <Banner
           icon="calculator"

@@ -51,26 +51,28 @@ export function ConnectionScreen({route}: ScreenProps<'CoreConnection'>) {
     removal.error instanceof Refusal && removal.error.code === 'in_use';
   return (
     <EditPage
+      wide
       title={stored?.name ?? t('connection.new')}
       form={form}
       save={body => saving.run({params, body})}
       saveError={saving.error}
       besideSave={<ConnectionTest id={params.id} check={form.check} />}>
-      <ConnectionFields form={form} hasSecret={Boolean(stored)} />
-      {removal.error && (
-        <Banner
-          tone="error"
-          message={isInUse ? t('connection.inUse') : errorText(removal.error)}
-        />
-      )}
-      {stored && (
-        <Button
-          variant="danger"
-          icon="trash-o"
-          label={t('connection.remove')}
-          onPress={remove}
-        />
-      )}
+      <ConnectionFields form={form} hasSecret={Boolean(stored)}>
+        {removal.error && (
+          <Banner
+            tone="error"
+            message={isInUse ? t('connection.inUse') : errorText(removal.error)}
+          />
+        )}
+        {stored && (
+          <Button
+            variant="danger"
+            icon="trash-o"
+            label={t('connection.remove')}
+            onPress={remove}
+          />
+        )}
+      </ConnectionFields>
     </EditPage>
   );
 }

@@ -15,7 +15,7 @@ import {retryFailures} from '@vereda/domain/coreBanking/wire';
 import {MINUTE_MS} from '@vereda/domain/time/units';
 import {CoreSaid} from '../components/CoreSaid';
 import {FailureCard} from '../components/FailureCard';
-import {useFailures} from '../hooks/useCore';
+import {useConnections, useFailures} from '../hooks/useCore';
 
 export function FailuresScreen() {
   const {t} = useTranslation('institution');
@@ -23,6 +23,7 @@ export function FailuresScreen() {
   const toast = useToast();
   const now = useNow(MINUTE_MS);
   const query = useFailures();
+  const {connections = []} = useConnections();
   const retry = useServerCommand(retryFailures);
   const {total = 0, failures = [], stalled} = query.data ?? {};
 
@@ -40,7 +41,9 @@ export function FailuresScreen() {
       items={failures}
       keyOf={({applicationId}) => applicationId}
       groupOf={({at}) => format.dayLabel(at, now)}
-      renderItem={failure => <FailureCard failure={failure} />}
+      renderItem={failure => (
+        <FailureCard failure={failure} connections={connections} />
+      )}
       onRefresh={query.refetch}
       empty={
         <Awaiting query={query}>

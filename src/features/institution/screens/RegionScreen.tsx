@@ -66,6 +66,7 @@ export function RegionScreen() {
       confirm={confirmCurrency}>
       <Card gap="lg">
         <TextField
+          wraps
           label={t('region.name')}
           maxLength={120}
           {...form.text('name', t('needsName'))}

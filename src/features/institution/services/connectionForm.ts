@@ -10,6 +10,7 @@ import {
 import type {NumberFormat} from '@vereda/domain/records/institution';
 import {readWith, type Reading} from '@shared/hooks/useForm';
 import {wholeNumber} from './wholeNumber';
+import {withScheme} from './webAddress';
 
 const NEW_CONNECTION = {
   kind: 'fineract' as AdapterKind,
@@ -40,10 +41,9 @@ export function readConnection(
   stored: Connection | undefined,
   format: NumberFormat,
 ): Reading<ConnectionInput> {
-  const address = typed.baseUrl.trim();
   const candidate = {
     ...typed,
-    baseUrl: address.includes('//') ? address : `https://${address}`,
+    baseUrl: withScheme(typed.baseUrl),
     secret: typed.secret.trim() || undefined,
     officeId: wholeNumber(typed.officeId, format),
     timeoutSeconds: wholeNumber(typed.timeoutSeconds, format),

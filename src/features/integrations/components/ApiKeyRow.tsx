@@ -6,7 +6,6 @@ import {
   FormProblem,
   ListCard,
   Pill,
-  Row,
   useConfirm,
   useToast,
 } from '@shared/components';
@@ -48,27 +47,26 @@ export function ApiKeyRow({apiKey}: {apiKey: ApiKey}) {
       icon="key"
       tone={status === 'active' ? 'accent' : 'neutral'}
       title={name}
-      meta={t('keys.origin', {
-        ending,
-        day: format.day(createdAt),
-        maker: maker?.name ?? '',
-      })}>
-      {status === 'suspended' && (
-        <AppText variant="meta" tone="warning">
-          {t('keys.suspendedHint')}
-        </AppText>
-      )}
-      {status !== 'revoked' && (
-        <Row wrap justify="space-between">
-          {pills[status]}
+      meta={[t('keys.ending', {ending}), maker?.name, format.day(createdAt)]
+        .filter(Boolean)
+        .join(' · ')}
+      pill={status !== 'revoked' && pills[status]}
+      footer={
+        status !== 'revoked' && (
           <Button
             compact
             variant="quiet"
+            icon="ban"
             label={t('keys.revoke')}
             aria-label={t('keys.revokeNamed', {name})}
             onPress={revoke}
           />
-        </Row>
+        )
+      }>
+      {status === 'suspended' && (
+        <AppText variant="meta" tone="warning">
+          {t('keys.suspendedHint')}
+        </AppText>
       )}
       <FormProblem error={error} />
     </ListCard>

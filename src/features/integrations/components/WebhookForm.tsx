@@ -28,13 +28,14 @@ export function WebhookForm({webhook}: {webhook?: Webhook}) {
       title={t(webhook ? 'form.edit' : 'form.new')}
       footer={
         <>
-          <FormProblem error={error} />
+          <FormProblem error={error} mistakes={form.errorCount} />
           <Button label={t('actions.save')} onPress={save} />
         </>
       }>
       <Card gap="lg">
         <TextField
           {...form.text('name', t('needsName'))}
+          wraps
           label={t('name')}
           placeholder={t('form.namePlaceholder')}
           maxLength={MAX_WEBHOOK_NAME}
@@ -42,6 +43,7 @@ export function WebhookForm({webhook}: {webhook?: Webhook}) {
         <TextField
           {...form.text('url', t('form.needsAddress'))}
           {...(isAddressRefused && {error: t('form.addressRefused')})}
+          wraps
           label={t('form.address')}
           placeholder="https://"
           keyboardType="url"

@@ -8,7 +8,6 @@ import {
   FormProblem,
   ListPage,
   SegmentedControl,
-  Stack,
 } from '@shared/components';
 import {useFormat} from '@shared/format';
 import {
@@ -17,12 +16,12 @@ import {
   type Webhook,
 } from '@vereda/domain/integrations/webhooks';
 import {MINUTE_MS} from '@vereda/domain/time/units';
+import {OutOfDate} from '@features/sync';
 import {useWebhookCommands} from '../hooks/useWebhookCommands';
 import {useDeliveries} from '../hooks/useWebhooks';
 import {DeliveryRow} from './DeliveryRow';
 import {DeliverySheet} from './DeliverySheet';
 import {SecretPage} from './SecretPage';
-import {StaleNotice} from './StaleNotice';
 import {WebhookMenu} from './WebhookMenu';
 import {WebhookSummary} from './WebhookSummary';
 
@@ -54,8 +53,8 @@ export function WebhookPage({webhook}: {webhook: Webhook}) {
         title={webhook.name}
         right={<WebhookMenu webhook={webhook} commands={commands} />}
         before={
-          <Stack gap="md">
-            <StaleNotice query={log} />
+          <>
+            {log.data && <OutOfDate query={log} />}
             <WebhookSummary webhook={webhook} commands={commands} />
             <SegmentedControl
               label={t('log.title')}
@@ -66,7 +65,7 @@ export function WebhookPage({webhook}: {webhook: Webhook}) {
               value={view}
               onChange={setView}
             />
-          </Stack>
+          </>
         }
         items={deliveries}
         keyOf={({id}) => id}

@@ -4,8 +4,9 @@ import {AppText, Banner, Button, Card, Row, Stack} from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {Webhook} from '@vereda/domain/integrations/webhooks';
 import {MINUTE_MS} from '@vereda/domain/time/units';
+import {shortAddress} from '@features/institution';
 import type {WebhookCommands} from '../hooks/useWebhookCommands';
-import {EVENTS, shortAddress} from '../services/webhooks';
+import {EVENTS} from '../services/webhooks';
 import {HealthPill} from './HealthPill';
 
 export interface WebhookProps {

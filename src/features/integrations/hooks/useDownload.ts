@@ -8,6 +8,7 @@ import {
   type ExportOrder,
 } from '@vereda/domain/integrations/exports';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {mailLanguage} from '@vereda/domain/accounts/codes';
 
 /** Hands the phone's browser a link, so that the app never holds the file. */
 export function useDownload() {
@@ -20,7 +21,7 @@ export function useDownload() {
 
   async function start(order: Omit<ExportOrder, 'language'>) {
     setHasNoBrowser(false);
-    const language = i18n.language === 'es' ? 'es' : 'en';
+    const language = mailLanguage.parse(i18n.language);
     const link = await run({body: {...order, language}});
     if (link) {
       await links.open(network.serverUrl + link.path).then(

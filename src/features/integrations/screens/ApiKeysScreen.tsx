@@ -9,9 +9,9 @@ import {
 } from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {listApiKeys} from '@vereda/domain/integrations/apiKeys';
+import {OutOfDate} from '@features/sync';
 import {ApiGuide} from '../components/ApiGuide';
 import {ApiKeyRow} from '../components/ApiKeyRow';
-import {StaleNotice} from '../components/StaleNotice';
 
 export function ApiKeysScreen({navigation}: ScreenProps<'ApiKeys'>) {
   const {t} = useTranslation('integrations');
@@ -27,7 +27,7 @@ export function ApiKeysScreen({navigation}: ScreenProps<'ApiKeys'>) {
     <ListPage
       title={t('keys.title')}
       action={keys.length > 0 ? create : undefined}
-      before={query.error && <StaleNotice query={query} />}
+      before={query.data && query.error && <OutOfDate query={query} />}
       items={keys}
       keyOf={({id}) => id}
       groupOf={({status}) =>

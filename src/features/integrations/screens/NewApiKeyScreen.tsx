@@ -59,6 +59,7 @@ export function NewApiKeyScreen() {
       <Card>
         <TextField
           {...form.text('name', t('needsName'))}
+          wraps
           label={t('name')}
           placeholder={t('keys.namePlaceholder')}
           help={t('keys.nameHelp')}

@@ -8,10 +8,10 @@ import {
 } from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {MAX_WEBHOOKS} from '@vereda/domain/integrations/webhooks';
+import {hostOf} from '@features/institution';
+import {OutOfDate} from '@features/sync';
 import {HealthPill} from '../components/HealthPill';
-import {StaleNotice} from '../components/StaleNotice';
 import {useWebhooks} from '../hooks/useWebhooks';
-import {shortAddress} from '../services/webhooks';
 
 export function WebhooksScreen({navigation}: ScreenProps<'Webhooks'>) {
   const {t} = useTranslation('integrations');
@@ -28,7 +28,7 @@ export function WebhooksScreen({navigation}: ScreenProps<'Webhooks'>) {
     <ListPage
       title={t('webhooks.title')}
       action={webhooks.length > 0 && !isFull ? add : undefined}
-      before={query.error && <StaleNotice query={query} />}
+      before={query.data && query.error && <OutOfDate query={query} />}
       items={webhooks}
       keyOf={({id}) => id}
       renderItem={webhook => (
@@ -36,7 +36,7 @@ export function WebhooksScreen({navigation}: ScreenProps<'Webhooks'>) {
           icon="bolt"
           tone="accent"
           title={webhook.name}
-          meta={shortAddress(webhook.url).split('/')[0]}
+          meta={hostOf(webhook.url)}
           pill={<HealthPill webhook={webhook} />}
           onPress={() => navigation.navigate('Webhook', {id: webhook.id})}
         />

@@ -4,6 +4,7 @@ import {
   type Webhook,
   type WebhookSettings,
 } from '@vereda/domain/integrations/webhooks';
+import {withScheme} from '@features/institution';
 
 /** Event types hold dots, which a text's key cannot. */
 export const EVENTS = {
@@ -29,15 +30,5 @@ export function healthOf({paused, undelivered, lastDeliveredAt}: Webhook) {
   return lastDeliveredAt ? 'working' : 'unproven';
 }
 
-/** Without its query, where receivers put their tokens. */
-export const shortAddress = (url: string) =>
-  url.replace(/^https:\/\/|\/?(\?.*)?$/g, '');
-
-export function readWebhook(typed: WebhookSettings) {
-  const address = typed.url.trim();
-  const hasScheme = /^\w+:\//.test(address);
-  return readWith(webhookSettingsSchema, {
-    ...typed,
-    url: hasScheme ? address : `https://${address}`,
-  });
-}
+export const readWebhook = (typed: WebhookSettings) =>
+  readWith(webhookSettingsSchema, {...typed, url: withScheme(typed.url)});

@@ -50,6 +50,7 @@ export function PersonFormScreen({route}: ScreenProps<'PersonForm'>) {
       }>
       <Card gap="lg">
         <TextField
+          wraps
           label={t('form.name')}
           autoCapitalize="words"
           autoComplete="off"

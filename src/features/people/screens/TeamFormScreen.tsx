@@ -46,6 +46,7 @@ export function TeamFormScreen({route}: ScreenProps<'TeamForm'>) {
       before={
         <Card gap="lg">
           <TextField
+            wraps
             label={t('team.name')}
             autoCapitalize="words"
             maxLength={120}
@@ -77,7 +78,7 @@ export function TeamFormScreen({route}: ScreenProps<'TeamForm'>) {
       after={
         <Stack gap="lg">
           <AppText variant="meta" tone="secondary" align="center">
-            {t('team.agentsHelp')}
+            {t(agents.length > 0 ? 'team.agentsHelp' : 'team.noAgents')}
           </AppText>
           {team && agents.length === 0 && (
             <Button

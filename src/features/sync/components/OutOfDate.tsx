@@ -7,12 +7,12 @@ import {useErrorText} from '@shared/hooks/useErrorText';
 
 interface OutOfDateProps {
   query: {error: unknown; asOf?: string; refetch: () => unknown};
-  /** Says what cannot be shown with no connection. */
-  missing: string;
+  /** Says what cannot be shown with no connection and no earlier answer. */
+  missing?: string;
 }
 
 /** Says so when the server could not be asked, and how old its last answer is. */
-export function OutOfDate({query, missing}: OutOfDateProps) {
+export function OutOfDate({query, missing = ''}: OutOfDateProps) {
   const {t} = useTranslation('sync');
   const format = useFormat();
   const errorText = useErrorText();

@@ -233,6 +233,7 @@ export const institution = {
     detail: 'Technical detail',
     older_one: 'And 1 older one, which is retried too.',
     older_other: 'And {{count}} older ones, which are retried too.',
+    openConnection: 'Open the connection',
     openProduct: 'Open the product',
     retryAll: 'Retry all failed',
     retried_one: 'Sending 1 application again',

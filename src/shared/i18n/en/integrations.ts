@@ -1,7 +1,6 @@
 export const integrations = {
   name: 'Name',
   needsName: 'Enter a name.',
-  stale: 'Could not update. This is how things stood at {{time}}.',
   secret: {
     once: 'Shown only this once',
     copy: 'Copy or share',
@@ -162,7 +161,7 @@ export const integrations = {
     },
     current: 'Current',
     former: 'Revoked',
-    origin: 'Ends in {{ending}}\n{{maker}} · {{day}}',
+    ending: 'Ends in {{ending}}',
     used: 'Used {{when}}',
     unused: 'Never used',
     suspended: 'Suspended',

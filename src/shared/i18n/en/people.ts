@@ -106,6 +106,8 @@ export const people = {
     deactivated: '{{name}} (deactivated)',
     agentCount_one: '{{count}} agent',
     agentCount_other: '{{count}} agents',
+    noAgents:
+      'No agents yet. Choose this team when you invite one, or in their details.',
     agentsHelp:
       'An agent’s team is set in their own details. Only a team with no agents can be deleted.',
     remove: 'Delete team',

@@ -37,6 +37,7 @@ export const zones = {
   },
   cities: {
     Asuncion: 'Asunción',
+    Bahia_Banderas: 'Bahía de Banderas',
     Belize: 'Belize',
     Bogota: 'Bogotá',
     Canary: 'Canary Islands',

@@ -235,6 +235,7 @@ export const institution: Translation<typeof english> = {
     detail: 'Detalle técnico',
     older_one: 'Y 1 más antigua, que también se reintenta.',
     older_other: 'Y {{count}} más antiguas, que también se reintentan.',
+    openConnection: 'Abrir la conexión',
     openProduct: 'Abrir el producto',
     retryAll: 'Reintentar todas',
     retried_one: 'Reenviando 1 solicitud',

@@ -4,7 +4,6 @@ import type {Translation} from '../translation';
 export const integrations: Translation<typeof english> = {
   name: 'Nombre',
   needsName: 'Escribe un nombre.',
-  stale: 'No se pudo actualizar. Ves los últimos datos recibidos ({{time}}).',
   secret: {
     once: 'Solo se muestra esta vez',
     copy: 'Copiar o compartir',
@@ -166,7 +165,7 @@ export const integrations: Translation<typeof english> = {
     },
     current: 'Actuales',
     former: 'Revocadas',
-    origin: 'Termina en {{ending}}\n{{maker}} · {{day}}',
+    ending: 'Termina en {{ending}}',
     used: 'Usada {{when}}',
     unused: 'Sin usar',
     suspended: 'Suspendida',

@@ -112,6 +112,8 @@ export const people: Translation<typeof english> = {
     deactivated: '{{name}} (cuenta desactivada)',
     agentCount_one: '{{count}} asesor',
     agentCount_other: '{{count}} asesores',
+    noAgents:
+      'Aún no tiene asesores. Elige este equipo al invitar a uno, o en sus datos.',
     agentsHelp:
       'El equipo de cada asesor se elige en sus datos. Solo se puede eliminar un equipo sin asesores.',
     remove: 'Eliminar equipo',

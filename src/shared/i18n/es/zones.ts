@@ -39,6 +39,7 @@ export const zones: Translation<typeof english> = {
   },
   cities: {
     Asuncion: 'Asunción',
+    Bahia_Banderas: 'Bahía de Banderas',
     Belize: 'Belice',
     Bogota: 'Bogotá',
     Canary: 'Canarias',
