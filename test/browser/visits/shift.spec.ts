@@ -94,7 +94,15 @@ test('with location denied, the route works, warns and leads to the phone’s se
   await phone.press('Expand panel');
   await phone.press('Optimize');
   await phone.see('Optimized');
+  await phone.see(/^1 stop$/);
   await seeStops(phone, ['Alba Rojas']);
+
+  // Turning the phone keeps the notice, and the sheet still opens.
+  await phone.page.setViewportSize({width: 640, height: 360});
+  await expect(phone.field('Collapse panel')).toBeHidden();
+  await phone.see('already the best order');
+  await phone.page.setViewportSize({width: 360, height: 640});
+  await phone.press('Expand panel');
 
   await phone.press('Open phone settings');
   expect(await phone.openedLinks()).toEqual(['app-settings:']);

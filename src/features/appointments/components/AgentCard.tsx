@@ -7,7 +7,7 @@ import {Banner, ListCard} from '@shared/components';
 
 /** For a supervisor: whose visit it is, and any reassignment that is still on this phone. */
 export function AgentCard({visit: {id, agentId}}: {visit: Appointment}) {
-  const {t} = useTranslation('appointments');
+  const {t} = useTranslation(['appointments', 'supervision']);
   const navigation = useNavigation();
   const agent = useRecord('user', agentId);
   const order = useRecords('reassignment')
@@ -20,9 +20,11 @@ export function AgentCard({visit: {id, agentId}}: {visit: Appointment}) {
       {agent && (
         <ListCard
           icon="motorcycle"
-          tone="accent"
+          tone={agent.active ? 'accent' : 'error'}
           title={agent.name}
-          meta={t('roles.agent')}
+          meta={t(
+            agent.active ? 'roles.agent' : 'supervision:member.deactivated',
+          )}
           onPress={() => navigation.navigate('AgentDay', {agentId})}
         />
       )}

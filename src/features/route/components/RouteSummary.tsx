@@ -27,10 +27,8 @@ export function RouteSummary({day, outcome, optimize}: RouteSummaryProps) {
     <>
       <Stack gap="none">
         <AppText role="heading" variant="header">
-          {t('stops', {
-            count: stops.length,
-            distance: format.distance(totalDistanceM),
-          })}
+          {t('stops', {count: stops.length})}
+          {totalDistanceM > 0 && ` · ${format.distance(totalDistanceM)}`}
         </AppText>
         <AppText variant="meta" tone="secondary">
           {t(`order.${order}`, {time: format.time(doneAt)})}

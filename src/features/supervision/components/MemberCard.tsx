@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ListCard, Pill, ProgressBar} from '@shared/components';
+import {AppText, ListCard, Pill, ProgressBar, Row} from '@shared/components';
 import {spacing} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
 import type {Member} from '../hooks/useRoster';
@@ -29,10 +29,9 @@ export function MemberCard({member, now}: {member: Member; now: number}) {
       : t('member.noVisits');
   const needsAttention = member.insights.length > 0;
   const count = member.applications.length;
-  const lines = [
-    shift,
-    count > 0 ? `${visits} · ${t('member.applications', {count})}` : visits,
-  ];
+  const work =
+    count > 0 ? `${visits} · ${t('member.applications', {count})}` : visits;
+  const lines = visitsDue > 0 ? [shift] : [shift, work];
   if (lastSyncAt && position?.freshness !== 'live') {
     lines.push(t('member.synced', {ago: format.relative(lastSyncAt, now)}));
   }
@@ -62,16 +61,24 @@ export function MemberCard({member, now}: {member: Member; now: number}) {
       }
       onPress={() => navigation.navigate('AgentDay', {agentId: agent.id})}>
       {visitsDue > 0 && (
-        <View aria-hidden style={styles.progress}>
-          <ProgressBar
-            tone="success"
-            label={visits}
-            value={visitsDone / visitsDue}
-          />
-        </View>
+        <Row style={styles.progress}>
+          <AppText variant="meta" tone="secondary">
+            {work}
+          </AppText>
+          <View aria-hidden style={styles.bar}>
+            <ProgressBar
+              tone="success"
+              label={visits}
+              value={visitsDone / visitsDue}
+            />
+          </View>
+        </Row>
       )}
     </ListCard>
   );
 }
 
-const styles = StyleSheet.create({progress: {marginTop: spacing.sm}});
+const styles = StyleSheet.create({
+  progress: {marginTop: spacing.xs},
+  bar: {width: '20%', marginLeft: 'auto'},
+});

@@ -41,6 +41,7 @@ export function TeamAtAGlance({members}: {members: Member[]}) {
 const styles = StyleSheet.create({
   card: {padding: 0},
   strip: {padding: spacing.xs},
-  cell: {alignItems: 'center', padding: spacing.sm, borderRadius: radius.group},
+  // On a small phone, part of the sixth shows that there are more.
+  cell: {alignItems: 'center', padding: 5, borderRadius: radius.group},
   pressed: {backgroundColor: colors.pressed},
 });

@@ -7,7 +7,7 @@ import {useFormat} from '@shared/format';
 import {useShift} from '../hooks/useShift';
 
 // It lies over the map, which larger words would crowd out.
-const LARGEST_TEXT = 1.15;
+const LARGEST_TEXT = 1.2;
 
 /** Says, for as long as a shift runs, whether the location is shared, and ends the day. */
 export function TrackingSign() {
@@ -28,7 +28,12 @@ export function TrackingSign() {
         tone={state === 'sharing' ? 'success' : 'warning'}
         size={32}
       />
-      <Stack role="status" aria-live="polite" gap="none" fill>
+      <Stack
+        role="status"
+        aria-live="polite"
+        gap="none"
+        fill
+        style={styles.words}>
         <AppText variant="label" maxFontSizeMultiplier={LARGEST_TEXT}>
           {t(`shift.${state}`)}
         </AppText>
@@ -52,9 +57,12 @@ export function TrackingSign() {
 const styles = StyleSheet.create({
   sign: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  words: {minWidth: 100},
 });

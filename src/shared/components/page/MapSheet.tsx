@@ -10,7 +10,13 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {colors, spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import {Grabber, SHEET_SURFACE} from '../overlays/sheetParts';
@@ -46,22 +52,23 @@ interface MapSheetProps {
 }
 
 /**
- * A map under a sheet that never closes; on a tablet, beside a panel. Turning the
- * device mounts the children anew, so their state belongs to the screen.
+ * A map under a sheet that never closes; on a tablet or a phone on its side, beside a
+ * panel. Turning the device mounts the children anew, so the screen holds their state.
  */
 export function MapSheet({renderMap, peek = 220, children}: MapSheetProps) {
-  const isTablet = useIsTablet();
+  const {width, height} = useWindowDimensions();
+  const hasPanel = useIsTablet() || width > height;
   const [expanded, setExpanded] = useState(false);
   const snapPoints = useMemo(() => [peek, '100%'], [peek]);
   // The sheet comes back at rest.
-  if (isTablet && expanded) {
+  if (hasPanel && expanded) {
     setExpanded(false);
   }
 
   return (
     <View style={styles.split}>
-      <View style={styles.map}>{renderMap(isTablet ? 0 : peek)}</View>
-      {isTablet ? (
+      <View style={styles.map}>{renderMap(hasPanel ? 0 : peek)}</View>
+      {hasPanel ? (
         <View style={styles.panel}>
           <ScrollView
             tabIndex={0}

@@ -57,8 +57,8 @@ export const route = {
   you: 'You are here',
   pile: {label: '{{top}}, and {{count}} more here', title: 'At this spot'},
   stopLabel: 'Stop {{number}}: {{name}}',
-  stops_one: '{{count}} stop · {{distance}}',
-  stops_other: '{{count}} stops · {{distance}}',
+  stops_one: '{{count}} stop',
+  stops_other: '{{count}} stops',
   order: {
     booked: 'By start time · done by {{time}}',
     optimized: 'Optimized · done by {{time}}',

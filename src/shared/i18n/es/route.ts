@@ -61,8 +61,8 @@ export const route: Translation<typeof english> = {
   you: 'Estás aquí',
   pile: {label: '{{top}}, y {{count}} más aquí', title: 'En este punto'},
   stopLabel: 'Parada {{number}}: {{name}}',
-  stops_one: '{{count}} parada · {{distance}}',
-  stops_other: '{{count}} paradas · {{distance}}',
+  stops_one: '{{count}} parada',
+  stops_other: '{{count}} paradas',
   order: {
     booked: 'Por hora de inicio · terminas a las {{time}}',
     optimized: 'Optimizada · terminas a las {{time}}',

@@ -44,6 +44,7 @@ export function FormulaFields({editor}: {editor: MetricEditor}) {
     <>
       <Card gap="lg">
         <TextField
+          wraps
           label={t('editor.name')}
           placeholder={t('editor.nameExample')}
           maxLength={MAX_METRIC_NAME}
