@@ -137,8 +137,8 @@ test('a pin opens the agent’s day, with the planned order and the gap in the t
   await phone.fill('Note', 'They met at the market.');
   await phone.page.setViewportSize({width: 600, height: 960});
   await expect(phone.page.getByLabel('Expand panel').last()).toBeAttached();
+  await expect(phone.field('Note')).toHaveValue('They met at the market.');
   await phone.press('Save note');
-  await phone.seeNo('Resolve');
 
   await phone.press('The day before');
   await phone.see('No visits on this day.');

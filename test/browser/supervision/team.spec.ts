@@ -67,6 +67,8 @@ test('an absent agent’s day is shared between two others, with no signal', asy
   await phone.openTab('Team');
   await takeStep(phone, /Off shift/, 'Reassign');
   await phone.press(/Hernán Losada/);
+  await phone.press('Choose an agent');
+  await expect(phone.text('Hernán Losada')).not.toBeInViewport();
   await reassignTo(phone, 'Beto Calderón');
   await phone.seeNo('Yolanda Parra');
   await reassignTo(phone, 'Hugo Trujillo');

@@ -1,4 +1,6 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {useIsOnline, useRecord} from '@core/hooks';
 import {
   Banner,
@@ -8,8 +10,11 @@ import {
   EmptyState,
   GroupLabel,
   Page,
+  Stack,
   useToast,
 } from '@shared/components';
+import {useIsTablet} from '@shared/hooks/useIsTablet';
+import {useMeasure} from '@shared/hooks/useMeasure';
 import type {ScreenProps} from '@shared/types/navigation';
 import {Candidates} from '../components/Candidates';
 import {VisitChoice} from '../components/VisitChoice';
@@ -22,10 +27,17 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
   const reassigning = useReassignment(route.params.appointmentIds);
   const {visits, chosen, toggle, ranking, agent, reassign, nowMs} = reassigning;
   const from = useRecord('user', visits[0]?.agentId);
+  const isTablet = useIsTablet();
+  const scroller = useRef<ScrollView>(null);
+  const [visitList, measureVisits] = useMeasure();
   const page = {
     title: t('steps.reassign'),
     subtitle: from && t('reassign.from', {name: from.name}),
   };
+
+  // On a phone, a long day puts them below the fold.
+  const showAgents = () =>
+    scroller.current?.scrollTo({y: isTablet ? 0 : visitList.height});
 
   function confirm() {
     const done = reassign();
@@ -58,16 +70,25 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
     <Page
       {...page}
       wide
+      scrollRef={scroller}
       footer={
-        <Button
-          disabled={!agent || chosen.length === 0}
-          label={
-            agent
-              ? t('reassign.to', {name: agent.name})
-              : t('reassign.chooseAgent')
-          }
-          onPress={confirm}
-        />
+        agent && chosen.length > 0 ? (
+          <Button
+            label={t('reassign.to', {name: agent.name})}
+            onPress={confirm}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            disabled={chosen.length === 0}
+            label={t(
+              chosen.length > 0
+                ? 'reassign.chooseAgent'
+                : 'reassign.chooseVisits',
+            )}
+            onPress={showAgents}
+          />
+        )
       }>
       {!isOnline && (
         <Banner
@@ -77,7 +98,7 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
         />
       )}
       <Columns>
-        <>
+        <Stack onLayout={measureVisits}>
           <GroupLabel title={t('reassign.visits', {count: visits.length})} />
           <Card gap="xxs">
             {visits.map(visit => (
@@ -94,7 +115,7 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
               />
             ))}
           </Card>
-        </>
+        </Stack>
         <Candidates {...reassigning} />
       </Columns>
     </Page>
