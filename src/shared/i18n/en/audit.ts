@@ -64,6 +64,6 @@ export const audit = {
     applicantErased: 'Applicant erased',
     userErased: 'Colleague erased',
     masterKeyRotated: 'Master key rotated',
-    backupRestored: 'Erasures repeated after a restore',
+    backupRestored: 'Backup restored',
   },
 } as const;

@@ -67,6 +67,6 @@ export const audit: Translation<typeof english> = {
     applicantErased: 'Solicitante eliminado',
     userErased: 'Colega eliminado',
     masterKeyRotated: 'Clave maestra rotada',
-    backupRestored: 'Eliminaciones repetidas tras restaurar',
+    backupRestored: 'Copia de seguridad restaurada',
   },
 };
