@@ -65,7 +65,8 @@ export const appointments = {
     accuracy: 'GPS within {{distance}}',
     reassigned: 'Reassigned from {{from}} to {{to}}',
     reassignedPlain: 'Reassigned by a supervisor',
-    formerAgent: '{{name}} marked it “{{status}}” before learning of the move',
+    formerAgent:
+      '{{name}} marked it “{{status}}” before learning of the change',
     someone: 'The former agent',
     goneTitle: 'This visit is no longer on this phone',
     goneMessage: 'It was reassigned, or its applicant’s data was erased.',
