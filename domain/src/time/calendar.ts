@@ -16,7 +16,6 @@ function wallClock(at: string | number, timeZone: string) {
 // Stored values are formatted in English, since some locales change the digits.
 const onCalendar = (day: string) => moment.utc(day, DAY_FORMAT, 'en');
 
-export const timeZones = () => moment.tz.names();
 export const isTimeZone = (name: string) => moment.tz.zone(name) !== null;
 
 /** The calendar day on which an instant falls in a zone. */
