@@ -1,11 +1,23 @@
 import {
   keepsSecret,
-  type ConnectionInput,
+  type ConnectionSettings,
 } from '@vereda/domain/coreBanking/connection';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {sql} from 'kysely';
 import type {Services} from '../platform/subject';
 import {CoreError} from './adapters/adapter';
 import {openAdapter, UNDECIDED} from './connections';
+
+/** It may be submitted again after a write that got no answer, awaits a checker or made its account. */
+const MAY_HIDE_ACCOUNT = sql<boolean>`core_ref is null and (
+  unanswered_at is not null or status = 'referred' or timeline @> '[{"step": "accountCreated"}]'
+)`;
+
+const tenantOf = (settings: ConnectionSettings) =>
+  'tenant' in settings && settings.tenant;
+
+const isSameCore = (stored: ConnectionSettings, wanted: ConnectionSettings) =>
+  keepsSecret(stored, wanted) && tenantOf(stored) === tenantOf(wanted);
 
 /**
  * A failure may hide a loan, which another core at the new address would book again.
@@ -14,19 +26,20 @@ import {openAdapter, UNDECIDED} from './connections';
 export async function checkNewAddress(
   services: Services,
   connectionId: string,
-  wanted: ConnectionInput,
+  wanted: ConnectionSettings,
 ) {
   const inDoubt = await services.db
     .selectFrom('coreConnections')
     .innerJoin('coreCases', 'connectionId', 'coreConnections.id')
+    .innerJoin('applications', 'applications.id', 'applicationId')
     .selectAll('coreConnections')
     .select(['applicationId', 'productType'])
     .where('coreConnections.id', '=', connectionId)
-    .where('unansweredAt', 'is not', null)
+    .where(MAY_HIDE_ACCOUNT)
     .where('applicationId', 'in', UNDECIDED)
     .limit(1)
     .executeTakeFirst();
-  if (!inDoubt?.productType || keepsSecret(inDoubt.settings, wanted)) {
+  if (!inDoubt?.productType || isSameCore(inDoubt.settings, wanted)) {
     return;
   }
   const {applicationId: id, productType: type} = inDoubt;

@@ -44,7 +44,9 @@ async function failed(fault = '500') {
 
 async function moveProductTo(start) {
   otherCore = await start({tls: lender.certificate});
-  await work.moveProduct(await lender.connectCore(otherCore.connection));
+  const added = await lender.connectCore(otherCore.connection);
+  await work.moveProduct(added);
+  return added;
 }
 
 describe('a submission', () => {
@@ -353,6 +355,17 @@ describe('a referral', () => {
       coreRef: undefined,
       decisionReasons: [],
     });
+  });
+
+  test('held by Fineract’s maker-checker keeps its connection from another tenant', async () => {
+    const params = await moveProductTo(startFineract);
+    otherCore.ledger.checked.add('CREATE_LOAN');
+    await work.settled(await work.submit());
+
+    const body = {...otherCore.connection, tenant: 'other'};
+    await expect(
+      lender.admin.call(saveConnection, {params, body}),
+    ).rejects.toMatchObject({code: 'core_still_answers'});
   });
 
   test('held by Fineract’s maker-checker gets its account and documents once the checker agrees', async () => {

@@ -31,8 +31,8 @@ afterEach(async () => {
 
 const booked = () => [first.accounts.length, second.accounts.length];
 
-async function failed(fault) {
-  first.failAt(/^POST/, fault);
+async function failed(fault, call = /^POST/) {
+  first.failAt(call, fault);
   return work.settled(await work.submit());
 }
 
@@ -91,21 +91,27 @@ describe('when a product moves to another core', () => {
   });
 });
 
-test('a connection is not pointed at another core while the first may hide a loan', async () => {
-  const application = await failed('lostReply');
-  const pointAtSecond = () =>
-    lender.admin.call(saveConnection, {
-      params: toFirst,
-      body: second.connection,
-    });
+test.each([
+  ['a lost reply', 'lostReply', /^POST/],
+  ['a refused document', {status: 422}, /^PUT/],
+])(
+  'a connection is not pointed at another core while %s hides a loan in the first',
+  async (_, fault, call) => {
+    const application = await failed(fault, call);
+    const pointAtSecond = () =>
+      lender.admin.call(saveConnection, {
+        params: toFirst,
+        body: second.connection,
+      });
 
-  await expect(pointAtSecond()).rejects.toMatchObject({
-    code: 'core_still_answers',
-  });
-  expect(await retried(application)).toBe('approved');
-  await pointAtSecond();
-  expect(booked()).toEqual([1, 0]);
-});
+    await expect(pointAtSecond()).rejects.toMatchObject({
+      code: 'core_still_answers',
+    });
+    expect(await retried(application)).toBe('approved');
+    await pointAtSecond();
+    expect(booked()).toEqual([1, 0]);
+  },
+);
 
 test('after a restore, what another core booked since the backup is not booked again', async () => {
   const [moved, copied] = [
