@@ -141,8 +141,9 @@ export class Credentials {
     this.state.setState({...changes, wrongTries: 0});
     try {
       this.save({});
-      await this.marks.lay();
     } catch {}
+    // An empty file may fit where the vault cannot grow.
+    await this.marks.lay().catch(() => undefined);
   }
 
   private save(changes: Partial<State>) {

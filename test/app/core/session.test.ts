@@ -116,6 +116,19 @@ describe('the lock', () => {
     ).toBeDefined();
   });
 
+  it('counts no right password as a wrong try when only the vault is out of room', async () => {
+    for (const store of phone.disk.stores.values()) {
+      store.set = () => {
+        throw new Error('The store cannot grow');
+      };
+    }
+    for (let launches = 0; launches < 4; launches++) {
+      await phone.launch();
+      await unlock();
+    }
+    expect(phone.state.phase).toBe('open');
+  });
+
   it.each(['roomy', 'full'])(
     'slows wrong tries down across restarts on a %s disk, then needs the server, and erases nothing',
     async disk => {
