@@ -6,6 +6,9 @@ export const PING_EVERY_MS = 2 * MINUTE_MS;
 const PING_EVERY_M = 100;
 export const FRESH_FIX_MS = 2 * MINUTE_MS;
 
+/** A silence longer than this is a gap in the trail. */
+export const GAP_MS = 10 * MINUTE_MS;
+
 /** Fixes come some seconds apart, and waiting for the next would let the pin go stale. */
 const PING_LEEWAY_MS = 10 * SECOND_MS;
 
@@ -15,6 +18,8 @@ const TOP_SPEED_KMH = 160;
 
 export const msBetween = (from: Fix, to: Fix) =>
   Date.parse(to.at) - Date.parse(from.at);
+
+export const isGap = (from: Fix, to: Fix) => msBetween(from, to) > GAP_MS;
 
 export const kmh = (metres: number, ms: number) =>
   metres / 1000 / (ms / HOUR_MS);

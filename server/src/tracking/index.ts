@@ -18,7 +18,7 @@ export const tracking: Subject = {
   entities: {shift: {load: loadShifts, upsert: oneByOne(saveShift)}},
   routes(api, {write}) {
     api.route(sendPings, ['agent'], ({viewer, body}) =>
-      write(tx => savePings(tx, viewer, body)),
+      write(tx => savePings(tx, viewer, body), {byIndex: true}),
     );
   },
   jobs: {pruneTrails},

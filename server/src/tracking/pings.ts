@@ -1,52 +1,49 @@
 import {sql} from 'kysely';
 import type {LocationPing} from '@vereda/domain/records/shift';
 import type {Span} from '@vereda/domain/time/calendar';
+import type {Tables} from '../platform/database/connect';
 import {anyOf} from '../platform/database/rows';
-import {newKey, sealedJson} from '../platform/sealing/seal';
-import type {Reader} from '../platform/transaction';
+import {PREPARED} from '../platform/database/statements';
+import {sealedJson} from '../platform/sealing/seal';
+import type {Reader, Transaction} from '../platform/transaction';
+import {findTrail, type Trail} from './trails';
 
-export const sealedPing =
-  sealedJson<Omit<LocationPing, 'id' | 'agentId' | 'at'>>('ping');
+export type Ping = Omit<LocationPing, 'agentId'>;
 
-async function findKey({db, keyring}: Reader, agentId: string) {
-  const trail = await db
-    .selectFrom('trails')
-    .select('wrappedKey')
-    .where('id', '=', agentId)
-    .executeTakeFirst();
-  return trail && keyring.unwrap(trail.wrappedKey, agentId);
-}
+export const sealedPing = sealedJson<Omit<Ping, 'id' | 'at'>>('ping');
 
-async function startTrail({db, keyring}: Reader, agentId: string) {
-  const key = newKey();
-  await db
-    .insertInto('trails')
-    .values({id: agentId, wrappedKey: keyring.wrap(key, agentId)})
-    .execute();
-  return key;
-}
+type SealedPing = Omit<Tables['pings'], 'agentId'>;
 
-/** Gives the times of those that were new. The trail must be locked. */
+const openPing = (key: Buffer, {id, at, sealed}: SealedPing): Ping => ({
+  id,
+  at,
+  ...sealedPing.open(key, id, sealed),
+});
+
+/** Gives those that were new, in order of time. The trail must be locked. */
 export async function insertPings(
-  tx: Reader,
-  agentId: string,
-  pings: LocationPing[],
+  tx: Transaction,
+  {id: agentId, key}: Trail,
+  pings: Ping[],
 ) {
-  const key = (await findKey(tx, agentId)) ?? (await startTrail(tx, agentId));
   const sealed = pings.map(({id, lat, lng, accuracyM, battery, mocked}) =>
     sealedPing.seal(key, id, {lat, lng, accuracyM, battery, mocked}),
   );
-  const {rows} = await sql<{at: string}>`
-    insert into pings (agent_id, id, at, sealed)
-    select ${agentId}, * from unnest(
-      ${pings.map(({id}) => id)}::uuid[],
-      ${pings.map(({at}) => at)}::timestamptz[],
-      ${sealed}::bytea[]
+  const {rows} = await sql<SealedPing>`
+    with added as (
+      insert into pings (agent_id, id, at, sealed)
+      select ${agentId}, * from unnest(
+        ${pings.map(({id}) => id)}::uuid[],
+        ${pings.map(({at}) => at)}::timestamptz[],
+        ${sealed}::bytea[]
+      )
+      on conflict (id) do nothing
+      returning id, at, sealed
     )
-    on conflict (id) do nothing
-    returning at
-  `.execute(tx.db);
-  return rows;
+    select id, at, sealed from added order by at, id ${PREPARED}`.execute(
+    tx.db,
+  );
+  return rows.map(row => openPing(key, row));
 }
 
 /** In order of time. Checks no scope. */
@@ -55,8 +52,8 @@ export async function readPings(
   agentId: string,
   {from, to}: Span,
 ) {
-  const [key, rows] = await Promise.all([
-    findKey(reader, agentId),
+  const [trail, rows] = await Promise.all([
+    findTrail(reader, agentId),
     reader.db
       .selectFrom('pings')
       .select(['id', 'at', 'sealed'])
@@ -67,13 +64,7 @@ export async function readPings(
       .orderBy('id')
       .execute(),
   ]);
-  return key
-    ? rows.map(({id, at, sealed}) => ({
-        id,
-        at,
-        ...sealedPing.open(key, id, sealed),
-      }))
-    : [];
+  return trail ? rows.map(row => openPing(trail.key, row)) : [];
 }
 
 /** The latest plausible ping of each agent who has one. Checks no scope. */

@@ -9,7 +9,7 @@ import {traceTrail} from '@vereda/domain/tracking/trail';
 import type {Tables} from '../platform/database/connect';
 import {anyOf} from '../platform/database/rows';
 import type {Reader} from '../platform/transaction';
-import {readPings} from './pings';
+import {readPings, type Ping} from './pings';
 
 /** From one cut-off to the next, on the night that the clocks go back. */
 const LONGEST_SHIFT_MS = 25 * HOUR_MS;
@@ -51,6 +51,34 @@ export async function readShiftsDuring(
     .filter(({span}) => span.to > from);
 }
 
+export type SpannedShift = Shift & {span: Span};
+
+/** Two phones can run overlapping shifts, so a ping belongs to the first that holds it. */
+export function groupByShift(pings: Ping[], shifts: SpannedShift[]) {
+  const ids = pings.map(
+    ({at}) => shifts.find(({span}) => isWithin(at, span))?.id ?? 'none',
+  );
+  return new Map(
+    [...new Set(ids)].map(id => [
+      id,
+      pings.filter((_, index) => ids[index] === id),
+    ]),
+  );
+}
+
+export async function readDay(
+  reader: Reader,
+  agentId: string,
+  whole: Span,
+  institution: Institution,
+) {
+  const [shifts, pings] = await Promise.all([
+    readShiftsDuring(reader, [agentId], whole, institution),
+    readPings(reader, agentId, whole),
+  ]);
+  return {shifts, pings};
+}
+
 /** An agent's day: its shifts, its plausible pings between gaps, and the distance. Checks no scope. */
 export async function readTrail(
   reader: Reader,
@@ -59,21 +87,10 @@ export async function readTrail(
   institution: Institution,
 ) {
   const whole = spanOf(day, 'day', institution.timeZone);
-  const [shifts, pings] = await Promise.all([
-    readShiftsDuring(reader, [agentId], whole, institution),
-    readPings(reader, agentId, whole),
-  ]);
-  // Two phones can run overlapping shifts, so a ping belongs to the first that holds it.
-  const places = pings.map(({at}) =>
-    shifts.findIndex(({span}) => isWithin(at, span)),
-  );
-  const byShift = [...new Set(places)].map(place =>
-    pings.filter((_, index) => places[index] === place),
-  );
+  const {shifts, pings} = await readDay(reader, agentId, whole, institution);
   return {
-    ...traceTrail(byShift),
+    ...traceTrail([...groupByShift(pings, shifts).values()]),
     shifts,
-    pings: pings.length,
     mocked: pings.filter(ping => ping.mocked).length,
   };
 }

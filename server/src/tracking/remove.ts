@@ -5,7 +5,7 @@ import {DAY_MS, toInstant} from '@vereda/domain/time/units';
 import {readInstitution} from '../institution/settings';
 import type {Services} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
-import {lockTrail} from './totals';
+import {forgetTally, lockTrail} from './trails';
 
 /** Pings go a whole day at a time, so that no day is ever totalled from a part of it. */
 export function keptSince(now: string, institution: Institution) {
@@ -21,6 +21,7 @@ async function pruneTrail(tx: Transaction, agentId: string) {
     .where('agentId', '=', agentId)
     .where('at', '<', since)
     .execute();
+  forgetTally(tx, agentId);
   const longAgo = toInstant(Date.parse(tx.now) - DAYS_ON_PHONE * DAY_MS);
   const old = await tx.db
     .selectFrom('shifts')

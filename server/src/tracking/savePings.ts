@@ -12,9 +12,10 @@ import {insertPings} from './pings';
 import {readShiftsDuring} from './read';
 import {keptSince} from './remove';
 import {saveShift} from './saveShift';
-import {lockTrail, retotal} from './totals';
+import {addToTotals} from './totals';
+import {findTrail, lockTrail, startTrail} from './trails';
 
-/** More than a phone can make. Every ping has its whole day totalled again. */
+/** More than a phone can make. A late ping has its whole day totalled again. */
 const MAX_PINGS_IN_A_DAY = 10_000;
 
 const CAUSES = {
@@ -24,8 +25,8 @@ const CAUSES = {
   fullDay: `A day holds ${MAX_PINGS_IN_A_DAY} pings at most.`,
 };
 
-/** For each ping, why it is not kept, if it is not. */
-async function causesToDiscard(
+/** The shifts around the pings, and for each ping why it is not kept, if it is not. */
+async function screen(
   tx: Transaction,
   agentId: string,
   pings: LocationPing[],
@@ -48,7 +49,7 @@ async function causesToDiscard(
   const full = fullDays.map(({day}) =>
     spanOf(day, 'day', institution.timeZone),
   );
-  return pings.map(({at}) => {
+  const causes = pings.map(({at}) => {
     if (at < oldest) {
       return CAUSES.old;
     }
@@ -57,26 +58,34 @@ async function causesToDiscard(
     }
     return full.some(span => isWithin(at, span)) ? CAUSES.fullDay : undefined;
   });
+  return {shifts, causes};
 }
 
 export async function savePings(
   tx: Transaction,
   viewer: Viewer,
-  {pings, shifts = [], sentAt = tx.now}: InputOf<typeof sendPings>['body'],
+  {pings, sentAt = tx.now, ...sent}: InputOf<typeof sendPings>['body'],
 ) {
-  if (!(await lockTrail(tx, viewer.id))) {
+  const [isActive, institution] = await Promise.all([
+    lockTrail(tx, viewer.id),
+    readInstitution(tx),
+  ]);
+  if (!isActive) {
     throw new Refusal('user_deactivated');
   }
   const clocks = {serverMs: Date.parse(tx.now), phoneMs: Date.parse(sentAt)};
-  for (const shift of shifts) {
+  for (const shift of sent.shifts ?? []) {
     await saveShift(tx, viewer, correctStamps(shift, clocks));
   }
-  const institution = await readInstitution(tx);
   const corrected = pings.map(ping => correctStamps(ping, clocks));
-  const causes = await causesToDiscard(tx, viewer.id, corrected, institution);
+  const [{shifts, causes}, trail = startTrail(tx, viewer.id)] =
+    await Promise.all([
+      screen(tx, viewer.id, corrected, institution),
+      findTrail(tx, viewer.id),
+    ]);
   const kept = corrected.filter((_, place) => !causes[place]);
-  const added = await insertPings(tx, viewer.id, kept);
-  await retotal(tx, viewer.id, added, institution);
+  const added = await insertPings(tx, trail, kept);
+  await addToTotals(tx, trail, added, shifts, institution);
   return {
     stored: added.length,
     discarded: pings.length - kept.length,

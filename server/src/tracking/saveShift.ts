@@ -8,7 +8,8 @@ import {saveRows} from '../platform/database/saveRows';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
 import {loadShifts, readShiftsDuring} from './read';
-import {lockTrail, retotal} from './totals';
+import {retotal} from './totals';
+import {findTrail, forgetTally, lockTrail} from './trails';
 
 /** A second phone may have gone on pinging until it heard that the day was over. */
 async function dropPingsAfter(
@@ -32,7 +33,10 @@ async function dropPingsAfter(
     .deleteFrom('pings')
     .where('id', '=', anyOf(outside.map(({id}) => id)))
     .execute();
-  await retotal(tx, agentId, outside, institution);
+  const trail = await findTrail(tx, agentId);
+  if (trail) {
+    await retotal(tx, trail, outside, institution);
+  }
 }
 
 /** A shift's start never moves, and once ended it stays so, in whatever order its edits come. */
@@ -61,6 +65,7 @@ export async function saveShift(tx: Transaction, viewer: Viewer, sent: Shift) {
     edit: sent.edit ?? null,
   };
   saveRows(tx, 'shifts', [row], stored);
+  forgetTally(tx, viewer.id);
   if (before && endedAt) {
     await dropPingsAfter(tx, before, endedAt);
   }

@@ -10,7 +10,8 @@ const SET_ASIDE = `
   create table trails (
     id uuid primary key,
     wrapped_key bytea not null,
-    latest_ping_id uuid
+    latest_ping_id uuid,
+    sealed_tally bytea
   );
   create table pings (
     id uuid primary key,

@@ -15,7 +15,12 @@ declare module '../platform/database/connect' {
     /** All that was sent within a shift, plausible or not. */
     pings: {id: string; agentId: string; at: string; sealed: Buffer};
     /** By the agent's id: the key that seals their pings, and the latest plausible one while it is kept. */
-    trails: {id: string; wrappedKey: Buffer; latestPingId: string | null};
+    trails: {
+      id: string;
+      wrappedKey: Buffer;
+      latestPingId: string | null;
+      sealedTally: Buffer | null;
+    };
     /** By the institution's day. These outlive the pings. */
     pingDays: {
       agentId: string;

@@ -4,12 +4,12 @@ import type {Fix} from '@vereda/domain/records/values';
 import {isWithin, type Span} from '@vereda/domain/time/calendar';
 import {SECOND_MS} from '@vereda/domain/time/units';
 import {
+  GAP_MS,
   isFresh,
   isPingDue,
   isSound,
   PING_EVERY_MS,
 } from '@vereda/domain/tracking/fixes';
-import {GAP_MS} from '@vereda/domain/tracking/trail';
 import type {Permission, TrackingNotice} from '../device/sensors';
 import type {Stop} from '../device/system';
 import {codeOf} from '../Fault';

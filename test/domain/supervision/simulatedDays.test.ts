@@ -1,6 +1,7 @@
 import {troubleIn} from '@vereda/domain/supervision/insights/workday';
 import {DAY_MS, MINUTE_MS, toInstant} from '@vereda/domain/time/units';
-import {learnSpeed, sumTrips} from '@vereda/domain/tracking/speed';
+import {learnSpeed} from '@vereda/domain/tracking/speed';
+import {traceTrail} from '@vereda/domain/tracking/trail';
 import {localTime, planRound} from '../../../dev/sample/round';
 
 // Twelve agents for twenty days, each riding the sample's roads to five visits.
@@ -12,7 +13,7 @@ const ROUNDS = Array.from({length: 240}, (_, index) =>
   ),
 );
 const speed = learnSpeed(
-  sumTrips(
+  traceTrail(
     ROUNDS.map(({trail}) =>
       trail.map(point => ({
         ...point,

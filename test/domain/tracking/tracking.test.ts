@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {isPingDue} from '@vereda/domain/tracking/fixes';
 import {cutoffAfter, shiftSpan} from '@vereda/domain/tracking/shifts';
-import {learnSpeed, sumTrips} from '@vereda/domain/tracking/speed';
+import {learnSpeed} from '@vereda/domain/tracking/speed';
 import {traceTrail} from '@vereda/domain/tracking/trail';
 import {at, kmNorth} from '../routes/sampleVisits';
 
@@ -88,15 +88,15 @@ describe('a trail', () => {
 
 describe('an agent’s speed', () => {
   it('goes by where a trip ends, not by the bends on the way', () => {
-    expect(sumTrips([along(0, 1, 2, 1)])).toEqual({
+    expect(traceTrail([along(0, 1, 2, 1)])).toMatchObject({
       tripM: 1000,
       tripMs: 6 * 60_000,
     });
   });
 
   it('counts a halt in traffic, but not a visit', () => {
-    expect(sumTrips([along(0, 1, 1, 2)]).tripMs).toBe(6 * 60_000);
-    expect(sumTrips([along(0, 1, 1, 1, 1, 1, 0)])).toEqual({
+    expect(traceTrail([along(0, 1, 1, 2)]).tripMs).toBe(6 * 60_000);
+    expect(traceTrail([along(0, 1, 1, 1, 1, 1, 0)])).toMatchObject({
       tripM: 2000,
       tripMs: 4 * 60_000,
     });

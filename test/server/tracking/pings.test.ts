@@ -181,6 +181,28 @@ describe('a day', () => {
     ]);
   });
 
+  it('is totalled ping by ping as it is at once, without reading the earlier ones', async () => {
+    const metres = [
+      400_000, 0, 500, 1500, 1500, 1500, 1500, 900, 800_000, 800_400, 800_900,
+    ];
+    const pings = () =>
+      metres.map((north, step) => aPing(`09:${10 + step * 2}`, north));
+    await send(pings());
+    const [atOnce] = await rowsOf('pingDays');
+    expect(atOnce).toMatchObject({distanceM: 3000, tripM: 3000, jumps: 1});
+
+    agent = await lender.addUser('agent');
+    await agent.save('shift', aShift('08:00'));
+    for (const ping of pings()) {
+      await lender.server.services.db
+        .deleteFrom('pings')
+        .where('agentId', '=', agent.id)
+        .execute();
+      await send([ping]);
+    }
+    expect(await rowsOf('pingDays')).toEqual([{...atOnce, agentId: agent.id}]);
+  });
+
   it('shows a gap in the trail where location stopped for 20 minutes', async () => {
     await send(['09:00', '09:02', '09:22', '09:24'].map(time => aPing(time)));
     const {services} = lender.server;
