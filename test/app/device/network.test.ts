@@ -12,9 +12,9 @@ const server = createServer((request, reply) => {
   }
 });
 
-function send(path: string, request = {}) {
+function send(path: string, request = {}, system = 'android') {
   const serverUrl = `http://127.0.0.1:${server.address().port}`;
-  return createNetwork(serverUrl).send({
+  return createNetwork(serverUrl, system).send({
     method: 'POST',
     url: serverUrl + path,
     headers: {},
@@ -40,13 +40,14 @@ test('bytes travel both ways with a type, and forbid caching', async () => {
 });
 
 test.each([
-  ['long text', 'a'.repeat(2000), 'gzip'],
-  ['short text', '{}', undefined],
-  ['bytes', new Uint8Array(2000), undefined],
+  ['long text', 'a'.repeat(2000), 'gzip', 'android'],
+  ['long text on iOS', 'a'.repeat(2000), undefined, 'ios'],
+  ['short text', '{}', undefined, 'android'],
+  ['bytes', new Uint8Array(2000), undefined, 'android'],
 ])(
   '%s is marked for compression only where that helps',
-  async (_, body, encoding) => {
-    await send('/', {body});
+  async (_, body, encoding, system) => {
+    await send('/', {body}, system);
     expect(lastHeaders['content-encoding']).toBe(encoding);
   },
 );

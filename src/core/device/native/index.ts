@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {getVersion} from 'react-native-device-info';
 import QuickCrypto from 'react-native-quick-crypto';
@@ -38,7 +39,7 @@ export function createNativeDevice({serverUrl, hasMapsKey}: Build): Device {
     keychain: createKeychain(preferences, crashes),
     ciphers,
     files: createFiles(ciphers),
-    network: createNetwork(serverUrl),
+    network: createNetwork(serverUrl, Platform.OS),
     connectivity: createConnectivity(serverUrl),
     clock,
     lifecycle,

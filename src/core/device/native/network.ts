@@ -5,7 +5,7 @@ const WORTH_COMPRESSING = 1024;
 // The phone's HTTP client may spell a query differently from how it was asked.
 const withoutQuery = (url: string) => url.split('?')[0];
 
-export function createNetwork(serverUrl: string): Network {
+export function createNetwork(serverUrl: string, system: string): Network {
   return {
     serverUrl,
     async send({url, ...request}) {
@@ -16,8 +16,10 @@ export function createNetwork(serverUrl: string): Network {
       if (request.body !== undefined && !headers.has('Content-Type')) {
         headers.set('Content-Type', 'application/octet-stream');
       }
-      // This header makes React Native compress a text body itself.
+      // This header makes React Native compress a text body itself. On iOS it lowers
+      // the name and then looks it up in capitals, so the body might go out plain.
       if (
+        system === 'android' &&
         typeof request.body === 'string' &&
         request.body.length > WORTH_COMPRESSING
       ) {
