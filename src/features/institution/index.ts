@@ -7,6 +7,7 @@ import {InstitutionScreen} from './screens/InstitutionScreen';
 import {ProductTermsScreen} from './screens/ProductTermsScreen';
 import {RegionScreen} from './screens/RegionScreen';
 
+export {ProductGone} from './components/ProductGone';
 export {SetupGuide} from './components/SetupGuide';
 export {WaitingWork} from './components/WaitingWork';
 export {useConnections} from './hooks/useCore';

@@ -145,7 +145,7 @@ test('a team is created, given a supervisor and removed', async ({
   expect(await lender.supervisor.download('team')).toHaveLength(2);
 
   await office.press('Delete team');
-  await office.see('Delete Valley?');
+  await office.see('Delete “Valley”?');
   await office.press('Delete team');
   await office.see('Team deleted');
   await office.seeNo('Valley');

@@ -1,5 +1,6 @@
 import {listConnections} from '@vereda/domain/coreBanking/wire';
 import {startFineract} from '../../../dev/standIns/core/fineract';
+import {startHttpCore} from '../../../dev/standIns/core/httpCore';
 import {expect, test} from '../support';
 import {choose, starting} from '../templates/builder';
 
@@ -115,6 +116,34 @@ test('a failure that a wrong token caused leads to its connection', async ({
   await phone.press('Abrir la conexión');
   await expect(phone.field('Nombre')).toHaveValue('Head office core');
   await phone.expectAccessible();
+});
+
+test('a new address that must wait for a retry is kept while the failures are retried', async ({
+  lender,
+  openPhone,
+}) => {
+  const successor = await startHttpCore({tls: lender.certificate});
+  await lender.connectCore();
+  lender.core.failAt(/^POST/, 'lostReply');
+  const application = await lender.submit(await lender.publishForm());
+  await lender.untilStatus(application, 'error');
+  const phone = await openPhone(lender.admin);
+  await phone.openTab('Institution');
+  await phone.press(starting('Head office core'));
+  await phone.fill('Address', successor.connection.baseUrl);
+  await phone.fill('Access token', successor.connection.secret);
+  await phone.press('Save');
+  await phone.see('Not saved');
+
+  await phone.press('Review failures');
+  await phone.press('Retry all failed');
+  await lender.untilStatus(application, 'approved');
+  await phone.press('Back');
+  await phone.press('Save');
+  await phone.see('Add a connection');
+  const {connections} = await lender.admin.call(listConnections, {});
+  expect(connections).toMatchObject([{baseUrl: successor.connection.baseUrl}]);
+  await successor.close();
 });
 
 test('with no signal, a product’s code is typed and goes when the signal returns', async ({

@@ -16,6 +16,8 @@ test('the region and field work settings reach agents', async ({lender}) => {
   await phone.press(starting('Name and region'));
   await phone.fill('Institution name', 'Crédito Guayacán');
   await phone.press(starting('Time zone'));
+  await phone.fill('Search', 'Medellín');
+  await phone.see('Try your capital');
   await phone.fill('Search', 'bogotá');
   await phone.press(starting('Bogotá'));
   await phone.fill('Currency code', ' cop');

@@ -194,6 +194,9 @@ it('makes one webhook of a repeated request, and no more than the limit', async 
     Array.from({length: 7}, () => addWebhook(lender, {url: receiver.url})),
   );
   expect(await listed()).toHaveLength(MAX_WEBHOOKS);
+  await expect(addWebhook(lender, {url: receiver.url})).rejects.toMatchObject({
+    code: 'too_many_webhooks',
+  });
 });
 
 it('takes the agents’ work while a webhook is being removed, and audits both changes', async () => {

@@ -82,7 +82,7 @@ export async function addWebhook(
   }
   if (existing.length >= MAX_WEBHOOKS) {
     throw new Refusal(
-      'invalid_request',
+      'too_many_webhooks',
       `An institution can have ${MAX_WEBHOOKS} webhooks at most.`,
     );
   }

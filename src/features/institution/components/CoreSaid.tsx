@@ -6,6 +6,9 @@ import {colors, radius, spacing} from '@shared/constants/theme';
 /** Word for word, to pass on to whoever runs the core. */
 export function CoreSaid({detail}: {detail: string}) {
   const {t} = useTranslation('institution');
+  if (!detail) {
+    return null;
+  }
   return (
     <Stack gap="xxs" style={styles.quote}>
       <AppText variant="caption" tone="secondary">

@@ -16,7 +16,10 @@ import {EditPage} from '../components/EditPage';
 import {useConnections} from '../hooks/useCore';
 import {readConnection, typeConnection} from '../services/connectionForm';
 
-export function ConnectionScreen({route}: ScreenProps<'CoreConnection'>) {
+export function ConnectionScreen({
+  route,
+  navigation,
+}: ScreenProps<'CoreConnection'>) {
   const {t} = useTranslation('institution');
   const {newId} = useWorkspace();
   const {numberFormat} = useInstitution();
@@ -47,6 +50,15 @@ export function ConnectionScreen({route}: ScreenProps<'CoreConnection'>) {
     }
   }
 
+  // This page stays underneath, so the new address need not be typed again.
+  function reviewFailures() {
+    saving.reset();
+    navigation.push('CoreFailures');
+  }
+
+  const awaitsRetry =
+    saving.error instanceof Refusal &&
+    saving.error.code === 'core_still_answers';
   const isInUse =
     removal.error instanceof Refusal && removal.error.code === 'in_use';
   return (
@@ -56,7 +68,18 @@ export function ConnectionScreen({route}: ScreenProps<'CoreConnection'>) {
       form={form}
       save={body => saving.run({params, body})}
       saveError={saving.error}
-      besideSave={<ConnectionTest id={params.id} check={form.check} />}>
+      besideSave={
+        awaitsRetry ? (
+          <Button
+            fill
+            variant="secondary"
+            label={t('status.review')}
+            onPress={reviewFailures}
+          />
+        ) : (
+          <ConnectionTest id={params.id} check={form.check} />
+        )
+      }>
       <ConnectionFields form={form} hasSecret={Boolean(stored)}>
         {removal.error && (
           <Banner

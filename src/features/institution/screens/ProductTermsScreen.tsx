@@ -4,7 +4,6 @@ import {useInstitution, useRecord, useWorkspace} from '@core/hooks';
 import {
   Button,
   Card,
-  GonePage,
   SelectField,
   SwitchRow,
   TextField,
@@ -17,6 +16,7 @@ import {connectionFor} from '@vereda/domain/coreBanking/connection';
 import type {Product} from '@vereda/domain/records/product';
 import {CoreProductField, TypedCodeField} from '../components/CoreProductField';
 import {EditPage} from '../components/EditPage';
+import {ProductGone} from '../components/ProductGone';
 import {RateCard} from '../components/RateCard';
 import {useConnections} from '../hooks/useCore';
 import {readTerms, typeTerms} from '../services/termsForm';
@@ -119,11 +119,6 @@ function TermsForm({product}: {product: Product}) {
 }
 
 export function ProductTermsScreen({route}: ScreenProps<'ProductTerms'>) {
-  const {t} = useTranslation('institution');
   const product = useRecord('product', route.params.productId);
-  return product ? (
-    <TermsForm product={product} />
-  ) : (
-    <GonePage header={t('terms.title')} icon="file-o" title={t('terms.gone')} />
-  );
+  return product ? <TermsForm product={product} /> : <ProductGone />;
 }

@@ -83,6 +83,7 @@ export function RegionScreen() {
             .filter(Boolean)
             .join('\n')}
           options={zones}
+          noMatchesHint={t('region.noSuchZone')}
           {...choice('timeZone', t('region.needsTimeZone'))}
         />
       </Card>

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {
-  AppText,
   Awaiting,
+  Banner,
   EmptyState,
   ListCard,
   ListPage,
 } from '@shared/components';
+import {useErrorText} from '@shared/hooks/useErrorText';
 import type {ScreenProps} from '@shared/types/navigation';
 import {MAX_WEBHOOKS} from '@vereda/domain/integrations/webhooks';
 import {hostOf} from '@features/institution';
@@ -15,6 +16,7 @@ import {useWebhooks} from '../hooks/useWebhooks';
 
 export function WebhooksScreen({navigation}: ScreenProps<'Webhooks'>) {
   const {t} = useTranslation('integrations');
+  const errorText = useErrorText();
   const query = useWebhooks();
   const webhooks = query.data?.webhooks ?? [];
   const isFull = webhooks.length >= MAX_WEBHOOKS;
@@ -53,13 +55,7 @@ export function WebhooksScreen({navigation}: ScreenProps<'Webhooks'>) {
           />
         </Awaiting>
       }
-      after={
-        isFull && (
-          <AppText variant="meta" tone="secondary" align="center">
-            {t('webhooks.full', {most: MAX_WEBHOOKS})}
-          </AppText>
-        )
-      }
+      footer={isFull && <Banner message={errorText('too_many_webhooks')} />}
     />
   );
 }

@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecord, useRecords} from '@core/hooks';
+import {ProductGone} from '@features/institution';
 import {Button, GroupLabel, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import type {FormContent} from '@vereda/domain/forms/fields';
 import {currentVersion, versionsOf} from '@vereda/domain/forms/versions';
 import type {Product} from '@vereda/domain/records/product';
-import {TemplateGone} from '../components/TemplateGone';
 import {ProductConflictPage} from '../components/products/ProductConflictPage';
 import {ProductDetails} from '../components/products/ProductDetails';
 import {ProductSheet} from '../components/products/ProductSheet';
@@ -71,5 +71,5 @@ function ProductPage({product}: {product: Product}) {
 
 export function ProductScreen({route}: ScreenProps<'Product'>) {
   const product = useRecord('product', route.params.id);
-  return product ? <ProductPage product={product} /> : <TemplateGone />;
+  return product ? <ProductPage product={product} /> : <ProductGone />;
 }

@@ -40,14 +40,14 @@ export function EmptyState({
   );
 }
 
-export function NoMatches() {
+export function NoMatches({hint}: {hint?: string}) {
   const {t} = useTranslation();
   return (
     <EmptyState
       icon="search"
       tone="neutral"
       title={t('states.noMatches')}
-      message={t('states.noMatchesHint')}
+      message={hint ?? t('states.noMatchesHint')}
     />
   );
 }

@@ -23,6 +23,7 @@ interface OptionsSheetProps<Value extends string> {
   options: readonly Option<Value>[];
   isSelected: (value: Value) => boolean;
   multiple?: boolean;
+  noMatchesHint?: string;
   onPick: (value: Value) => void;
   onClose: () => void;
 }
@@ -32,6 +33,7 @@ export function OptionsSheet<Value extends string>({
   options,
   isSelected,
   multiple,
+  noMatchesHint,
   onPick,
   onClose,
 }: OptionsSheetProps<Value>) {
@@ -68,7 +70,7 @@ export function OptionsSheet<Value extends string>({
               keyExtractor={option => option.value}
               initialNumToRender={MOST_WITHOUT_SEARCH}
               contentContainerStyle={styles.list}
-              ListEmptyComponent={NoMatches}
+              ListEmptyComponent={<NoMatches hint={noMatchesHint} />}
               renderItem={({item: {value, ...option}}) => (
                 <ChoiceRow
                   {...option}

@@ -31,6 +31,8 @@ function useOptionsSheet(onBlur: (() => void) | undefined) {
 interface SelectFieldProps<Value extends string> extends SelectProps<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** What to try when a search finds nothing. */
+  noMatchesHint?: string;
 }
 
 export function SelectField<Value extends string>({
@@ -38,6 +40,7 @@ export function SelectField<Value extends string>({
   value,
   onChange,
   onBlur,
+  noMatchesHint,
   ...field
 }: SelectFieldProps<Value>) {
   const sheet = useOptionsSheet(onBlur);
@@ -52,6 +55,7 @@ export function SelectField<Value extends string>({
         <OptionsSheet
           title={field.label}
           options={options}
+          noMatchesHint={noMatchesHint}
           isSelected={option => option === value}
           onClose={sheet.close}
           onPick={picked => {

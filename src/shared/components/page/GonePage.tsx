@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import type {IconName} from '../base/Icon';
 import {EmptyState} from '../feedback/states';
 import {Page} from './Page';
@@ -11,9 +13,18 @@ interface GonePageProps {
 
 /** Stands in for a screen whose record has left the phone. */
 export function GonePage({header, ...why}: GonePageProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
   return (
     <Page title={header}>
-      <EmptyState tone="neutral" {...why} />
+      <EmptyState
+        tone="neutral"
+        {...why}
+        action={{
+          label: t('actions.goBack'),
+          onPress: () => navigation.goBack(),
+        }}
+      />
     </Page>
   );
 }

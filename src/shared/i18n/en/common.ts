@@ -4,6 +4,7 @@ export const common = {
   actions: {
     apply: 'Apply',
     back: 'Back',
+    goBack: 'Go back',
     cancel: 'Cancel',
     clear: 'Clear',
     close: 'Close',

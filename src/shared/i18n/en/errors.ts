@@ -38,8 +38,10 @@ export const errors = {
   last_admin:
     'The last administrator cannot be removed. Add another one first.',
   core_still_answers:
-    'The core at the present address may have booked an application that failed. Retry the failures first, or add a second connection.',
+    'Not saved: a failed application may be booked at the old address. Retry it first, or add a second connection.',
   in_use: 'This is still in use, so it cannot be removed.',
+  too_many_webhooks:
+    'You have reached the webhook limit. Delete one to add another.',
   erased: 'This person’s data has been erased.',
   reassigned: 'This visit now belongs to another agent.',
   too_large: 'This is too large to send.',

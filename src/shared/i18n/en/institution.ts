@@ -122,6 +122,8 @@ export const institution = {
     timeThere: 'Time there now: {{time}}',
     timeZoneHelp:
       'Search for your country’s main city. Visits and metrics count days in this zone.',
+    noSuchZone:
+      'Each zone is named after one city. Try your capital, or the largest city that keeps your time.',
     needsTimeZone: 'Choose a city that keeps your time.',
     amounts: 'Amounts',
     currency: 'Currency code',
@@ -210,7 +212,7 @@ export const institution = {
     concurrency: 'Applications at once',
     concurrencyHelp: 'The rest wait their turn.',
     remove: 'Delete connection',
-    removeTitle: 'Delete {{name}}?',
+    removeTitle: 'Delete “{{name}}”?',
     removeMessage:
       'No more applications will go to this core. What it already holds stays there.',
     removed: 'Connection deleted',
@@ -246,7 +248,8 @@ export const institution = {
     },
     core_rejected: {
       title: 'The core refused the details',
-      advice: 'The agent can copy it to a new draft and correct it.',
+      advice:
+        'The agent can copy the application to a new draft and correct it.',
     },
     core_misconfigured: {
       title: 'The settings do not fit the core',

@@ -21,7 +21,6 @@ export const integrations = {
     none: 'No webhooks yet',
     noneHint:
       'A webhook tells another system as soon as an application is decided or a visit ends.',
-    full: 'You can have {{most}} webhooks. Delete one to add another.',
   },
   health: {
     paused: 'Paused',
@@ -69,7 +68,7 @@ export const integrations = {
       'The old secret keeps working for {{hours}} hours, so that the receiving system can change over.',
     replaceConfirm: 'Replace',
     remove: 'Delete webhook',
-    removeTitle: 'Delete {{name}}?',
+    removeTitle: 'Delete “{{name}}”?',
     removeMessage:
       'Its log goes too, and events that are still waiting will never be sent.',
     removed: 'Webhook deleted',
@@ -118,7 +117,7 @@ export const integrations = {
     timeout: {
       label: 'No answer in time',
       advice:
-        'The other system should answer first, and do its work afterwards.',
+        'Ask whoever runs the other system to have it answer first, and do its work afterwards.',
     },
     unreachable: {
       label: 'Could not connect',
@@ -127,7 +126,7 @@ export const integrations = {
     tls: {
       label: 'Not secure',
       advice:
-        'The other system needs a valid certificate for this address. Nothing was sent.',
+        'Nothing was sent. Ask whoever runs the other system to install a valid certificate for this address.',
     },
     blocked: {
       label: 'Address not allowed',
@@ -169,7 +168,7 @@ export const integrations = {
       'Whoever made it is no longer an administrator. Make a new key.',
     revoke: 'Revoke',
     revokeNamed: 'Revoke {{name}}',
-    revokeTitle: 'Revoke {{name}}?',
+    revokeTitle: 'Revoke “{{name}}”?',
     revokeMessage:
       'Any system that uses this key loses access at once. This cannot be undone.',
     revoked: 'Key revoked',
@@ -220,6 +219,7 @@ export const integrations = {
     opened: 'Opening in your browser',
     tooLarge:
       'That is too many rows for an Excel file. Choose a shorter period, or CSV.',
-    noBrowser: 'This phone has no browser to download the file with.',
+    noBrowser:
+      'No browser could open the download. Install or enable one, then try again.',
   },
 } as const;

@@ -74,7 +74,7 @@ export const people = {
   },
   signOut: {
     action: 'Sign out everywhere',
-    title: 'Sign {{name}} out everywhere?',
+    title: 'Sign out {{name}} everywhere?',
     message:
       'Each of their phones locks when it next connects, and asks for the password. Unsent work is kept.',
     done: 'Signed out everywhere',
@@ -111,7 +111,7 @@ export const people = {
     agentsHelp:
       'An agent’s team is set in their own details. Only a team with no agents can be deleted.',
     remove: 'Delete team',
-    removeTitle: 'Delete {{name}}?',
+    removeTitle: 'Delete “{{name}}”?',
     removeMessage:
       'Its supervisors keep their accounts, and stop seeing the work of its former agents.',
     removed: 'Team deleted',

@@ -5,8 +5,8 @@ export const templates = {
       'Create a product, then build the form that agents fill in for it.',
   },
   gone: {
-    title: 'This is no longer here',
-    message: 'It has been deleted. Go back to see what there is now.',
+    title: 'This form is no longer here',
+    message: 'It has been deleted.',
   },
   fieldCount_one: '1 field',
   fieldCount_other: '{{count}} fields',
@@ -342,6 +342,7 @@ export const templates = {
     pill: 'Changed by a colleague',
     keepBoth: 'Keep both',
     takeTheirs: 'Use theirs',
-    discardMessage: 'The draft will be as your colleague left it.',
+    discardMessage:
+      'Only your colleague’s version is kept. This cannot be undone.',
   },
 } as const;

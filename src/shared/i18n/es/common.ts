@@ -7,6 +7,7 @@ export const common: Translation<typeof english> = {
   actions: {
     apply: 'Aplicar',
     back: 'Atrás',
+    goBack: 'Volver',
     cancel: 'Cancelar',
     clear: 'Borrar',
     close: 'Cerrar',

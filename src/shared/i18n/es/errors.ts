@@ -40,8 +40,10 @@ export const errors: Translation<typeof english> = {
   last_admin:
     'No se puede quitar al último administrador. Agrega otro primero.',
   core_still_answers:
-    'Puede que el core de la dirección actual haya registrado una solicitud que falló. Reintenta primero las fallidas, o agrega una segunda conexión.',
+    'No se guardó: una solicitud fallida pudo quedar registrada en la dirección anterior. Reinténtala primero o agrega otra conexión.',
   in_use: 'Todavía está en uso, así que no se puede quitar.',
+  too_many_webhooks:
+    'Llegaste al límite de webhooks. Elimina uno para agregar otro.',
   erased: 'Los datos de esta persona fueron eliminados.',
   reassigned: 'Esta visita ahora es de otro asesor.',
   too_large: 'Es demasiado grande para enviarlo.',

@@ -123,6 +123,8 @@ export const institution: Translation<typeof english> = {
     timeThere: 'Hora local: {{time}}',
     timeZoneHelp:
       'Busca tu país o su ciudad principal. Las visitas y las métricas cuentan los días en esta zona.',
+    noSuchZone:
+      'Cada zona lleva el nombre de una ciudad. Busca la capital de tu país o la ciudad más grande que tenga tu misma hora.',
     needsTimeZone: 'Elige una ciudad que tenga tu misma hora.',
     amounts: 'Montos',
     currency: 'Código de moneda',
@@ -212,7 +214,7 @@ export const institution: Translation<typeof english> = {
     concurrency: 'Solicitudes a la vez',
     concurrencyHelp: 'Las demás esperan su turno.',
     remove: 'Eliminar conexión',
-    removeTitle: '¿Eliminar {{name}}?',
+    removeTitle: '¿Eliminar “{{name}}”?',
     removeMessage:
       'No se enviarán más solicitudes a este core. Lo que ya tiene se queda allí.',
     removed: 'Conexión eliminada',
@@ -248,7 +250,8 @@ export const institution: Translation<typeof english> = {
     },
     core_rejected: {
       title: 'El core rechazó los datos',
-      advice: 'El asesor puede copiarla a un borrador nuevo y corregirla.',
+      advice:
+        'El asesor puede copiar la solicitud a un borrador nuevo y corregirla.',
     },
     core_misconfigured: {
       title: 'La configuración no coincide con el core',

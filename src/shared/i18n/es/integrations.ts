@@ -24,7 +24,6 @@ export const integrations: Translation<typeof english> = {
     none: 'Aún no hay webhooks',
     noneHint:
       'Un webhook le avisa a otro sistema en cuanto se decide una solicitud o termina una visita.',
-    full: 'Puedes tener {{most}} webhooks. Elimina uno para agregar otro.',
   },
   health: {
     paused: 'En pausa',
@@ -72,7 +71,7 @@ export const integrations: Translation<typeof english> = {
       'El secreto anterior sigue sirviendo por {{hours}} horas, para que el sistema receptor alcance a cambiarlo.',
     replaceConfirm: 'Cambiar',
     remove: 'Eliminar webhook',
-    removeTitle: '¿Eliminar {{name}}?',
+    removeTitle: '¿Eliminar “{{name}}”?',
     removeMessage:
       'También se borra su registro, y los eventos en espera ya no se enviarán.',
     removed: 'Webhook eliminado',
@@ -122,7 +121,7 @@ export const integrations: Translation<typeof english> = {
     timeout: {
       label: 'No respondió a tiempo',
       advice:
-        'El otro sistema debe responder primero y hacer su trabajo después.',
+        'El otro sistema debe responder primero y procesar el evento después. Avisa a quien lo administra.',
     },
     unreachable: {
       label: 'No se pudo conectar',
@@ -131,7 +130,7 @@ export const integrations: Translation<typeof english> = {
     tls: {
       label: 'Conexión no segura',
       advice:
-        'El otro sistema necesita un certificado válido para esta dirección. No se envió nada.',
+        'No se envió nada. Pide a quien administra el otro sistema que instale un certificado válido para esta dirección.',
     },
     blocked: {
       label: 'Dirección no permitida',
@@ -173,7 +172,7 @@ export const integrations: Translation<typeof english> = {
       'Quien la creó ya no es administrador. Crea una clave nueva.',
     revoke: 'Revocar',
     revokeNamed: 'Revocar {{name}}',
-    revokeTitle: '¿Revocar {{name}}?',
+    revokeTitle: '¿Revocar “{{name}}”?',
     revokeMessage:
       'Todo sistema que use esta clave pierde el acceso de inmediato. No se puede deshacer.',
     revoked: 'Clave revocada',
@@ -221,6 +220,7 @@ export const integrations: Translation<typeof english> = {
     opened: 'Abriendo en tu navegador',
     tooLarge:
       'Son demasiadas filas para un archivo de Excel. Elige un periodo más corto, o CSV.',
-    noBrowser: 'Este teléfono no tiene un navegador para descargar el archivo.',
+    noBrowser:
+      'Ningún navegador pudo abrir la descarga. Instala o activa uno e inténtalo de nuevo.',
   },
 };

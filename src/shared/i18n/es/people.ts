@@ -117,7 +117,7 @@ export const people: Translation<typeof english> = {
     agentsHelp:
       'El equipo de cada asesor se elige en sus datos. Solo se puede eliminar un equipo sin asesores.',
     remove: 'Eliminar equipo',
-    removeTitle: '¿Eliminar {{name}}?',
+    removeTitle: '¿Eliminar “{{name}}”?',
     removeMessage:
       'Sus supervisores conservan sus cuentas y dejan de ver el trabajo de sus antiguos asesores.',
     removed: 'Equipo eliminado',

@@ -8,8 +8,8 @@ export const templates: Translation<typeof english> = {
       'Crea un producto y luego arma el formulario que llenarán los asesores.',
   },
   gone: {
-    title: 'Esto ya no está',
-    message: 'Se eliminó. Vuelve atrás para ver lo que hay ahora.',
+    title: 'Este formulario ya no está',
+    message: 'Fue eliminado.',
   },
   fieldCount_one: '1 campo',
   fieldCount_other: '{{count}} campos',
@@ -350,6 +350,7 @@ export const templates: Translation<typeof english> = {
     pill: 'Lo cambió un colega',
     keepBoth: 'Conservar ambos',
     takeTheirs: 'Usar el suyo',
-    discardMessage: 'El borrador quedará como lo dejó tu colega.',
+    discardMessage:
+      'Perderás los tuyos y quedará la versión de tu colega. No se puede deshacer.',
   },
 };

@@ -45,7 +45,7 @@ export function RuleList({
     if (
       await confirm({
         title: t('rule.removeTitle'),
-        message: rule.reason,
+        message: rule.reason && `“${rule.reason}”`,
         confirmLabel: t('actions.remove'),
         danger: true,
       })
