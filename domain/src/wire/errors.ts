@@ -22,7 +22,7 @@ export const ERRORS = {
   too_many_webhooks: [409, 'The institution has as many webhooks as it may.'],
   core_still_answers: [
     409,
-    'The core at the present address may have booked a failed application. Retry the failures first, or add a second connection.',
+    'The core at the present address may hold an undecided application. Retry any failures and wait for its decision, or add a second connection.',
   ],
   erased: [410, 'This person’s data has been erased.'],
   reassigned: [410, 'This visit now belongs to another agent.'],

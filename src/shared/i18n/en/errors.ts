@@ -38,7 +38,7 @@ export const errors = {
   last_admin:
     'The last administrator cannot be removed. Add another one first.',
   core_still_answers:
-    'Not saved: a failed application may be booked at the old address. Retry it first, or add a second connection.',
+    'Not saved: the old core may hold an undecided application. Retry any failures and wait for its decision, or add a second connection.',
   in_use: 'This is still in use, so it cannot be removed.',
   too_many_webhooks:
     'You have reached the webhook limit. Delete one to add another.',

@@ -40,7 +40,7 @@ export const errors: Translation<typeof english> = {
   last_admin:
     'No se puede quitar al último administrador. Agrega otro primero.',
   core_still_answers:
-    'No se guardó: una solicitud fallida pudo quedar registrada en la dirección anterior. Reinténtala primero o agrega otra conexión.',
+    'No se guardó: el core anterior puede tener una solicitud sin decidir. Reintenta las fallidas y espera su decisión, o agrega otra conexión.',
   in_use: 'Todavía está en uso, así que no se puede quitar.',
   too_many_webhooks:
     'Llegaste al límite de webhooks. Elimina uno para agregar otro.',
