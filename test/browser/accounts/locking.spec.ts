@@ -1,9 +1,10 @@
 import {DAY_MS, MINUTE_MS} from '@vereda/domain/time/units';
+import {MAX_OFFLINE_TRIES} from '../../../src/core/session/TryMarks';
 import {apply, NAME, seePending, syncNow} from '../applications/steps';
 import {expect, test} from '../support';
 import {PIN, seeTab, setPin, unlockWith} from './steps';
 
-test('the phone locks after 15 idle minutes, and its PIN opens it offline', async ({
+test('the phone locks after 15 idle minutes, and its PIN opens it offline until too many are wrong', async ({
   lender,
   openPhone,
   passTime,
@@ -24,6 +25,15 @@ test('the phone locks after 15 idle minutes, and its PIN opens it offline', asyn
   await phone.see('That PIN is wrong');
   await phone.page.keyboard.type(PIN);
   await seeTab(phone, 'Applications');
+
+  for (let tries = 0; tries < MAX_OFFLINE_TRIES; tries++) {
+    await passTime(20 * MINUTE_MS);
+    await phone.seeNo('Try again in');
+    await phone.fill('PIN', '000000');
+    await phone.see(/That PIN is wrong|you need a connection/);
+  }
+  await expect(phone.field('Password')).toBeEmpty();
+  await phone.seeNo('That password is wrong');
 });
 
 test('an unsaved sheet waits behind the lock for its user, and for nobody else', async ({

@@ -68,6 +68,8 @@ export function useUnlock() {
     waitMs,
     isBusy,
     isMissing,
+    // The last wrong PIN gives way to an empty password field, which is not to blame.
+    isWrong: problem === 'wrong_secret' && (kind === 'pin' || secret !== ''),
     problem,
   };
 }

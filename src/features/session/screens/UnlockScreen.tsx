@@ -20,9 +20,7 @@ export function UnlockScreen({navigation}: ScreenProps<'Unlock'>) {
   const errorText = useErrorText();
   const {user, kind, problem, waitMs, needsOnlineSignIn, ...unlock} =
     useUnlock();
-  const mistake = unlock.isMissing
-    ? 'missing'
-    : problem === 'wrong_secret' && 'wrong';
+  const mistake = unlock.isMissing ? 'missing' : unlock.isWrong && 'wrong';
 
   return (
     <GatePage title={t('unlock.title')}>

@@ -9,7 +9,7 @@ export const errors = {
   storage_full:
     'Not saved: this phone’s storage is full. Free some space and try again.',
   keychain_failed:
-    'The phone did not hand over Vereda’s key. Restart the phone and try again.',
+    'The phone’s secure storage did not answer. Restart the phone and try again.',
   newer_vault:
     'Your work was saved by a newer version of Vereda. Update the app to open it.',
   file_lost:

@@ -17,7 +17,7 @@ export const session = {
   haveInvitation: 'I have an invitation code',
   signedOut: {
     deactivated:
-      'Your account was deactivated, and its data has been removed from this phone.',
+      'Your account was deactivated, and its data has been removed from this phone. If this is a mistake, tell your administrator.',
     keyLost:
       'This phone can no longer open your saved work, which can happen after a reset or a restore. Sign in to download everything that had been sent.',
   },

@@ -12,7 +12,7 @@ export const errors: Translation<typeof english> = {
   storage_full:
     'No se guardó: el almacenamiento del teléfono está lleno. Libera espacio e inténtalo de nuevo.',
   keychain_failed:
-    'El teléfono no entregó la llave de Vereda. Reinícialo e inténtalo de nuevo.',
+    'El almacenamiento seguro no respondió. Reinicia el teléfono e inténtalo de nuevo.',
   newer_vault:
     'Tu trabajo se guardó con una versión más nueva de Vereda. Actualiza la app para abrirlo.',
   file_lost:

@@ -20,7 +20,7 @@ export const session: Translation<typeof english> = {
   haveInvitation: 'Tengo un código de invitación',
   signedOut: {
     deactivated:
-      'Tu cuenta fue desactivada y sus datos se borraron de este teléfono.',
+      'Tu cuenta fue desactivada y sus datos se borraron de este teléfono. Si es un error, avísale a tu administrador.',
     keyLost:
       'Este teléfono ya no puede abrir tu trabajo guardado, algo que puede pasar tras restablecerlo o restaurarlo. Inicia sesión para descargar todo lo que se había enviado.',
   },
