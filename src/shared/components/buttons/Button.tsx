@@ -91,6 +91,7 @@ export function Button({
       <AppText
         variant={compact ? 'label' : 'strong'}
         align="center"
+        maxFontSizeMultiplier={1.6}
         style={{color: look.ink}}>
         {label}
       </AppText>

@@ -36,14 +36,21 @@ export function HeroCard({eyebrow, title, meta, children}: HeroCardProps) {
       </View>
       <Stack gap="xs">
         {eyebrow ? (
-          <AppText variant="group" tone="inverseMuted">
+          <AppText
+            variant="group"
+            tone="inverseMuted"
+            maxFontSizeMultiplier={1.5}>
             {eyebrow}
           </AppText>
         ) : null}
         <AppText variant="figure" tone="inverse" maxFontSizeMultiplier={1.2}>
           {title}
         </AppText>
-        {meta ? <AppText tone="inverseMuted">{meta}</AppText> : null}
+        {meta ? (
+          <AppText tone="inverseMuted" maxFontSizeMultiplier={1.5}>
+            {meta}
+          </AppText>
+        ) : null}
       </Stack>
       {children}
     </View>

@@ -33,7 +33,11 @@ export function Dialog({
             aria-label={title}
             onAccessibilityEscape={cancel}
             style={styles.dialog}>
-            <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+            {/* The answers scroll with the words, so that nobody agrees to words out of sight. */}
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
               <AppText role="heading" variant="header" align="center">
                 {title}
               </AppText>
@@ -42,21 +46,21 @@ export function Dialog({
                   {message}
                 </AppText>
               ) : null}
-            </ScrollView>
-            <Stack gap="xs" style={styles.answers}>
-              <Button
-                label={confirmLabel}
-                variant={danger ? 'danger' : 'primary'}
-                onPress={() => onAnswer(true)}
-              />
-              {cancelLabel !== null && (
+              <Stack gap="xs" style={styles.answers}>
                 <Button
-                  label={cancelLabel ?? t('actions.cancel')}
-                  variant="quiet"
-                  onPress={cancel}
+                  label={confirmLabel}
+                  variant={danger ? 'danger' : 'primary'}
+                  onPress={() => onAnswer(true)}
                 />
-              )}
-            </Stack>
+                {cancelLabel !== null && (
+                  <Button
+                    label={cancelLabel ?? t('actions.cancel')}
+                    variant="quiet"
+                    onPress={cancel}
+                  />
+                )}
+              </Stack>
+            </ScrollView>
           </View>
         </View>
       </Scrim>
@@ -76,11 +80,10 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.dialog,
     maxHeight: '90%',
-    paddingTop: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  words: {gap: spacing.sm, paddingHorizontal: spacing.xl},
-  answers: {padding: spacing.xl, paddingBottom: spacing.lg},
+  content: {gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg},
+  answers: {marginTop: spacing.lg},
 });
