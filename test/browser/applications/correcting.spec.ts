@@ -96,7 +96,7 @@ test('Retry is gone as soon as a copy is queued, offline too', async ({
   await seeOutcome(phone, 'Queued');
   await phone.press('Back');
 
-  await phone.see('Another application has taken this one’s place');
+  await seeOutcome(phone, 'Replaced');
   await phone.seeNo(/^Retry$|Copy to a new draft/);
   await phone.press('Open that application');
   await seeOutcome(phone, 'Queued');

@@ -10,16 +10,13 @@ export function useOutcome(
   {refusal, successor}: Standing,
   isOwn: boolean,
 ) {
-  const {t} = useTranslation(['applications', 'errors']);
+  const {t} = useTranslation(['applications', 'applicants', 'errors']);
   const isOnline = useIsOnline();
   const title = t(`applicationStatus.${status}`);
   const look = APPLICATION_STATUS_LOOKS[status];
   const count = attachments.filter(({remoteKey}) => !remoteKey).length;
 
   function explain() {
-    if (successor || replacedBy) {
-      return t('outcome.replaced');
-    }
     if (refusal) {
       return t(`errors:${refusal}`);
     }
@@ -40,6 +37,14 @@ export function useOutcome(
     }
   }
 
+  if (successor || replacedBy) {
+    return {
+      tone: 'neutral',
+      icon: 'clone',
+      title: t('applicants:row.replaced'),
+      message: t('outcome.replaced'),
+    } as const;
+  }
   return {
     ...(refusal ? APPLICATION_STATUS_LOOKS.error : look),
     title: refusal ? t('outcome.refused') : title,
