@@ -136,3 +136,17 @@ test('the supervisor of an ordinary team sees no problem, and nothing of another
     expect(received).not.toContain(id);
   }
 });
+
+test('a supervisor with no team is told so in place of figures', async ({
+  lender,
+  openPhone,
+}) => {
+  const phone = await openPhone(
+    await lender.addUser('supervisor', {teamId: undefined}),
+  );
+  await phone.openTab('Metrics');
+  await expect(
+    phone.page.getByRole('heading', {name: 'Metrics'}),
+  ).toBeVisible();
+  await phone.see('You have no team yet');
+});

@@ -16,13 +16,14 @@ import {PeriodBar, type When} from '../components/PeriodBar';
 import {RankingCard} from '../components/RankingCard';
 import {ScopePicker} from '../components/ScopePicker';
 import {useDefinitions, useReport} from '../hooks/useFigures';
-import {useScopes} from '../hooks/useScopes';
+import {useMyTeams, useScopes} from '../hooks/useScopes';
 
 export function MetricsScreen({navigation}: ScreenProps<'Metrics'>) {
-  const {t} = useTranslation('metrics');
+  const {t} = useTranslation(['metrics', 'supervision']);
   const toast = useToast();
   const isAdmin = useUser().role === 'admin';
   const definitions = useDefinitions();
+  const hasTeam = useMyTeams().length > 0;
   const scopes = useScopes();
   const [when, setWhen] = useState<When>({period: 'day'});
   const [scopeKey, setScopeKey] = useState<string>();
@@ -63,6 +64,17 @@ export function MetricsScreen({navigation}: ScreenProps<'Metrics'>) {
     </>
   );
 
+  if (!isAdmin && !hasTeam) {
+    return (
+      <Page title={t('tabs.metrics')}>
+        <EmptyState
+          icon="users"
+          title={t('supervision:team.noTeam')}
+          message={t('supervision:team.noTeamHint')}
+        />
+      </Page>
+    );
+  }
   return (
     <Page
       wide

@@ -42,7 +42,12 @@ export function RankingScreen({
 
   if (!definition) {
     return (
-      <GonePage header={t('ranking.title')} icon="bar-chart" title={name} />
+      <GonePage
+        header={t('ranking.title')}
+        icon="bar-chart"
+        title={name}
+        message={t('removedHint')}
+      />
     );
   }
   return (

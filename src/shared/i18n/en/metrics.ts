@@ -7,6 +7,7 @@ export const metrics = {
     distance: 'Distance travelled',
   },
   removed: 'Deleted metric',
+  removedHint: 'An administrator deleted it. Go back to see the others.',
   period: {
     label: 'Period',
     day: 'Day',

@@ -10,6 +10,7 @@ export const metrics: Translation<typeof english> = {
     distance: 'Distancia recorrida',
   },
   removed: 'Métrica eliminada',
+  removedHint: 'Un administrador la eliminó. Regresa para ver las demás.',
   period: {
     label: 'Periodo',
     day: 'Día',
@@ -91,14 +92,14 @@ export const metrics: Translation<typeof english> = {
         'Aún no hay trabajo en este periodo. Las visitas y solicitudes cuentan apenas se sincronizan.',
     },
     confirmVisits: {
-      title: 'Confirma el día anterior',
+      title: 'Confirma un día antes',
       message:
         'Encontraste al solicitante en {{part}} de {{whole}} visitas. Una llamada corta antes de salir te ahorra un viaje perdido.',
     },
     checkEligibility: {
       title: 'Revisa antes de enviar',
       message:
-        'Aprobadas hasta ahora: {{part}} de tus {{whole}} solicitudes. Repasa la revisión con el solicitante y asegúrate de que la cuota se ajuste a sus ingresos.',
+        'Aprobadas hasta ahora: {{part}} de tus {{whole}} solicitudes. Repasa las respuestas con el solicitante y asegúrate de que la cuota se ajuste a sus ingresos.',
     },
     catchUp: {
       title: 'Aprieta el paso',
