@@ -16,13 +16,10 @@ export function SyncNotices() {
     status => status.problem === 'storage_full',
   );
 
-  function messageOf(notice: Notice) {
-    const message = t(`notices.${notice}`);
-    const names = applicantIds[notice]
+  const namesIn = (notice: Notice) =>
+    applicantIds[notice]
       ?.flatMap(id => records.get('applicant', id)?.fullName || [])
       .join(', ');
-    return names ? `${message} ${t('concerns', {names})}` : message;
-  }
 
   return (
     <>
@@ -34,7 +31,8 @@ export function SyncNotices() {
         <Banner
           key={notice}
           tone={notice === 'vaultDamaged' ? 'warning' : 'info'}
-          message={messageOf(notice)}
+          title={namesIn(notice)}
+          message={t(`notices.${notice}`)}
           action={{
             label: t('dismiss'),
             onPress: () => trySaving(() => notices.dismiss(notice)),

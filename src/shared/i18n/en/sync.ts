@@ -69,7 +69,6 @@ export const sync = {
   storageFull:
     'This phone’s storage is full, so new work cannot be saved or downloaded. Free some space.',
   dismiss: 'Got it',
-  concerns: 'This concerns {{names}}.',
   notices: {
     visitReassigned:
       'Your supervisor gave one or more of your visits to another agent.',

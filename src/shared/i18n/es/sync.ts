@@ -73,7 +73,6 @@ export const sync: Translation<typeof english> = {
   storageFull:
     'El almacenamiento está lleno: no se puede guardar ni descargar trabajo nuevo. Libera espacio.',
   dismiss: 'Entendido',
-  concerns: 'Se trata de {{names}}.',
   notices: {
     visitReassigned:
       'Tu supervisor le pasó una o más de tus visitas a otro asesor.',
