@@ -6,6 +6,7 @@ export {
   useRecord,
   useRecords,
   useUser,
+  useUserNames,
 } from './records';
 export {useServerCommand, useServerQuery} from './server';
 export {useCredentials, useSession, useWorkspace} from './session';

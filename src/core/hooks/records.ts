@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {
   INSTITUTION_ID,
   NEW_INSTITUTION,
@@ -25,6 +26,16 @@ export const useEntry = (entity: Entity, id: string) =>
   useFromRecords(records => records.entry(entity, id));
 
 export const useUser = () => useFromRecords(useWorkspace().user);
+
+/** Names the colleagues that this phone holds, and an erased one in the app's language. */
+export function useUserNames() {
+  const {t} = useTranslation();
+  const users = useRecords('user');
+  return (id: string | undefined) => {
+    const user = users.find(each => each.id === id);
+    return user?.erased ? t('erasedUser') : user?.name;
+  };
+}
 
 export const useInstitution = () =>
   useRecord('institution', INSTITUTION_ID) ?? NEW_INSTITUTION;

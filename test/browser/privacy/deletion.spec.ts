@@ -1,4 +1,4 @@
-import {aRequest} from '../../security/support/requests';
+import {aRequest, close} from '../../security/support/requests';
 import {NAME, openFromList, syncNow} from '../applications/steps';
 import {openLink} from '../integrations/steps';
 import {expect, test} from '../support';
@@ -104,12 +104,18 @@ test('the administrator finds someone by ID number, and the audit log tells of i
 });
 
 test('the last administrator is told why they cannot be erased', async ({
-  lender: {admin},
+  lender: {admin, addUser},
   openPhone,
 }) => {
+  const other = await addUser('admin', {language: 'es'});
+  await close(
+    admin,
+    await admin.save('deletionRequest', aRequest(admin, 'user', other)),
+  );
   await admin.save('deletionRequest', aRequest(admin, 'user', admin));
   const phone = await openPhone(admin);
   await openLink(phone, 'Deletion requests');
+  await phone.see('Erased user');
   await phone.press(starting(admin.name));
   await phone.press('Erase data');
   await phone.press('Erase for good');

@@ -2,7 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {figuresOf} from '@vereda/domain/forms/figures';
 import type {Application} from '@vereda/domain/records/application';
-import {useEntry, useRecord} from '@core/hooks';
+import {useEntry, useRecord, useUserNames} from '@core/hooks';
 import {needsAttention} from '@core/sync/delivery';
 import {NotesPill} from '@features/notes';
 import {
@@ -35,7 +35,7 @@ function ApplicationCard({
   const applicant = useRecord('applicant', application.applicantId);
   const product = useRecord('product', application.productId);
   const template = useRecord('formTemplate', application.templateId);
-  const agent = useRecord('user', showAgent ? application.agentId : undefined);
+  const nameOf = useUserNames();
   const item = useEntry('application', application.id)?.item;
 
   const amount = template && figuresOf(template, application.answers).amount;
@@ -48,7 +48,9 @@ function ApplicationCard({
     <ListCard
       icon={PRODUCT_ICONS[product?.type ?? 'other']}
       title={title}
-      meta={[meta, agent?.name].filter(Boolean).join(' · ')}
+      meta={[meta, showAgent && nameOf(application.agentId)]
+        .filter(Boolean)
+        .join(' · ')}
       value={amount && format.money(amount)}
       pill={
         <>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Applicant} from '@vereda/domain/records/applicant';
-import {useRecord} from '@core/hooks';
+import {useUserNames} from '@core/hooks';
 import {SettingsGroup, SettingsRow} from '@shared/components';
 import {useFormat} from '@shared/format';
 
@@ -10,7 +10,7 @@ export function PrivacyGroup({applicant}: {applicant: Applicant}) {
   const navigation = useNavigation();
   const format = useFormat();
   const {id: applicantId, consentAt, consentBy, consentText} = applicant;
-  const witness = useRecord('user', consentBy);
+  const nameOf = useUserNames();
 
   return (
     <SettingsGroup
@@ -22,7 +22,7 @@ export function PrivacyGroup({applicant}: {applicant: Applicant}) {
         label={t(consentAt ? 'privacy.given' : 'privacy.notGiven')}
         help={
           consentAt
-            ? [format.dateTime(consentAt), witness?.name]
+            ? [format.dateTime(consentAt), nameOf(consentBy)]
                 .filter(Boolean)
                 .join(' · ')
             : t('privacy.notGivenHint')

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {stockReasonOf} from '@vereda/domain/coreBanking/reasons';
 import {figuresOf} from '@vereda/domain/forms/figures';
 import type {Application} from '@vereda/domain/records/application';
-import {useRecord} from '@core/hooks';
+import {useRecord, useUserNames} from '@core/hooks';
 import {AppText, Card, Divider, Icon, Row, Stack} from '@shared/components';
 import {colors, radius, sizes, spacing, tones} from '@shared/constants/theme';
 import {useFormat} from '@shared/format';
@@ -27,7 +27,7 @@ export function DecisionCard({
   const format = useFormat();
   const {tone, icon, title, message} = useOutcome(application, standing, isOwn);
   const template = useRecord('formTemplate', application.templateId);
-  const agent = useRecord('user', application.agentId);
+  const nameOf = useUserNames();
   const {answers, decisionReasons, coreRef, submittedAt} = application;
   const {amount, term} = figuresOf(template ?? {sections: []}, answers);
 
@@ -82,7 +82,7 @@ export function DecisionCard({
           ],
           [t('detail.coreRef'), coreRef],
           [t('detail.date'), submittedAt && format.day(submittedAt)],
-          [t('roles.agent'), isOwn ? undefined : agent?.name],
+          [t('roles.agent'), isOwn ? undefined : nameOf(application.agentId)],
         ]}
       />
       <NextSteps application={application} standing={standing} isOwn={isOwn} />

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Appointment} from '@vereda/domain/records/appointment';
-import {useEntry, useRecord, useRecords} from '@core/hooks';
+import {useEntry, useRecord, useRecords, useUserNames} from '@core/hooks';
 import {SyncTrouble} from '@features/sync';
 import {Banner, ListCard} from '@shared/components';
 
@@ -14,14 +14,16 @@ export function AgentCard({visit: {id, agentId}}: {visit: Appointment}) {
     .filter(({appointmentId}) => appointmentId === id)
     .pop();
   const item = useEntry('reassignment', order?.id ?? '')?.item;
-  const next = useRecord('user', order?.agentId);
+  const nameOf = useUserNames();
+  const name = nameOf(agentId);
+  const next = nameOf(order?.agentId);
   return (
     <>
-      {agent && (
+      {agent && name && (
         <ListCard
           icon="motorcycle"
           tone={agent.active ? 'accent' : 'error'}
-          title={agent.name}
+          title={name}
           meta={t(
             agent.active ? 'roles.agent' : 'supervision:member.deactivated',
           )}
@@ -29,12 +31,15 @@ export function AgentCard({visit: {id, agentId}}: {visit: Appointment}) {
         />
       )}
       {next && item && !item.isRefused && (
-        <Banner
-          icon="exchange"
-          message={t('detail.movingTo', {name: next.name})}
+        <Banner icon="exchange" message={t('detail.movingTo', {name: next})} />
+      )}
+      {order && (
+        <SyncTrouble
+          entity="reassignment"
+          id={order.id}
+          title={t('detail.notMoved')}
         />
       )}
-      {order && <SyncTrouble entity="reassignment" id={order.id} />}
     </>
   );
 }

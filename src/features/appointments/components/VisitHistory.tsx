@@ -4,7 +4,7 @@ import type {
   AppointmentHistoryEntry,
   CheckIn,
 } from '@vereda/domain/records/appointment';
-import {useRecords} from '@core/hooks';
+import {useUserNames} from '@core/hooks';
 import {Card, Timeline} from '@shared/components';
 import {useFormat} from '@shared/format';
 
@@ -15,8 +15,7 @@ export function VisitHistory({
 }) {
   const {t} = useTranslation('appointments');
   const format = useFormat();
-  const users = useRecords('user');
-  const nameOf = (id: string) => users.find(user => user.id === id)?.name;
+  const nameOf = useUserNames();
 
   function titleOf(entry: AppointmentHistoryEntry): string {
     if (entry.kind === 'formerAgent') {

@@ -6,7 +6,7 @@ import {
   type AuditEntry,
   type AuditTopic,
 } from '@vereda/domain/privacy/auditLog';
-import {useRecord} from '@core/hooks';
+import {useUserNames} from '@core/hooks';
 import {
   AppText,
   Card,
@@ -39,7 +39,7 @@ export function AuditRow({entry, serverName}: AuditRowProps) {
   const format = useFormat();
   const isTablet = useIsTablet();
   const {action, actorId, subjectId, at} = entry;
-  const actor = useRecord('user', actorId);
+  const nameOf = useUserNames();
   const subjectName = useSubjectName(subjectId) ?? serverName;
   // Enough to tell that two events are about the same thing.
   const shortId = (id: string) =>
@@ -48,7 +48,7 @@ export function AuditRow({entry, serverName}: AuditRowProps) {
   const isFailure = action === 'signInFailed';
   const topic = isKnown ? TOPIC_OF[action] : 'setup';
   const who = actorId
-    ? (actor?.name ?? shortId(actorId))
+    ? (nameOf(actorId) ?? shortId(actorId))
     : t(isFailure ? 'actors.stranger' : 'actors.operator');
   const subject =
     subjectId && subjectId !== actorId

@@ -50,7 +50,10 @@ export function FilterSheet({value, onClose}: FilterSheetProps) {
         options={[
           {value: '', label: t('filter.everyone')},
           ...users
-            .map(({id, name}) => ({value: id, label: name}))
+            .map(({id, name, erased}) => ({
+              value: id,
+              label: erased ? t('erasedUser') : name,
+            }))
             .sort(byLabel),
         ]}
         value={userId}

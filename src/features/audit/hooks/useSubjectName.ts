@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {useRecord} from '@core/hooks';
+import {useRecord, useUserNames} from '@core/hooks';
 import {useMetricName} from '@shared/hooks/useMetricName';
 
 /** The log holds ids alone, so a name shows only while this phone holds its record. */
 export function useSubjectName(id: string | undefined) {
   const {t} = useTranslation('templates');
   const metricName = useMetricName();
-  const user = useRecord('user', id);
+  const nameOf = useUserNames();
   const team = useRecord('team', id);
   const metric = useRecord('metricDefinition', id);
   const template = useRecord('formTemplate', id);
@@ -15,5 +15,7 @@ export function useSubjectName(id: string | undefined) {
   if (template && product) {
     return `${product.name} · ${t('version.name', {version: template.version})}`;
   }
-  return (user ?? team ?? product)?.name ?? (metric && metricName(metric));
+  return (
+    nameOf(id) ?? (team ?? product)?.name ?? (metric && metricName(metric))
+  );
 }

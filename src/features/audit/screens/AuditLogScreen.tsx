@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AUDIT_TOPICS, type AuditTopic} from '@vereda/domain/privacy/auditLog';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {useNow, useRecord} from '@core/hooks';
+import {useNow, useUserNames} from '@core/hooks';
 import {
   Awaiting,
   Banner,
@@ -34,7 +34,7 @@ export function AuditLogScreen() {
   const serverNames = useServerNames();
   const problem = log.error && errorText(log.error);
   const narrowedTo = [
-    useRecord('user', narrowing.userId)?.name,
+    useUserNames()(narrowing.userId),
     narrowing.until && t('upTo', {day: format.day(narrowing.until)}),
   ].filter(Boolean);
 

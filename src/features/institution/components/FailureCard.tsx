@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useRecord} from '@core/hooks';
+import {useRecord, useUserNames} from '@core/hooks';
 import {AppText, Button, Card, IconTile, Row, Stack} from '@shared/components';
 import {useFormat} from '@shared/format';
 import type {FailedApplication} from '@vereda/domain/coreBanking/wire';
@@ -21,7 +21,7 @@ export function FailureCard({failure, connections}: FailureCardProps) {
   const navigation = useNavigation();
   const {code, at, detail, productId, agentId} = failure;
   const product = useRecord('product', productId);
-  const agent = useRecord('user', agentId);
+  const nameOf = useUserNames();
   const connection = product && connectionFor(product, connections);
 
   return (
@@ -31,7 +31,7 @@ export function FailureCard({failure, connections}: FailureCardProps) {
         <Stack gap="xxs" fill>
           <AppText variant="title">{t(`causes.${code}.title`)}</AppText>
           <AppText variant="meta" tone="secondary">
-            {[product?.name, agent?.name, format.time(at)]
+            {[product?.name, nameOf(agentId), format.time(at)]
               .filter(Boolean)
               .join(' · ')}
           </AppText>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useNow, useRecord, useServerCommand} from '@core/hooks';
+import {useNow, useServerCommand, useUserNames} from '@core/hooks';
 import {
   AppText,
   Button,
@@ -18,7 +18,7 @@ export function ApiKeyRow({apiKey}: {apiKey: ApiKey}) {
   const {id, name, ending, status, createdAt, lastUsedAt} = apiKey;
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const maker = useRecord('user', apiKey.createdBy);
+  const nameOf = useUserNames();
   const {run, error} = useServerCommand(revokeApiKey);
   const confirm = useConfirm();
   const toast = useToast();
@@ -47,7 +47,11 @@ export function ApiKeyRow({apiKey}: {apiKey: ApiKey}) {
       icon="key"
       tone={status === 'active' ? 'accent' : 'neutral'}
       title={name}
-      meta={[t('keys.ending', {ending}), maker?.name, format.day(createdAt)]
+      meta={[
+        t('keys.ending', {ending}),
+        nameOf(apiKey.createdBy),
+        format.day(createdAt),
+      ]
         .filter(Boolean)
         .join(' · ')}
       pill={status !== 'revoked' && pills[status]}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Note} from '@vereda/domain/records/note';
-import {useEntry, useUser} from '@core/hooks';
+import {useEntry, useUser, useUserNames} from '@core/hooks';
 import {needsAttention} from '@core/sync/delivery';
 import {SyncTrouble} from '@features/sync';
 import {AppText, Avatar, Pill, Row, Stack} from '@shared/components';
@@ -11,7 +11,9 @@ export function NoteRow({note, now}: {note: Note; now: number}) {
   const format = useFormat();
   const unsent = useEntry('note', note.id)?.item;
   const isOwn = note.authorId === useUser().id;
-  const author = note.authorName || t('formerColleague');
+  const nameOf = useUserNames();
+  const author =
+    nameOf(note.authorId) || note.authorName || t('formerColleague');
 
   return (
     <Row gap="md" align="flex-start">

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {DeletionRequest} from '@vereda/domain/records/deletionRequest';
-import {useRecord, useUser} from '@core/hooks';
+import {useUser, useUserNames} from '@core/hooks';
 import {AppText, ListCard, Pill} from '@shared/components';
 import {useFormat} from '@shared/format';
 import {useRequestLook} from '../hooks/useRequestLook';
@@ -14,7 +14,7 @@ export function RequestCard({request, onPress}: RequestCardProps) {
   const {t} = useTranslation('privacy');
   const format = useFormat();
   const {name, pill} = useRequestLook(request);
-  const requester = useRecord('user', request.userId);
+  const requester = useUserNames()(request.userId);
   const isOwn = useUser().id === request.userId;
   const when = format.dateTime(request.createdAt);
 
@@ -24,8 +24,8 @@ export function RequestCard({request, onPress}: RequestCardProps) {
       tone={request.subjectType === 'user' ? 'accent' : 'info'}
       title={name}
       meta={
-        requester && !isOwn && requester.id !== request.subjectId
-          ? `${t('through', {name: requester.name})}\n${when}`
+        requester && !isOwn && request.userId !== request.subjectId
+          ? `${t('through', {name: requester})}\n${when}`
           : when
       }
       pill={<Pill {...pill} />}

@@ -1,18 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import type {DeletionRequest} from '@vereda/domain/records/deletionRequest';
-import {useRecord} from '@core/hooks';
+import {useUserNames} from '@core/hooks';
 import {DetailRow, Pill, SettingsGroup} from '@shared/components';
 import {useFormat} from '@shared/format';
 import {useRequestLook} from '../hooks/useRequestLook';
 
 export function RequestFacts({request}: {request: DeletionRequest}) {
   const {t} = useTranslation('privacy');
+  const nameOf = useUserNames();
   const format = useFormat();
   const {pill} = useRequestLook(request);
   const facts = [
-    ['askedBy', useRecord('user', request.userId)?.name],
+    ['askedBy', nameOf(request.userId)],
     ['askedAt', format.dateTime(request.createdAt)],
-    ['closedBy', useRecord('user', request.closedBy)?.name],
+    ['closedBy', nameOf(request.closedBy)],
     ['closedAt', request.closedAt && format.dateTime(request.closedAt)],
   ] as const;
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {DeletionRequest} from '@vereda/domain/records/deletionRequest';
-import {useEntry, useRecord} from '@core/hooks';
+import {useEntry, useRecord, useUserNames} from '@core/hooks';
 
 const LOOKS = {
   unsent: {tone: 'neutral', icon: 'cloud-upload'},
@@ -14,12 +14,13 @@ export function useRequestLook(request: DeletionRequest) {
   const {t} = useTranslation('privacy');
   const {id, status, subjectType, subjectId} = request;
   const applicant = useRecord('applicant', subjectId);
-  const user = useRecord('user', subjectId);
+  const nameOf = useUserNames();
   const isQueued = Boolean(useEntry('deletionRequest', id)?.item);
   const stage = isQueued && status === 'open' ? 'unsent' : status;
   return {
     stage,
-    name: applicant?.fullName ?? user?.name ?? t(`unnamed.${subjectType}`),
+    name:
+      applicant?.fullName ?? nameOf(subjectId) ?? t(`unnamed.${subjectType}`),
     pill: {...LOOKS[stage], label: t(`stages.${stage}`)},
   } as const;
 }

@@ -1,5 +1,5 @@
 import {getAgentTrail} from '@vereda/domain/supervision/wire';
-import {useRecord, useServerQuery} from '@core/hooks';
+import {useRecord, useServerQuery, useUserNames} from '@core/hooks';
 import {planOf} from '../services/dayPlan';
 import {POLL_MS, useRoster} from './useRoster';
 import {useProgressOn} from './useTeam';
@@ -9,6 +9,7 @@ export function useAgentDay(agentId: string, chosenDay: string | undefined) {
   const day = chosenDay ?? today;
   const isToday = day === today;
   const agent = useRecord('user', agentId);
+  const name = useUserNames()(agentId);
   const progress = useProgressOn(day)(agentId);
   // A trail passes applicants' homes, so it is never kept on the phone.
   const trail = useServerQuery(
@@ -21,6 +22,7 @@ export function useAgentDay(agentId: string, chosenDay: string | undefined) {
   );
   return {
     agent,
+    name,
     /** How the agent stands now, which says nothing about any other day. */
     member: isToday
       ? members.find(member => member.agent.id === agentId)

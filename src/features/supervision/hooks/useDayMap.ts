@@ -15,7 +15,7 @@ const linesOf = (kind: keyof typeof LINE_LOOKS, paths: Point[][]) =>
       ...LINE_LOOKS[kind],
     }));
 
-export function useDayMap({agent, member, plan, trail, day}: AgentDay) {
+export function useDayMap({name = '', member, plan, trail, day}: AgentDay) {
   const {t} = useTranslation('supervision');
   const pinOf = useVisitPin();
   const markerOf = useAgentMarker();
@@ -28,7 +28,7 @@ export function useDayMap({agent, member, plan, trail, day}: AgentDay) {
   const markers = [...stops, ...here];
 
   return {
-    label: t('day.map', {name: agent?.name ?? ''}),
+    label: t('day.map', {name}),
     markers,
     lines: [
       ...linesOf('trail', segments),

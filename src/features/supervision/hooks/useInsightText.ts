@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {UNUSUAL_RATE_DAYS} from '@vereda/domain/metrics/unusualRates';
 import type {Insight} from '@vereda/domain/supervision/insights/insight';
 import {MINUTE_MS} from '@vereda/domain/time/units';
-import {useRecord} from '@core/hooks';
+import {useRecord, useUserNames} from '@core/hooks';
 import {useFormat} from '@shared/format';
 import {useMetricName} from '@shared/hooks/useMetricName';
 
@@ -26,12 +26,9 @@ export function useInsightText(insight: Insight, now: number) {
   const {t} = useTranslation('supervision');
   const format = useFormat();
   const metricName = useMetricName();
-  const agent = useRecord('user', insight.agentId)?.name;
+  const nameOf = useUserNames();
+  const agent = nameOf(insight.agentId);
   const applicant = useApplicantOf(insight)?.fullName || t('insights.someone');
-  const other = useRecord(
-    'user',
-    insight.kind === 'sharedIdNumber' ? insight.otherAgentId : undefined,
-  );
   const metric = useRecord(
     'metricDefinition',
     insight.kind === 'rateApart' ? insight.metricId : undefined,
@@ -103,7 +100,7 @@ export function useInsightText(insight: Insight, now: number) {
         t('insights.sharedIdNumber'),
         t('evidence.sharedIdNumber', {
           applicant,
-          other: other?.name ?? t('evidence.otherTeam'),
+          other: nameOf(insight.otherAgentId) ?? t('evidence.otherTeam'),
         }),
       );
     case 'ageingErrors':

@@ -19,11 +19,11 @@ export function AgentDayScreen({route, navigation}: ScreenProps<'AgentDay'>) {
   const {t} = useTranslation('supervision');
   const {agentId} = route.params;
   const agentDay = useAgentDay(agentId, route.params.day);
-  const {agent, member, progress, trail, day, today, now} = agentDay;
+  const {name, member, progress, trail, day, today, now} = agentDay;
   const map = useDayMap(agentDay);
   const [resolving, setResolving] = useState<NoteSubject>();
 
-  if (!agent) {
+  if (!name) {
     return (
       <GonePage header={t('tabs.team')} icon="user" title={t('day.gone')} />
     );
@@ -31,7 +31,7 @@ export function AgentDayScreen({route, navigation}: ScreenProps<'AgentDay'>) {
   return (
     <>
       <MapPage
-        title={agent.name}
+        title={name}
         right={
           <IconButton
             icon="bar-chart"

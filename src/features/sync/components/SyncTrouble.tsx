@@ -6,8 +6,15 @@ import {needsAttention} from '@core/sync/delivery';
 import {Banner} from '@shared/components';
 import {useDeliveryText} from '../hooks/useDeliveryText';
 
+interface SyncTroubleProps {
+  entity: Entity;
+  id: string;
+  /** For a record that is not what the screen is about. */
+  title?: string;
+}
+
 /** For a record's own screen: why it has not reached the server, if something went wrong. */
-export function SyncTrouble({entity, id}: {entity: Entity; id: string}) {
+export function SyncTrouble({entity, id, title}: SyncTroubleProps) {
   const {t} = useTranslation('sync');
   const navigation = useNavigation();
   const work = useUnsentWork().find(
@@ -21,7 +28,9 @@ export function SyncTrouble({entity, id}: {entity: Entity; id: string}) {
     <Banner
       tone={needsAttention(work.delivery) ? 'error' : 'warning'}
       title={
-        work.item ? t('onlyHere') : t('item.files', {count: work.files.length})
+        work.item
+          ? (title ?? t('onlyHere'))
+          : t('item.files', {count: work.files.length})
       }
       message={message}
       action={{

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Appointment} from '@vereda/domain/records/appointment';
-import {useEntry, useRecord} from '@core/hooks';
+import {useEntry, useRecord, useUserNames} from '@core/hooks';
 import {needsAttention} from '@core/sync/delivery';
 import {NotesPill} from '@features/notes';
 import {
@@ -37,13 +37,13 @@ export function VisitRow({
   const format = useFormat();
   const name = useApplicantName()(visit);
   const product = useRecord('product', visit.productId);
-  const agent = useRecord('user', visit.agentId);
+  const nameOf = useUserNames();
   const item = useEntry('appointment', visit.id)?.item;
   return (
     <ListCard
       leading={leading ?? <Avatar name={name} />}
       title={name}
-      meta={[(showAgent ? agent : product)?.name, visit.address]
+      meta={[showAgent ? nameOf(visit.agentId) : product?.name, visit.address]
         .filter(Boolean)
         .join(' · ')}
       value={format.time(visit.start)}

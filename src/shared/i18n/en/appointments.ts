@@ -58,6 +58,7 @@ export const appointments = {
     reschedule: 'Reschedule',
     rescheduleHelp: 'Change the time, place or product',
     reassign: 'Reassign',
+    notMoved: 'This visit has not been reassigned',
     movingTo: 'Goes to {{name}} at the next sync.',
     history: 'History',
     checkedIn: 'Checked in',

@@ -38,6 +38,7 @@ export const common = {
     people: 'People',
     institution: 'Institution',
   },
+  erasedUser: 'Erased user',
   roles: {
     agent: 'Field agent',
     supervisor: 'Supervisor',

@@ -61,6 +61,7 @@ export const appointments: Translation<typeof english> = {
     reschedule: 'Reprogramar',
     rescheduleHelp: 'Cambia la hora, el lugar o el producto',
     reassign: 'Reasignar',
+    notMoved: 'Esta visita no se ha reasignado',
     movingTo: 'Pasa a {{name}} en la próxima sincronización.',
     history: 'Historial',
     checkedIn: 'Llegada registrada',

@@ -41,6 +41,7 @@ export const common: Translation<typeof english> = {
     people: 'Personas',
     institution: 'Institución',
   },
+  erasedUser: 'Usuario eliminado',
   roles: {
     agent: 'Asesor de campo',
     supervisor: 'Supervisor',
