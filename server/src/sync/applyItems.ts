@@ -138,14 +138,16 @@ export async function applyItems(
 ): Promise<SyncResult[]> {
   const serverMs = services.clock.now();
   const clocks = {serverMs, phoneMs: sentAt ? Date.parse(sentAt) : serverMs};
-  const readings = items.map(item => readEdit(item, viewer, clocks));
+  const sentIds: unknown[] = items.map(item => Object(item).id);
+  // Emptied, or the request would hold each record twice while it waits.
+  const readings = items.splice(0).map(item => readEdit(item, viewer, clocks));
   const edits = readings.filter(
     (reading): reading is Edit => !(reading instanceof Refusal),
   );
   const refused = new Map(await applyEdits(services, viewer, edits));
 
   return readings.map((reading, index) => {
-    const sentId: unknown = Object(items[index]).id;
+    const sentId = sentIds[index];
     const id = typeof sentId === 'string' ? sentId : '';
     const refusal = reading instanceof Refusal ? reading : refused.get(reading);
     if (!refusal) {

@@ -14,7 +14,14 @@ export type NewRow<Table extends TableWithId> = {
   >[Column & keyof Selectable<Tables[Table]>];
 } & {id: string};
 
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+type Row = Record<string, unknown>;
+
+const columnsOf = (rows: Row[]) =>
+  Object.keys(Object.assign({}, ...rows)).map(property => {
+    const name = property.replace(/[A-Z]/g, '_$&').toLowerCase();
+    const hasBytes = rows.some(row => row[property] instanceof Buffer);
+    return {property, name, key: hasBytes ? `slice of ${name}` : name};
+  });
 
 /**
  * One statement for any number of rows, so that it can be prepared. They travel as
@@ -22,38 +29,38 @@ const snakeCase = (name: string) => name.replace(/[A-Z]/g, '_$&').toLowerCase();
  */
 function insert(
   table: string,
-  columns: string[],
-  rows: Record<string, unknown>[],
+  columns: ReturnType<typeof columnsOf>,
+  rows: Row[],
 ) {
-  const names = columns.map(snakeCase);
-  const sliced = new Set<string>();
+  const blank: Record<string, unknown> = Object.fromEntries(
+    columns.map(({key}) => [key, undefined]),
+  );
   const slices: Buffer[] = [];
-  let position = 1;
-  const records = rows.map(row => {
-    const record: Record<string, unknown> = {};
-    names.forEach((name, index) => {
-      const value = row[columns[index]!];
-      if (value instanceof Buffer) {
-        record[`@${name}`] = [position, value.length];
-        position += value.length;
-        sliced.add(name);
-        slices.push(value);
-      } else {
-        record[name] = value ?? undefined;
-      }
-    });
-    return record;
+  let end = 0;
+  function slice(bytes: Buffer) {
+    slices.push(bytes);
+    end += bytes.length;
+    return [end - bytes.length + 1, bytes.length];
+  }
+  const items = rows.map(row => {
+    const item = {...blank};
+    for (const {property, key} of columns) {
+      const value = row[property] ?? undefined;
+      item[key] = value instanceof Buffer ? slice(value) : value;
+    }
+    return item;
   });
-  const values = names.map(name =>
-    sliced.has(name)
-      ? `substr(slices, (item['@${name}'][0])::int, (item['@${name}'][1])::int)`
-      : `given.${name}`,
+  const names = columns.map(({name}) => name);
+  const values = columns.map(({name, key}) =>
+    key === name
+      ? `given.${name}`
+      : `substr(slices, (item['${key}'][0])::int, (item['${key}'][1])::int)`,
   );
   return sql`
     insert into ${sql.table(table)} (${sql.raw(names.join())})
     select ${sql.raw(values.join())}
     from (select ${Buffer.concat(slices)}::bytea as slices) bytes,
-      jsonb_array_elements(${JSON.stringify(records)}) item,
+      jsonb_array_elements(${JSON.stringify(items)}) item,
       jsonb_populate_record(null::${sql.table(table)}, item) given`;
 }
 
@@ -67,7 +74,7 @@ export function saveRows<Table extends TableWithId>(
   rows: NewRow<Table>[],
   locked: {has(id: string): boolean},
 ) {
-  const columns = Object.keys(Object.assign({}, ...rows));
+  const columns = columnsOf(rows);
   const added = rows.filter(row => !locked.has(row.id));
   const changed = rows.filter(row => locked.has(row.id));
   if (added.length > 0) {
@@ -75,9 +82,9 @@ export function saveRows<Table extends TableWithId>(
   }
   if (changed.length > 0) {
     const updates = columns
-      .filter(column => column !== 'id')
-      .map(column => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`);
+      .filter(({name}) => name !== 'id')
+      .map(({name}) => `${name} = excluded.${name}`);
     tx.send(sql`${insert(table, columns, changed)}
-      on conflict (id) do update set ${sql.join(updates)} ${PREPARED}`);
+      on conflict (id) do update set ${sql.raw(updates.join())} ${PREPARED}`);
   }
 }
