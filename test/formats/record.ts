@@ -21,6 +21,12 @@ async function record(version: string) {
   const phone = await TestPhone.signedIn(lender, lender.agent);
   const {records, tracker, clock} = phone.workspace;
   const photo = aJpeg(60);
+  const places = [TOWN, {...TOWN, lat: 2.2}];
+  async function pingFrom(place) {
+    await phone.settle();
+    phone.events.emit('fix', {...place, accuracyM: 10, at: clock.stamp()});
+    await phone.settle();
+  }
 
   const decided = await capture(phone, template, {}, {id: photo});
   const visit = records.save(
@@ -34,7 +40,8 @@ async function record(version: string) {
     text: 'Call first',
     createdAt: clock.stamp(),
   });
-  await phone.settle();
+  await tracker.startShift({title: 'On shift', body: 'Sharing your location'});
+  await pingFrom(places[0]);
   await lender.untilStatus(decided, 'approved');
   await phone.syncNow();
   const allRecords = () =>
@@ -46,10 +53,7 @@ async function record(version: string) {
   await phone.setSignal(false);
   await capture(phone, template, {status: 'draft'});
   const unsent = await capture(phone, template, {}, {id: photo});
-  await tracker.startShift({title: 'On shift', body: 'Sharing your location'});
-  await phone.settle();
-  phone.events.emit('fix', {...TOWN, accuracyM: 10, at: clock.stamp()});
-  await phone.settle();
+  await pingFrom(places[1]);
 
   const {email, password} = lender.agent;
   const contents = {
@@ -58,6 +62,7 @@ async function record(version: string) {
     agent: {email, password},
     photo: photo.toString('base64'),
     photoIds: [decided, unsent].map(({attachments}) => attachments[0].id),
+    places,
     onServer,
     onPhone: allRecords(),
   };

@@ -5,6 +5,8 @@ import {signInClient} from '../../dev/apiClient';
 import {startBackend} from '../../dev/backend';
 import {dropDatabase, siblingDatabaseUrl} from '../../dev/database';
 import {restore} from '../support/backup';
+import {storedPings} from '../support/pings';
+import {TOWN} from '../support/records';
 import {TestPhone} from '../support/TestPhone';
 import {diskFromJson} from './disk';
 
@@ -63,12 +65,9 @@ describe.each(VERSIONS)('what format %s stored', version => {
 
     await phone.setSignal(true);
     expect(phone.unsent).toEqual([]);
-    expect(
-      await backend.server.services.db
-        .selectFrom('pings')
-        .select('id')
-        .execute(),
-    ).toHaveLength(1);
+    expect(await storedPings(backend, agent)).toMatchObject(
+      contents.places ?? [TOWN],
+    );
     for (const id of contents.photoIds) {
       const reply = await agent.request('GET', `/attachments/${id}`);
       expect(Buffer.from(await reply.arrayBuffer()).toString('base64')).toBe(
