@@ -56,14 +56,19 @@ export class Attachments {
     );
   }
 
+  /** After a restore, a file may be left only in the core. Its decision ends the wait for it. */
   unsent() {
-    const {records, user} = this.context;
+    const {records, user, files} = this.context;
     const {id} = user();
     return records
       .all('application')
-      .flatMap(({agentId, attachments}) =>
-        agentId === id ? attachments.filter(({remoteKey}) => !remoteKey) : [],
-      );
+      .filter(({agentId}) => agentId === id)
+      .flatMap(({status, coreRef, attachments}) => {
+        const isInCore = Boolean(coreRef) || status === 'declined';
+        return attachments.filter(
+          file => !file.remoteKey && (!isInCore || files.has(file.id)),
+        );
+      });
   }
 
   uploadOf(id: string) {

@@ -1,4 +1,5 @@
 import {publishTemplate} from '@vereda/domain/forms/wire';
+import {MINUTE_MS} from '@vereda/domain/time/units';
 import {isOnOffer} from '@features/applicants/services/standing';
 import {reassignVisits} from '@features/supervision/services/reassignment';
 import {dump, restore} from '../../support/backup';
@@ -97,6 +98,23 @@ describe('after the server is restored from a backup', () => {
     expect(phone.unsent).toMatchObject([{delivery: {lastError: 'file_lost'}}]);
     await phone.workspace.attachments.retake(booked.attachments[0], aJpeg());
     expect((await until('approved', booked)).coreRef).toBe(booked.coreRef);
+  });
+
+  it('a photo is no longer asked for once the core has given its decision back', async () => {
+    const goBack = await backUp();
+    const booked = await until(
+      'approved',
+      await capture(phone, template, {}, {id: aJpeg()}),
+    );
+
+    await goBack();
+    await phone.syncNow();
+    lender.controls.clockOffsetMs += 11 * MINUTE_MS;
+    await lender.runJob('sweepCoreCases');
+    await lender.untilStatus(booked, 'approved', agent);
+    lender.controls.clockOffsetMs -= 11 * MINUTE_MS;
+    await phone.syncNow();
+    expect(phone.unsent).toEqual([]);
   });
 
   it('a draft keeps a form that the backup lacks, and arrives once that is published again', async () => {
