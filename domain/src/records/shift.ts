@@ -15,7 +15,12 @@ export const locationPingSchema = fixSchema.extend({
   id,
   /** The server takes the agent from the token. */
   agentId: optional(id),
-  /** Percent. */
-  battery: optional(z.number().min(0).max(100)),
+  /** Percent. Phones give -1 when they cannot tell. */
+  battery: z
+    .preprocess(
+      level => (level === -1 ? null : level),
+      optional(z.number().min(0).max(100)),
+    )
+    .optional(),
 });
 export type LocationPing = z.infer<typeof locationPingSchema>;

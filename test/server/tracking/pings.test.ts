@@ -169,7 +169,7 @@ describe('a day', () => {
 
   it('keeps impossible fixes out of the pin and the distance', async () => {
     await send([
-      aPing('09:00'),
+      aPing('09:00', 0, {battery: -1}),
       aPing('09:02', 500, {battery: 64}),
       aPing('09:04', 400_000),
       aPing('09:06', 900, {mocked: true}),
