@@ -29,9 +29,10 @@ export async function pipelineTransaction<Result>(
       // Statements given together leave in one packet.
       socket.cork();
       process.nextTick(() => socket.uncork());
-      client.query(toStatement(text, values), (error, result) =>
-        (failure ??= error) ? reject(failure) : resolve(result),
-      );
+      client.query(toStatement(text, values), (error, result) => {
+        failure ??= error;
+        return failure ? reject(failure) : resolve(result);
+      });
     });
 
   try {
