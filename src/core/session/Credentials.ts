@@ -31,6 +31,7 @@ type Proof = Pick<State, 'user' | 'token' | 'password'>;
 export class Credentials {
   readonly state: StoreApi<State>;
   private readonly marks: TryMarks;
+  private isAdmissionStored = true;
 
   private constructor(
     private readonly device: Device,
@@ -117,6 +118,16 @@ export class Credentials {
     this.save({});
   }
 
+  /** On a full disk a sign-in holds in memory, until a later call finds room. */
+  storeAdmission() {
+    if (!this.isAdmissionStored) {
+      try {
+        this.save({});
+        this.isAdmissionStored = true;
+      } catch {}
+    }
+  }
+
   private async storeTry(counted: Pick<State, 'wrongTries' | 'lastTryAt'>) {
     try {
       this.vault.set(NAME, {...this.state.getState(), ...counted});
@@ -136,12 +147,10 @@ export class Credentials {
     }
   }
 
-  /** With no room to store it, it holds until the app closes or a later unlock stores it. */
   private async admit(changes: Partial<State>) {
     this.state.setState({...changes, wrongTries: 0});
-    try {
-      this.save({});
-    } catch {}
+    this.isAdmissionStored = false;
+    this.storeAdmission();
     // An empty file may fit where the vault cannot grow.
     await this.marks.lay().catch(() => undefined);
   }

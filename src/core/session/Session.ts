@@ -185,6 +185,7 @@ export class Session {
         },
       );
       this.show({phase, credentials, workspace});
+      workspace.sync.status.subscribe(() => credentials.storeAdmission());
       workspace.sync.start(firstPage);
       this.checkpoint();
     } catch (error) {

@@ -114,6 +114,11 @@ describe('the lock', () => {
     expect(
       await lender.supervisor.find('application', application.id),
     ).toBeDefined();
+
+    phone.isDiskFull = false;
+    await phone.syncNow();
+    await phone.launch();
+    expect(phone.workspace.credentials.needsOnlineSignIn).toBe(false);
   });
 
   it('counts no right password as a wrong try when only the vault is out of room', async () => {
