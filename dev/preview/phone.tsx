@@ -5,6 +5,7 @@ import {readBackOffice} from './backOffice';
 import {createBrowserDevice} from './device';
 import {openConditions, type ConditionsStore} from './device/conditions';
 import {dumpDisk, openDisk} from './device/disk';
+import {Traffic} from './device/Traffic';
 import './phone.css';
 
 declare global {
@@ -13,6 +14,7 @@ declare global {
     phone: {
       device: Device;
       conditions: ConditionsStore;
+      traffic: Traffic;
       /** Since the app last started. */
       openedLinks: string[];
       crashReports(): string[];
@@ -42,11 +44,18 @@ export async function startPhone(name: string, root: Root) {
   const conditions = openConditions(name, {clockOffsetMs});
   const disk = await openDisk(name);
   const openedLinks: string[] = [];
-  const device = await createBrowserDevice({disk, conditions, openedLinks});
+  const traffic = new Traffic();
+  const device = await createBrowserDevice({
+    disk,
+    conditions,
+    openedLinks,
+    traffic,
+  });
 
   window.phone = {
     device,
     conditions,
+    traffic,
     openedLinks,
     crashReports: () =>
       disk.crashes.keys().flatMap((_, at) => disk.crashes.get(`${at}`) ?? []),

@@ -13,17 +13,20 @@ import {createNetwork} from './network';
 import {SafeArea} from './SafeArea';
 import {SignaturePad} from './SignaturePad';
 import {createStorage} from './storage';
+import type {Traffic} from './Traffic';
 
 interface Parts {
   disk: Disk;
   conditions: ConditionsStore;
   openedLinks: string[];
+  traffic: Traffic;
 }
 
 export async function createBrowserDevice({
   disk,
   conditions,
   openedLinks,
+  traffic,
 }: Parts): Promise<Device> {
   const clock = createClock(conditions);
   const connectivity = watchCondition(
@@ -31,12 +34,16 @@ export async function createBrowserDevice({
     ['online', 'offline'],
     ({hasSignal}) => hasSignal && navigator.onLine,
   );
+  const network = createNetwork(connectivity, disk);
   return {
     appVersion: version,
     locale: navigator.language,
     ...(await createStorage(disk, conditions)),
     ciphers,
-    network: createNetwork(connectivity, disk),
+    network: {
+      ...network,
+      send: request => traffic.carry(() => network.send(request)),
+    },
     connectivity,
     clock,
     lifecycle: watchCondition(

@@ -124,13 +124,25 @@ export class Phone {
     return this.set({locationPermission: 'blocked'});
   }
 
-  /** Moves this phone's clock alone, and fires the timers that fall due. */
+  /**
+   * Fires the timers that fall due, and holds the calls that follow until they are
+   * released. It waits for a moment between calls, since one under way would time out.
+   */
   moveClock(ms: number) {
-    return this.page.evaluate(skipMs => {
-      window.phone.conditions.setState(({clockOffsetMs}) => ({
+    return this.page.evaluate(async skipMs => {
+      const {conditions, traffic} = window.phone;
+      while (traffic.underWay > 0) {
+        await new Promise(resolve => setTimeout(resolve));
+      }
+      traffic.hold();
+      conditions.setState(({clockOffsetMs}) => ({
         clockOffsetMs: clockOffsetMs + skipMs,
       }));
     }, ms);
+  }
+
+  releaseCalls() {
+    return this.page.evaluate(() => window.phone.traffic.release());
   }
 
   /** Works the open camera: its shutter, or its file picker if given a file. */

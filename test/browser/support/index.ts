@@ -82,7 +82,8 @@ export const test = base.extend<Fixtures>({
 
   passTime: ({lender, phones}, provide) =>
     provide(async ms => {
-      lender.controls.clockOffsetMs += ms;
       await Promise.all(phones.map(phone => phone.moveClock(ms)));
+      lender.controls.clockOffsetMs += ms;
+      await Promise.all(phones.map(phone => phone.releaseCalls()));
     }),
 });
