@@ -147,6 +147,51 @@ describe('erasing an applicant', () => {
     expect(await lookUp(MARKS.idNumber)).toMatchObject({applications: 1});
   });
 
+  test('keeps new work on the old record, by a phone that was offline, if its consent came after', async () => {
+    const {phone, applicant, visit} = await approvedWork(lender.agent);
+    await phone.setSignal(false);
+    await erase(lender.admin, 'applicant', applicant);
+    phone.records.save('appointment', {...visit, durationMin: 5});
+    const {application} = await doMarkedWork(phone, form, {id: applicant.id});
+
+    await phone.setSignal(true);
+    await lender.untilStatus(application, 'approved');
+    await phone.syncNow();
+
+    const {records, workspace} = phone;
+    const [{id}] = records.all('applicant');
+    expect(id).not.toBe(applicant.id);
+    expect(await lender.agent.download('application')).toMatchObject([
+      {id: application.id, applicantId: id, answers: application.answers},
+    ]);
+    expect(await lender.agent.download('appointment')).toHaveLength(2);
+    expect(await lender.agent.download('note')).toHaveLength(2);
+    expect(String(await openedStorage(phone))).not.toContain(applicant.id);
+    expect(phone.unsent).toEqual([]);
+    expect(workspace.notices.state.getState().unread).toEqual(['workErased']);
+  });
+
+  test('drops that work if its consent came before, also under an outdated ID number', async () => {
+    const {phone, applicant} = await approvedWork(lender.agent);
+    await phone.setSignal(false);
+    await doMarkedWork(phone, form, {id: applicant.id});
+    await lender.supervisor.save('applicant', {
+      ...applicant,
+      idNumber: '55443322',
+      edit: undefined,
+      updatedAt: new Date().toISOString(),
+    });
+    await erase(lender.admin, 'applicant', applicant);
+
+    await phone.setSignal(true);
+
+    expect(marksIn(await openedStorage(phone))).toEqual([]);
+    expect(phone.workspace.notices.state.getState().unread).toEqual([
+      'workErased',
+    ]);
+    expect(await columnsWithSealedValues()).toEqual([]);
+  });
+
   test('misses no capture of the same person that arrives meanwhile', async () => {
     const {agent, admin} = lender;
     for (let round = 0; round < 10; round++) {

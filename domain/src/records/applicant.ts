@@ -14,6 +14,8 @@ export const applicantSchema = z.object({
   consentText: optional(text(4000)),
   consentBy: optional(id),
   createdBy: id,
+  /** The same person's erased record. The consent is checked against it, and no link is stored. */
+  formerId: optional(id),
   /** Set by the server, which then sends the personal fields empty. */
   erased: optional(z.boolean()),
   ...editStamps,

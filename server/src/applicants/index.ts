@@ -11,7 +11,7 @@ export const applicants: Subject = {
   async eraseApplicants(tx, ids) {
     await tx.db
       .updateTable('applicants')
-      .set({wrappedKey: null, idHash: null, sealed: null})
+      .set({wrappedKey: null, idHash: null, sealed: null, updatedAt: tx.now})
       .where('id', '=', anyOf(ids))
       .execute();
     await tx.db

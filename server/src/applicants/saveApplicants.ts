@@ -20,21 +20,28 @@ type Row = Tables['applicants'];
 const anyHashOf = (hashes: (Buffer | null)[]) =>
   sql<Buffer>`any(${hashes}::bytea[])`;
 
-/** Whether someone was erased and has not consented again since. */
+/** Whether someone was erased, by ID number or by former record, and has not consented again since. */
 async function readErasures(tx: Transaction, sent: Applicant[]) {
   const hashOf = ({idNumber}: Applicant) => hashIdNumber(tx.keyring, idNumber);
-  const erasures = await tx.db
-    .selectFrom('erasedIdNumbers')
-    .selectAll()
-    .where('idHash', '=', anyHashOf(sent.map(hashOf)))
-    .forShare()
-    .execute();
+  const [numbers, formers] = await Promise.all([
+    tx.db
+      .selectFrom('erasedIdNumbers')
+      .selectAll()
+      .where('idHash', '=', anyHashOf(sent.map(hashOf)))
+      .forShare()
+      .execute(),
+    tx.db
+      .selectFrom('applicants')
+      .select(['id', 'updatedAt as erasedAt'])
+      .where('id', '=', anyOf(sent.flatMap(({formerId}) => formerId ?? [])))
+      .where('wrappedKey', 'is', null)
+      .execute(),
+  ]);
   return (applicant: Applicant) =>
-    erasures.some(
-      ({idHash, erasedAt}) =>
-        idHash.equals(hashOf(applicant)) &&
-        erasedAt >= (applicant.consentAt ?? ''),
-    );
+    [
+      ...numbers.filter(({idHash}) => idHash.equals(hashOf(applicant))),
+      ...formers.filter(({id}) => id === applicant.formerId),
+    ].some(({erasedAt}) => erasedAt >= (applicant.consentAt ?? ''));
 }
 
 function take(

@@ -1,5 +1,6 @@
 import {ENTITY_NAMES, type Entity} from '@vereda/domain/sync/entities';
 import {applicantIdOf} from '../records/entry';
+import {carryOverNewConsent} from './carryOver';
 import type {SyncContext} from './context';
 import {dependentsOf, parentIdsOf} from './parents';
 
@@ -11,14 +12,15 @@ export const KEPT_FOR_UNSENT_WORK: Entity[] = [
 ];
 
 /** Drops an erased person and all about them, sent or not. They go last, so a crash repeats it. */
-export function forgetApplicant(
-  {records, notices, files}: SyncContext,
-  applicantId: string,
-) {
+export function forgetApplicant(context: SyncContext, applicantId: string) {
+  const {records, notices, files} = context;
+  const isCarriedOver = carryOverNewConsent(context, applicantId);
   const about = ENTITY_NAMES.flatMap(entity => records.entries(entity)).filter(
     entry => applicantIdOf(entry) === applicantId,
   );
-  if (about.some(({item}) => item)) {
+  if (
+    about.some(({id, item}) => item && !(isCarriedOver && id === applicantId))
+  ) {
     notices.add('workErased');
   }
   // A reassignment names only its visit, and would wait for it for ever.

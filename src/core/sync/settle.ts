@@ -90,7 +90,9 @@ export function settle(
     dequeue(context, entry, theirs);
   } else if (code === 'erased') {
     forgetApplicant(context, applicantId ?? id);
-    records.adopt(entity, id, undefined);
+    if (entryOf(context, sent)) {
+      records.adopt(entity, id, undefined);
+    }
   } else if (code === 'reassigned') {
     notices.add('visitReassigned', applicantId);
     records.adopt(entity, id, undefined);
