@@ -5,6 +5,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryKey,
 } from '@tanstack/react-query';
 import {
   pathOf,
@@ -20,6 +21,12 @@ import {useEvery} from './time';
 // The API client knows better than the library whether there is a connection.
 const TRY_ONCE = {networkMode: 'always', retry: false} as const;
 
+/** Invalidating alone would wait for a first call that is under way, and keep its outdated answer. */
+async function askAgain(client: QueryClient, queryKey?: QueryKey) {
+  await client.cancelQueries({queryKey});
+  await client.invalidateQueries({queryKey});
+}
+
 /** Holds the server's replies in memory, for one user in one role. */
 export function ServerDataProvider({children}: PropsWithChildren) {
   const {status} = useWorkspace().sync;
@@ -33,7 +40,7 @@ export function ServerDataProvider({children}: PropsWithChildren) {
     () =>
       status.subscribe(
         (now, before) =>
-          now.isOnline && !before.isOnline && client.invalidateQueries(),
+          now.isOnline && !before.isOnline && askAgain(client),
       ),
     [client, status],
   );
@@ -55,11 +62,13 @@ export function useServerQuery<E extends Endpoint>(
   {isEnabled = true, pollMs, keepOffline}: QueryOptions = {},
 ) {
   const {api, vault, clock} = useWorkspace();
+  const client = useQueryClient();
   const path = pathOf(endpoint, input);
+  const queryKey = [endpoint.method, endpoint.path, input];
   const {data, error, isLoading, isFetching, refetch} = useQuery<
     DatedReply<ReplyOf<E>>
   >({
-    queryKey: [endpoint.method, endpoint.path, input],
+    queryKey,
     enabled: isEnabled,
     subscribed: useIsInView(),
     initialData: keepOffline ? () => readKeptReply(vault, path) : undefined,
@@ -78,7 +87,7 @@ export function useServerQuery<E extends Endpoint>(
     error,
     isLoading,
     isFetching,
-    refetch: () => refetch(),
+    refetch: () => askAgain(client, queryKey),
   };
 }
 
@@ -91,7 +100,7 @@ export function useServerCommand<E extends Endpoint>(endpoint: E) {
   const client = useQueryClient();
   const {mutateAsync, error, isPending, reset} = useMutation({
     mutationFn: (input: InputOf<E>) => api.call(endpoint, input),
-    onSuccess: () => Promise.all([sync.run(), client.invalidateQueries()]),
+    onSuccess: () => Promise.all([sync.run(), askAgain(client)]),
   });
   return {
     run: (input: InputOf<E>) => mutateAsync(input).catch(() => undefined),

@@ -12,6 +12,8 @@ test('an administrator builds “average approved amount, target 2,000”, and a
     declined: ['9000'],
   });
   const admin = await openPhone(lender.admin);
+  // The first call for figures is still under way when the metric is saved.
+  await admin.page.route('**/metrics?*', () => {}, {times: 1});
   await admin.openTab('Metrics');
   await admin.press('New metric');
 
