@@ -42,6 +42,7 @@ test('a stop whose ETA strays from its start can be moved there', async ({
   const [, berta] = await bookZigzag(lender);
   const phone = await openPhone(lender.agent, {size: 'tablet'});
   await phone.openTab('Route');
+  await phone.page.route('**/changes?*', route => route.abort());
   await phone.press('Optimize');
   await phone.see('Booked for 10:20 AM');
   await onServer(lender, berta).toMatchObject({

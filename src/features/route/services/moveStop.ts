@@ -21,9 +21,12 @@ export function moveStop(
   {visit}: DayStop,
   start: string,
 ) {
-  const {id, routeOrder} = visit;
-  const {status} = changeVisit(workspace, id, {start, routeOrder});
+  const {id} = visit;
   const plan = workspace.routePlan.get();
+  // The plan is ahead of the visit's own number until the next sync.
+  const place = plan?.stops.findIndex(stop => stop.id === id) ?? -1;
+  const routeOrder = place < 0 ? visit.routeOrder : place + 1;
+  const {status} = changeVisit(workspace, id, {start, routeOrder});
   workspace.routePlan.set(
     plan && {
       ...plan,
