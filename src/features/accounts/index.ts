@@ -1,4 +1,5 @@
 import type {Screens} from '@shared/types/navigation';
+import {resetByLock} from './components/resetByLock';
 import {AcceptInvitationScreen} from './screens/AcceptInvitationScreen';
 import {ChangePasswordScreen} from './screens/ChangePasswordScreen';
 import {ForgotPasswordScreen} from './screens/ForgotPasswordScreen';
@@ -14,8 +15,8 @@ declare module '@shared/types/navigation' {
 }
 
 export const accountsScreens = {
-  ChangePassword: ChangePasswordScreen,
-  Pin: PinScreen,
+  ChangePassword: resetByLock(ChangePasswordScreen),
+  Pin: resetByLock(PinScreen),
 } satisfies Screens;
 
 export const signedOutScreens = {

@@ -87,6 +87,11 @@ test('a PIN is changed or removed only with the password, whose wrong tries slow
   await phone.see('Correct the 2 marked fields');
   await phone.expectAccessible();
 
+  await passTime(16 * MINUTE_MS);
+  await phone.fill('PIN', PIN);
+  await phone.see('Change or remove PIN');
+  await phone.seeNo('New PIN');
+  await unlockWith(phone, 'Password', lender.agent.password);
   await phone.press('Remove PIN');
   await phone.press('Lock now');
   await phone.see('Vereda is locked');

@@ -1,6 +1,7 @@
+import {MINUTE_MS} from '@vereda/domain/time/units';
 import {codeMailedTo} from '../../support/mailedCodes';
 import {apply, seePending} from '../applications/steps';
-import {test} from '../support';
+import {expect, test} from '../support';
 import {
   choosePassword,
   loseNextReply,
@@ -63,10 +64,17 @@ test('a reset whose reply was lost finishes at the next press', async ({
 test('a changed password unlocks offline and the old one does not, even after a lost reply', async ({
   lender,
   openPhone,
+  passTime,
 }) => {
   const phone = await openPhone(lender.agent);
   await phone.openTab('Settings');
   await phone.press('Change password');
+  await phone.fill('Current password', lender.agent.password);
+  await passTime(16 * MINUTE_MS);
+  await phone.see('Vereda is locked');
+  await unlockWith(phone, 'Password', lender.agent.password);
+  await expect(phone.field('Current password')).toBeEmpty();
+
   await phone.fill('Current password', 'not my password');
   await choosePassword(phone);
   await phone.press('Save password');
