@@ -116,6 +116,11 @@ test('behind the lock, the work is out of the window, still and silent, and the 
   expect(work).toContainElement(screen.getByDisplayValue('Back on Friday'));
   expect(work).toContainElement(screen.getByText('Rosa is booked'));
   expect(poll).toHaveBeenCalledTimes(1);
+
+  await wait(15 * MINUTE_MS);
+  type('Password', server.agent.password);
+  await press('Unlock');
+  expect(screen.queryByText('Rosa is booked')).toBeNull();
 });
 
 test('a screen that cannot render is reported by its name, leaves the tabs, and can be tried again', async () => {

@@ -1,6 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {Button, Sheet, TextField, useToast} from '@shared/components';
+import {
+  Button,
+  Sheet,
+  TextField,
+  useConfirm,
+  useToast,
+} from '@shared/components';
 import {renderWithUi} from './renderWithUi';
 
 jest.useFakeTimers();
@@ -67,6 +73,26 @@ test('a field in a sheet shows the value that its owner kept', async () => {
   fireEvent.changeText(note(), 'x'.repeat(20));
   fireEvent.changeText(note(), 'x'.repeat(21));
   expect(note()).toHaveDisplayValue('x'.repeat(20));
+});
+
+test('a question leaves, unconfirmed, with the record that it names', async () => {
+  const onAnswer = jest.fn();
+  function Draft() {
+    const confirm = useConfirm();
+    const ask = () =>
+      confirm({title: 'Delete Rosa’s draft?', confirmLabel: 'Yes'}).then(
+        onAnswer,
+      );
+    return <Button label="Delete" onPress={ask} />;
+  }
+  screen.rerender(<Draft />);
+  await press('Delete');
+  expect(screen.getByText(/Rosa/)).toBeTruthy();
+
+  screen.rerender(<Notes />);
+  await act(async () => jest.advanceTimersByTime(500));
+  expect(screen.queryByText(/Rosa/, {includeHiddenElements: true})).toBeNull();
+  expect(onAnswer).toHaveBeenCalledWith(false);
 });
 
 test('a toast goes away by itself', async () => {

@@ -27,7 +27,8 @@ export interface Notice {
 
 interface ToastProps {
   notice: Notice | undefined;
-  onDone: () => void;
+  /** Its time is up, or it has been taken out of view. */
+  onDone: (shown: Notice) => void;
 }
 
 export function Toast({notice, onDone}: ToastProps) {
@@ -37,8 +38,14 @@ export function Toast({notice, onDone}: ToastProps) {
     if (notice) {
       AccessibilityInfo.announceForAccessibility(notice.message);
       const readingMs = notice.message.length * READING_MS_PER_CHARACTER;
-      const timer = setTimeout(onDone, Math.max(SHORTEST_MS, readingMs));
-      return () => clearTimeout(timer);
+      const timer = setTimeout(
+        () => onDone(notice),
+        Math.max(SHORTEST_MS, readingMs),
+      );
+      return () => {
+        clearTimeout(timer);
+        onDone(notice);
+      };
     }
   }, [notice, onDone]);
 

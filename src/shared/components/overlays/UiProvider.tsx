@@ -8,7 +8,7 @@ import {HiddenContext, UiContext, type Question, type Ui} from './uiContext';
 interface OpenQuestion {
   id: number;
   question: Question;
-  resolve: (confirmed: boolean) => void;
+  answer: (confirmed: boolean) => void;
 }
 
 interface UiProviderProps {
@@ -27,33 +27,39 @@ export function UiProvider({
   const [[asking], setQuestions] = useState<OpenQuestion[]>([]);
   const [notice, setNotice] = useState<Notice>();
   const asked = useRef(0);
-  const clearNotice = useCallback(() => setNotice(undefined), []);
+  const clearNotice = useCallback(
+    (shown: Notice) => setNotice(now => (now === shown ? undefined : now)),
+    [],
+  );
 
   const ui = useMemo<Ui>(
     () => ({
       layers,
       SheetTextInput: sheetTextInput,
       toast: (message, kind = 'success') => setNotice({message, kind}),
-      confirm: question =>
-        new Promise(resolve => {
-          const id = ++asked.current;
-          setQuestions(open => [...open, {id, question, resolve}]);
-        }),
+      ask(question, onAnswer) {
+        const id = ++asked.current;
+        function answer(confirmed: boolean) {
+          setQuestions(open => open.filter(each => each.id !== id));
+          onAnswer(confirmed);
+        }
+        setQuestions(open => [...open, {id, question, answer}]);
+        return () => answer(false);
+      },
     }),
     [layers, sheetTextInput],
   );
-
-  function answer(confirmed: boolean) {
-    setQuestions(open => open.filter(question => question !== asking));
-    asking?.resolve(confirmed);
-  }
 
   return (
     <UiContext value={ui}>
       <HiddenContext value={hidden}>
         <LayerHost>{children}</LayerHost>
         {asking && (
-          <Dialog key={asking.id} {...asking.question} onAnswer={answer} />
+          <Dialog
+            key={asking.id}
+            {...asking.question}
+            onAnswer={asking.answer}
+          />
         )}
       </HiddenContext>
       <Toast notice={hidden ? undefined : notice} onDone={clearNotice} />

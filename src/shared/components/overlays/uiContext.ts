@@ -1,4 +1,10 @@
-import {createContext, useContext, type ComponentType} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ComponentType,
+} from 'react';
 import type {TextInputProps} from 'react-native';
 import type {LayerStore} from './layers';
 
@@ -16,7 +22,11 @@ export type ToastKind = 'success' | 'info' | 'error';
 export interface Ui {
   layers: LayerStore;
   SheetTextInput: ComponentType<TextInputProps>;
-  confirm: (question: Question) => Promise<boolean>;
+  /** Gives the way to withdraw the question, which then counts as declined. */
+  ask: (
+    question: Question,
+    onAnswer: (confirmed: boolean) => void,
+  ) => () => void;
   toast: (message: string, kind?: ToastKind) => void;
 }
 
@@ -32,5 +42,18 @@ export function useUi() {
   return ui;
 }
 
-export const useConfirm = () => useUi().confirm;
+/**
+ * A question leaves with the component that asked it, so that none names an erased
+ * person. Only that of a menu, which closes as it asks, stays.
+ */
+export function useConfirm() {
+  const {ask} = useUi();
+  const [open, setOpen] = useState<{withdraw: () => void}>();
+  useEffect(() => open?.withdraw, [open]);
+  return (question: Question) =>
+    new Promise<boolean>(resolve =>
+      setOpen({withdraw: ask(question, resolve)}),
+    );
+}
+
 export const useToast = () => useUi().toast;
