@@ -15,7 +15,7 @@ export const canMove = (from: ApplicationStatus, to: ApplicationStatus) =>
   NEXT_STATUSES[from].includes(to);
 
 export const isFinal = (status: ApplicationStatus) =>
-  NEXT_STATUSES[status].length === 0;
+  status === 'approved' || status === 'declined';
 
 /** Whether the server has taken the application, whatever came after. */
 export const isAccepted = (status: ApplicationStatus) =>

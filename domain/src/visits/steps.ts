@@ -4,20 +4,17 @@ import {MINUTE_MS} from '../time/units';
 /** How long after its start a visit is still on time, for either side. */
 export const GRACE_MIN = 15;
 
-const NEXT: Record<AppointmentStatus, AppointmentStatus[]> = {
+// No step leads on from any other status, be it final or from a newer server.
+const NEXT: Partial<Record<AppointmentStatus, AppointmentStatus[]>> = {
   scheduled: ['confirmed', 'checkedIn', 'noShow', 'cancelled'],
   confirmed: ['checkedIn', 'noShow', 'cancelled'],
   checkedIn: ['completed', 'noShow', 'cancelled'],
-  completed: [],
-  noShow: [],
-  cancelled: [],
 };
 
 export const canStep = (from: AppointmentStatus, to: AppointmentStatus) =>
-  NEXT[from].includes(to);
+  NEXT[from]?.includes(to) ?? false;
 
-export const isClosed = (status: AppointmentStatus) =>
-  NEXT[status].length === 0;
+export const isClosed = (status: AppointmentStatus) => !NEXT[status];
 
 /** Not yet begun, so it can be routed, rescheduled and reassigned. */
 export const isUpcoming = (status: AppointmentStatus) =>

@@ -24,6 +24,9 @@ export function createI18n(language: Language) {
     defaultNS: 'common',
     fallbackNS: 'common',
     initAsync: false,
+    // Keys are typed, so one can only be missing for a value from a newer server.
+    parseMissingKeyHandler: (_, fallback) =>
+      fallback ?? i18n.t('states.unknown'),
     // Values end up in <Text>, which never reads them as markup.
     interpolation: {escapeValue: false},
   });

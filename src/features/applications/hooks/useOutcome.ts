@@ -37,6 +37,14 @@ export function useOutcome(
     }
   }
 
+  if (!(status in APPLICATION_STATUS_LOOKS)) {
+    return {
+      tone: 'neutral',
+      icon: 'question',
+      title,
+      message: t('outcome.unknown'),
+    } as const;
+  }
   if (successor || replacedBy) {
     return {
       tone: 'neutral',

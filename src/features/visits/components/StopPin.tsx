@@ -13,7 +13,7 @@ export interface StopPinProps {
 }
 
 export function StopPin({number, status}: StopPinProps) {
-  const {tone, icon} = status ? APPOINTMENT_STATUS_LOOKS[status] : PLACE;
+  const {tone, icon} = (status && APPOINTMENT_STATUS_LOOKS[status]) ?? PLACE;
   return (
     <View style={[styles.pin, {backgroundColor: tones[tone].text}]}>
       {number === undefined ? (

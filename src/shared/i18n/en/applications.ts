@@ -76,6 +76,7 @@ export const applications = {
       'It needs a closer look at the branch. The answer will appear here.',
     refused: 'Not accepted',
     replaced: 'Another application has taken this one’s place.',
+    unknown: 'Its status is newer than this version of Vereda can show.',
     openSuccessor: 'Open that application',
     openOriginal: 'Open the original',
   },

@@ -76,6 +76,7 @@ export const common = {
     saved: 'Saved',
     notSent: 'Not sent',
     offline: 'No connection',
+    unknown: 'Update the app',
     failed: 'Something went wrong',
     failedHint: 'Try again. If it keeps happening, tell your administrator.',
     noMatches: 'Nothing matches',

@@ -67,8 +67,7 @@ export const applications: Translation<typeof english> = {
     queued:
       'Está a salvo en este teléfono. Se enviará sola cuando tengas señal.',
     sending: 'Está a salvo en este teléfono y va en camino al servidor.',
-    awaitingFiles_one:
-      'El servidor ya la tiene y espera {{count}} foto o firma.',
+    awaitingFiles_one: 'El servidor ya la tiene y espera una foto o firma.',
     awaitingFiles_other:
       'El servidor ya la tiene y espera {{count}} fotos o firmas.',
     submitted: 'El servidor ya la tiene y la está pasando al core bancario.',
@@ -81,6 +80,7 @@ export const applications: Translation<typeof english> = {
       'Necesita una revisión en la oficina. La respuesta aparecerá aquí.',
     refused: 'No aceptada',
     replaced: 'Otra solicitud reemplazó a esta.',
+    unknown: 'Tiene un estado que esta versión de Vereda no conoce.',
     openSuccessor: 'Abrir esa solicitud',
     openOriginal: 'Abrir la original',
   },
@@ -112,10 +112,10 @@ export const applications: Translation<typeof english> = {
   copy: {
     action: 'Copiar a un borrador',
     continue: 'Continuar la copia',
-    missingTitle_one: '{{count}} foto no está en este teléfono',
-    missingTitle_other: '{{count}} fotos no están en este teléfono',
+    missingTitle_one: 'Falta una foto en este teléfono',
+    missingTitle_other: 'Faltan {{count}} fotos en este teléfono',
     missingMessage:
-      'Copia la solicitud cuando tengas señal para traer sus fotos, o cópiala ahora y vuelve a tomarlas.',
+      'Copia la solicitud cuando tengas señal para traer sus fotos, o cópiala ahora y repite las que falten.',
     anyway: 'Copiar ahora',
     overtaken:
       'Esta copia no se puede enviar: la original, u otra copia, ya siguió su curso.',

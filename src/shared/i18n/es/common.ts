@@ -85,6 +85,7 @@ export const common: Translation<typeof english> = {
     saved: 'Guardado',
     notSent: 'Sin enviar',
     offline: 'Sin conexión',
+    unknown: 'Actualiza la app',
     failed: 'Algo salió mal',
     failedHint:
       'Inténtalo de nuevo. Si sigue pasando, avisa a tu administrador.',
