@@ -2,7 +2,7 @@ import {MINUTE_MS} from '@vereda/domain/time/units';
 import type {Lender} from '../../support/lender';
 import {storedPings} from '../../support/pings';
 import {expect, test} from '../support';
-import {beginAt, book, kmNorth, seeStops, startRoute} from './day';
+import {beginAt, book, bookZigzag, kmNorth, seeStops, startRoute} from './day';
 
 const pingsOn = (lender: Lender) =>
   expect.poll(() => storedPings(lender, lender.agent));
@@ -157,4 +157,37 @@ test('with signal, one press ends the shift and signs out', async ({
   await phone.press('Sign out');
   await phone.see('Forgot password');
   await shiftsOf(lender).toMatchObject([{endedAt: expect.any(String)}]);
+});
+
+test('Today gives an ETA only once it knows where the agent is', async ({
+  lender,
+  openPhone,
+}) => {
+  beginAt(lender, '08:00');
+  await book(lender, 'Ciro Lemus', '07:30', kmNorth(20));
+  const phone = await openPhone(lender.agent);
+  await phone.see('Ciro Lemus');
+  await phone.seeNo(/ETA \d/);
+
+  await phone.openTab('Route');
+  await phone.see('20 km');
+  await phone.openTab('Today');
+  await phone.see(/· ETA \d/);
+});
+
+test('the list of stops comes to rest with Navigate in view', async ({
+  lender,
+  openPhone,
+}) => {
+  beginAt(lender, '08:00');
+  await Promise.all([bookZigzag(lender), bookZigzag(lender)]);
+  const phone = await openPhone(lender.agent);
+  await phone.openTab('Route');
+  await phone.press('Expand panel');
+  await expect(phone.field('Collapse panel')).toBeVisible();
+  await phone.text(/straight line/).scrollIntoViewIfNeeded();
+  await expect(phone.field('Navigate')).not.toBeInViewport();
+
+  await phone.press('Collapse panel');
+  await expect(phone.field('Navigate')).toBeInViewport();
 });

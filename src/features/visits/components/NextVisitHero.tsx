@@ -15,14 +15,16 @@ export function NextVisitHero() {
   const format = useFormat();
   const nameOf = useApplicantName();
   const shift = useShift();
-  const {visits, underWay, stops} = useDayRoute();
+  const {visits, underWay, stops, position} = useDayRoute();
   const [next] = stops;
   const visit = underWay[0] ?? next?.visit;
 
   function headings() {
     if (visit) {
       const time = format.time(visit.start);
-      const eta = visit === next?.visit ? format.time(next.eta) : time;
+      // With no position, the ETA leaves out the way there.
+      const eta =
+        position && visit === next?.visit ? format.time(next.eta) : time;
       return {
         eyebrow: underWay[0] ? t('hero.underWay') : t('hero.next', {time}),
         title: nameOf(visit),

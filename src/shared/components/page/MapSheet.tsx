@@ -1,11 +1,13 @@
 import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
   useContext,
   useMemo,
+  useRef,
   useState,
   type ReactNode,
 } from 'react';
@@ -59,10 +61,19 @@ export function MapSheet({renderMap, peek = 220, children}: MapSheetProps) {
   const {width, height} = useWindowDimensions();
   const hasPanel = useIsTablet() || width > height;
   const [expanded, setExpanded] = useState(false);
+  const list = useRef<BottomSheetScrollViewMethods>(null);
   const snapPoints = useMemo(() => [peek, '100%'], [peek]);
   // The sheet comes back at rest.
   if (hasPanel && expanded) {
     setExpanded(false);
+  }
+
+  function settleAt(index: number) {
+    setExpanded(index > 0);
+    // A resting sheet does not scroll, and its main actions are at its head.
+    if (index === 0) {
+      list.current?.scrollTo({y: 0, animated: false});
+    }
   }
 
   return (
@@ -83,8 +94,9 @@ export function MapSheet({renderMap, peek = 220, children}: MapSheetProps) {
             snapPoints={snapPoints}
             animateOnMount={false}
             handleComponent={Handle}
-            onChange={index => setExpanded(index > 0)}>
+            onChange={settleAt}>
             <BottomSheetScrollView
+              ref={list}
               tabIndex={0}
               contentContainerStyle={styles.content}>
               {children}
