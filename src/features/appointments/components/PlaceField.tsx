@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Point} from '@vereda/domain/records/values';
 import {formatPoint} from '@vereda/domain/text/coordinates';
 import {useDevice, useRecords} from '@core/hooks';
-import {PointSheet, useLocate} from '@features/forms';
+import {OpenSettingsButton, PointSheet, useLocate} from '@features/forms';
 import {usePosition} from '@features/visits';
 import {Button, Field, Row} from '@shared/components';
 import {PlaceMap} from './PlaceMap';
@@ -18,7 +18,7 @@ interface PlaceFieldProps {
 
 export function PlaceField({value, onChange, saved, error}: PlaceFieldProps) {
   const {t} = useTranslation(['appointments', 'forms']);
-  const {views, links} = useDevice();
+  const {views} = useDevice();
   const position = usePosition();
   const anyVisit = useRecords('appointment').slice(-1)[0];
   const [isPlacing, setIsPlacing] = useState(false);
@@ -60,16 +60,8 @@ export function PlaceField({value, onChange, saved, error}: PlaceFieldProps) {
             onPress={() => place(saved)}
           />
         )}
-        {failure === 'blocked' && (
-          <Button
-            compact
-            fill
-            variant="quiet"
-            label={t('actions.openSettings')}
-            onPress={links.openSettings}
-          />
-        )}
       </Row>
+      {failure === 'blocked' && <OpenSettingsButton />}
       {isPlacing && (
         <PointSheet
           title={t('place.title')}

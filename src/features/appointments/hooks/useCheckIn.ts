@@ -37,7 +37,10 @@ export function useCheckIn(visit: Appointment) {
     format.day(visit.start) === format.day(clock.now()) ||
     ask({
       title: t('checkIn.otherDayTitle'),
-      message: t('checkIn.otherDay', {when: format.dateTime(visit.start)}),
+      message: t('checkIn.otherDay', {
+        day: format.day(visit.start),
+        time: format.time(visit.start),
+      }),
       confirmLabel: t('checkIn.anyway'),
     });
 

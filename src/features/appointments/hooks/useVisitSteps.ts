@@ -55,9 +55,10 @@ export function useVisitSteps(visit: Appointment) {
       const from = noShowFrom(visit);
       return ask({
         title: t('noShow.tooEarlyTitle'),
-        message: t('noShow.tooEarly', {
+        message: t(isToday(from) ? 'noShow.tooEarly' : 'noShow.tooEarlyDay', {
           minutes: GRACE_MIN,
-          when: isToday(from) ? format.time(from) : format.dateTime(from),
+          day: format.day(from),
+          time: format.time(from),
         }),
         confirmLabel: t('actions.close'),
         cancelLabel: null,

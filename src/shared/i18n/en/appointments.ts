@@ -80,7 +80,7 @@ export const appointments = {
     cost: 'You can still check in. It will record “no GPS”.',
     flagged: 'You can still check in, and your supervisor will see a flag.',
     otherDayTitle: 'This visit is not for today',
-    otherDay: 'It is booked for {{when}}.',
+    otherDay: 'It is booked for {{day}} at {{time}}.',
     doubts: {
       noGps: 'This check-in will record “no GPS”',
       distant: 'You are {{distance}} from the visit',
@@ -99,7 +99,8 @@ export const appointments = {
     title: 'Mark this visit as a no-show?',
     tooEarlyTitle: 'It is too early for a no-show',
     tooEarly:
-      'The applicant has {{minutes}} minutes after the start to arrive. You can mark it from {{when}}.',
+      'The applicant has {{minutes}} minutes after the start to arrive. You can mark it from {{time}}.',
+    tooEarlyDay: 'You can mark it on {{day}}, from {{time}}.',
     done: 'Marked as a no-show',
   },
   cancel: {

@@ -6,7 +6,7 @@ export const accounts: Translation<typeof english> = {
   code: {
     label: 'Código',
     placeholder: '{{digits}} dígitos',
-    incomplete: 'Escribe los {{digits}} dígitos del correo.',
+    incomplete: 'Escribe los {{digits}} dígitos que recibiste por correo.',
   },
   password: {
     label: 'Contraseña nueva',

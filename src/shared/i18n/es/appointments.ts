@@ -80,9 +80,9 @@ export const appointments: Translation<typeof english> = {
     anyway: 'Registrar de todos modos',
     done: 'Llegada registrada',
     cost: 'Puedes registrar tu llegada, pero quedará “sin GPS”.',
-    flagged: 'Puedes registrar tu llegada, y tu supervisor verá una alerta.',
+    flagged: 'Puedes registrar tu llegada, pero tu supervisor verá una alerta.',
     otherDayTitle: 'Esta visita no es para hoy',
-    otherDay: 'Está programada para el {{when}}.',
+    otherDay: 'Está programada para el {{day}} a las {{time}}.',
     doubts: {
       noGps: 'Esta llegada quedará “sin GPS”',
       distant: 'Estás a {{distance}} de la visita',
@@ -101,7 +101,8 @@ export const appointments: Translation<typeof english> = {
     title: '¿Marcar que no asistió?',
     tooEarlyTitle: 'Aún no puedes marcar que no asistió',
     tooEarly:
-      'El solicitante tiene {{minutes}} minutos desde el inicio para llegar. Fin de la espera: {{when}}.',
+      'Dale al solicitante {{minutes}} minutos de espera. Podrás marcarlo desde las {{time}}.',
+    tooEarlyDay: 'Podrás marcarlo el {{day}}, desde las {{time}}.',
     done: 'Marcaste que no asistió',
   },
   cancel: {

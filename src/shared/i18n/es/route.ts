@@ -71,15 +71,15 @@ export const route: Translation<typeof english> = {
   straightLines: 'Las distancias son en línea recta y las horas son estimadas.',
   optimize: 'Optimizar',
   outcome: {
-    shorter: '{{distance}} menos que por hora de inicio.',
-    punctual: 'Se reordenó para que te retrases lo menos posible.',
+    shorter: 'Con este orden ahorras {{distance}}.',
+    punctual: 'Con este orden te retrasas lo menos posible.',
     same: 'El orden por hora de inicio ya es el mejor.',
     failed:
       'No se pudo optimizar la ruta, así que las paradas van por hora de inicio.',
   },
   offline: 'Sin conexión. Este es tu último orden guardado, en línea recta.',
-  eta: 'Llegada {{time}}',
-  booked: 'Prevista a las {{time}}',
+  eta: 'Llegas a las {{time}}',
+  booked: 'Programada a las {{time}}',
   late: 'Tarde: era a las {{time}}',
   move: {
     short: 'Mover',

@@ -27,9 +27,9 @@ export const settings: Translation<typeof english> = {
       action: 'Descartar y cerrar sesión',
     },
     loss_one:
-      '{{count}} elemento solo existe en este teléfono. Al cerrar sesión se pierde para siempre.',
+      'Hay un registro que solo está en este teléfono. Si cierras sesión, se perderá para siempre.',
     loss_other:
-      '{{count}} elementos solo existen en este teléfono. Al cerrar sesión se pierden para siempre.',
+      'Hay {{count}} registros que solo están en este teléfono. Si cierras sesión, se perderán para siempre.',
     trailLoss: 'Se perderá la parte de tu recorrido que no se ha enviado.',
     endsShift:
       'Al cerrar sesión termina tu jornada y dejas de compartir tu ubicación.',

@@ -63,7 +63,10 @@ export function SignatureSheet({title, onSave, onClose}: SignatureSheetProps) {
             ref={pad}
             label={t('signature.pad')}
             inkColor={colors.text}
-            onStroke={() => setDrawn(true)}
+            onStroke={() => {
+              setDrawn(true);
+              setFailure(undefined);
+            }}
           />
         </View>
       </Field>
