@@ -1,9 +1,15 @@
-/** Counts a phone's calls and can hold new ones, so that a test can skip time between them. */
+/** Counts a phone's calls and can hold new ones, so that a test can act between them. */
 export class Traffic {
-  underWay = 0;
   release = () => {};
 
+  private underWay = 0;
   private held?: Promise<void>;
+
+  async untilQuiet() {
+    while (this.underWay > 0) {
+      await new Promise(resolve => setTimeout(resolve));
+    }
+  }
 
   hold() {
     this.held = new Promise(resolve => {

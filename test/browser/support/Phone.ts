@@ -108,8 +108,12 @@ export class Phone {
     }, conditions);
   }
 
+  /** Between calls, so that whether a reply is lost never depends on the machine's speed. */
   goOffline() {
-    return this.set({hasSignal: false});
+    return this.page.evaluate(async () => {
+      await window.phone.traffic.untilQuiet();
+      window.phone.conditions.setState({hasSignal: false});
+    });
   }
 
   goOnline() {
@@ -131,9 +135,7 @@ export class Phone {
   moveClock(ms: number) {
     return this.page.evaluate(async skipMs => {
       const {conditions, traffic} = window.phone;
-      while (traffic.underWay > 0) {
-        await new Promise(resolve => setTimeout(resolve));
-      }
+      await traffic.untilQuiet();
       traffic.hold();
       conditions.setState(({clockOffsetMs}) => ({
         clockOffsetMs: clockOffsetMs + skipMs,
