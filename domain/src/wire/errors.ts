@@ -19,6 +19,7 @@ export const ERRORS = {
   email_taken: [409, 'Another account uses this email.'],
   last_admin: [409, 'The last administrator cannot be removed.'],
   in_use: [409, 'Other records still depend on this one.'],
+  open_visits: [409, 'Have the open visits reassigned or closed first.'],
   too_many_webhooks: [409, 'The institution has as many webhooks as it may.'],
   core_still_answers: [
     409,

@@ -1,10 +1,10 @@
 import type {UserActivity} from '@vereda/domain/accounts/wire';
 import {isFinal} from '@vereda/domain/applications/status';
 import {APPLICATION_STATUSES} from '@vereda/domain/records/application';
-import {APPOINTMENT_STATUSES} from '@vereda/domain/records/appointment';
 import {toInstant} from '@vereda/domain/time/units';
-import {isClosed} from '@vereda/domain/visits/steps';
 import type {Services} from '../platform/subject';
+import {stillWorks} from './codes';
+import {countOpenVisits} from './openVisits';
 import {readUser} from './store';
 
 /** Counts alone: an administrator sees no applicant. */
@@ -15,13 +15,12 @@ export async function activityOf(
   const {db, clock} = services;
   const {lastSyncAt} = await readUser(services, userId);
   const count = db.fn.countAll<number>();
-  const [code, applications, appointments] = await Promise.all([
+  const [code, applications, visits] = await Promise.all([
     db
       .selectFrom('mailedCodes')
       .select('expiresAt')
       .where('userId', '=', userId)
-      .where('expiresAt', '>', toInstant(clock.now()))
-      .where('triesLeft', '>', 0)
+      .where(stillWorks(toInstant(clock.now())))
       .executeTakeFirst(),
     db
       .selectFrom('applications')
@@ -34,17 +33,11 @@ export async function activityOf(
       .where('replacedBy', 'is', null)
       .where('sealedForm', 'is not', null)
       .executeTakeFirstOrThrow(),
-    db
-      .selectFrom('appointments')
-      .select(count.as('visits'))
-      .where('agentId', '=', userId)
-      .where('status', 'not in', APPOINTMENT_STATUSES.filter(isClosed))
-      .where('sealedDetails', 'is not', null)
-      .executeTakeFirstOrThrow(),
+    countOpenVisits(services, [userId]),
   ]);
   return {
     lastSyncAt: lastSyncAt ?? undefined,
     codeExpiresAt: code?.expiresAt,
-    openWork: {...applications, ...appointments},
+    openWork: {...applications, visits},
   };
 }

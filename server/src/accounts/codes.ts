@@ -1,4 +1,5 @@
 import {randomInt, timingSafeEqual} from 'node:crypto';
+import {sql} from 'kysely';
 import {CODE_DIGITS} from '@vereda/domain/accounts/codes';
 import {toInstant} from '@vereda/domain/time/units';
 import type {Transaction} from '../platform/transaction';
@@ -7,6 +8,9 @@ const TRIES_PER_CODE = 5;
 
 const hashOf = ({keyring}: Transaction, email: string, code: string) =>
   keyring.fingerprint(`code/${email}/${code}`);
+
+export const stillWorks = (now: string) =>
+  sql<boolean>`(expires_at > ${now} and tries_left > 0)`;
 
 export const newCode = () =>
   String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
@@ -39,8 +43,7 @@ export async function isCode(tx: Transaction, email: string, code: string) {
     .set(eb => ({triesLeft: eb('triesLeft', '-', 1)}))
     .whereRef('users.id', '=', 'userId')
     .where('email', '=', email)
-    .where('expiresAt', '>', tx.now)
-    .where('triesLeft', '>', 0)
+    .where(stillWorks(tx.now))
     .returning('codeHash')
     .executeTakeFirst();
   return live !== undefined && timingSafeEqual(live.codeHash, typedHash);

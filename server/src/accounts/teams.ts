@@ -3,6 +3,7 @@ import {Refusal} from '@vereda/domain/wire/errors';
 import type {Transaction} from '../platform/transaction';
 import {issueReceipts} from '../privacy/receipts';
 import {followTeams, publishTeam, publishUser} from './membership';
+import {refuseOpenVisits} from './openVisits';
 import {loadTeams, loadUsers} from './store';
 
 export async function writeTeam(tx: Transaction, wanted: Team) {
@@ -39,12 +40,17 @@ export async function dissolveTeam(tx: Transaction, id: string) {
     .where('teamId', '=', id)
     .returning(['id', 'role', 'active'])
     .execute();
-  if (members.some(({role, active}) => role === 'agent' && active)) {
+  const agents = members.filter(({role}) => role === 'agent');
+  if (agents.some(({active}) => active)) {
     throw new Refusal(
       'in_use',
       'Move the team’s agents to another team first.',
     );
   }
+  await refuseOpenVisits(
+    tx,
+    agents.map(agent => agent.id),
+  );
   const {supervisorIds} = await tx.db
     .deleteFrom('teams')
     .where('id', '=', id)

@@ -7,11 +7,12 @@ import {
 import type {UserDetails} from '@vereda/domain/accounts/wire';
 import {MAX_SUPERVISORS} from '@vereda/domain/records/user';
 import {Refusal} from '@vereda/domain/wire/errors';
-import {audit} from '../platform/audit';
 import type {Reader, Transaction} from '../platform/transaction';
 import {issueReceipts} from '../privacy/receipts';
+import {auditRevision} from './auditRevision';
 import {dropCode} from './codes';
 import {followUser, publishUser} from './membership';
+import {refuseOpenVisits} from './openVisits';
 import {endSessions} from './sessions';
 import {
   findByEmail,
@@ -143,25 +144,21 @@ export async function reviseUser(
   if (before.erased) {
     throw new Refusal('erased');
   }
-  const {active = before.active, ...details} = changes;
-  if (Object.keys(details).length > 0) {
-    await audit(tx, actorId, 'userChanged', id);
-  }
-  if (active !== before.active) {
-    await audit(
-      tx,
-      actorId,
-      active ? 'userReactivated' : 'userDeactivated',
-      id,
-    );
-  }
+  await auditRevision(tx, actorId, before, changes);
   const user = await rewrite(tx, before, changes);
+  const {role, teamId, active} = user;
+  const leavesSupervision =
+    before.role === 'agent' && (role !== 'agent' || (before.teamId && !teamId));
+  // The operator is exempt: an institution with no administrator must always get one.
+  if (leavesSupervision && actorId) {
+    await refuseOpenVisits(tx, [id]);
+  }
   const when = (hasHappened: unknown) => (hasHappened ? [id] : []);
   await issueReceipts(tx, {
     'deactivated:user': when(before.active && !active),
     'reactivated:user': when(active && !before.active),
-    'changed:role': when(user.role !== before.role),
-    'changed:team': when(before.teamId && user.teamId !== before.teamId),
+    'changed:role': when(role !== before.role),
+    'changed:team': when(before.teamId && teamId !== before.teamId),
     'changed:email': when(user.email !== before.email),
   });
   return user;

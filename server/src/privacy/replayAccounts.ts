@@ -1,7 +1,7 @@
+import {auditRevision} from '../accounts/auditRevision';
 import {hashPassword} from '../accounts/passwords';
 import {loadUsers, lockRoster, lockUser, type UserRow} from '../accounts/store';
 import {overwriteUser} from '../accounts/users';
-import {audit} from '../platform/audit';
 import {newToken} from '../platform/sealing/tokens';
 import type {Transaction} from '../platform/transaction';
 import {learnChange, type AccountChange, type Fact} from './receipts';
@@ -60,12 +60,8 @@ export async function replayAccountChange(
     return undefined;
   }
   const before = await lockUser(tx, user.id);
-  const {active} = await overwriteUser(
-    tx,
-    before,
-    await remedy.changes(before),
-  );
-  const action = before.active && !active ? 'userDeactivated' : 'userChanged';
-  await audit(tx, null, action, user.id);
+  const changes = await remedy.changes(before);
+  await overwriteUser(tx, before, changes);
+  await auditRevision(tx, null, before, changes);
   return `${user.email}: ${remedy.told}`;
 }

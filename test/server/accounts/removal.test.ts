@@ -57,7 +57,8 @@ it('signs one user out everywhere, and records who did what', async () => {
   expect(await tryToken(agent)).toBe('unauthenticated');
   expect(await tryToken(supervisor)).toBe('ok');
 
-  await change(agent, {name: 'Ana T.', active: false});
+  await change(agent, {role: 'admin'});
+  await change(agent, {name: 'Ana T.', role: 'admin', active: false});
   const entries = await lender.server.services.db
     .selectFrom('auditLog')
     .select(['actorId', 'action'])
@@ -65,7 +66,12 @@ it('signs one user out everywhere, and records who did what', async () => {
     .orderBy('seq')
     .execute();
   expect(entries).toEqual(
-    ['signedOutEverywhere', 'userChanged', 'userDeactivated'].map(action => ({
+    [
+      'signedOutEverywhere',
+      'userMadeAdmin',
+      'userChanged',
+      'userDeactivated',
+    ].map(action => ({
       actorId: admin.id,
       action,
     })),

@@ -4,6 +4,7 @@ import {changeUser, removeTeam, saveTeam} from '@vereda/domain/accounts/wire';
 import {ROLES} from '@vereda/domain/records/user';
 import {pullChanges} from '@vereda/domain/wire/sync';
 import {startLender, type Lender} from '../../support/lender';
+import {anApplicant, anAppointment} from '../../support/records';
 import {TestPhone} from '../../support/TestPhone';
 import {outcome} from './support';
 
@@ -142,6 +143,25 @@ it('refuses an agent as supervisor, an unknown team, and removing a team with ag
     teamId: team.id,
     email: agent.email,
   });
+});
+
+it('keeps open visits in a supervisor’s sight until they are closed', async () => {
+  const {agent, supervisor, team} = lender;
+  const applicant = await agent.save('applicant', anApplicant(agent));
+  const {id} = await agent.save('appointment', anAppointment(agent, applicant));
+  for (const body of [{role: 'supervisor'}, {role: 'admin'}, {teamId: null}]) {
+    expect(await outcome(change(agent, body))).toBe('open_visits');
+  }
+  await change(agent, {active: false});
+  expect(await outcome(dropTeam(team.id))).toBe('open_visits');
+
+  await supervisor.save('appointment', {
+    ...(await supervisor.find('appointment', id)),
+    status: 'cancelled',
+    cancelReason: 'The agent has left',
+    updatedAt: undefined,
+  });
+  expect(await outcome(dropTeam(team.id))).toBe('ok');
 });
 
 it('leaves the roster to administrators', async () => {

@@ -51,7 +51,7 @@ export function AuditRow({entry, serverName}: AuditRowProps) {
     ? (nameOf(actorId) ?? shortId(actorId))
     : t(isFailure ? 'actors.stranger' : 'actors.operator');
   const subject =
-    subjectId && subjectId !== actorId
+    subjectId && (subjectId !== actorId || topic !== 'signIns')
       ? (subjectName ?? shortId(subjectId))
       : undefined;
   const column = isTablet && styles.column;

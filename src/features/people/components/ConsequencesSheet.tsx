@@ -19,6 +19,8 @@ interface ConsequencesSheetProps {
   title: string;
   warning: string;
   confirmLabel: string;
+  /** Cannot be confirmed while the user has open visits. */
+  awaitsReassignment?: boolean;
   /** Gives something truthy once it is done. */
   onConfirm: () => Promise<unknown>;
   error: unknown;
@@ -31,6 +33,7 @@ export function ConsequencesSheet({
   title,
   warning,
   confirmLabel,
+  awaitsReassignment,
   onConfirm,
   error,
   onClose,
@@ -39,7 +42,8 @@ export function ConsequencesSheet({
   const {users, teams} = useRoster();
   const {data} = useActivity(user);
   const [isUnderstood, setIsUnderstood] = useState(false);
-  const visitCount = data?.openWork.visits ?? 0;
+  const visitCount = user.role === 'agent' ? (data?.openWork.visits ?? 0) : 0;
+  const isBlocked = awaitsReassignment && visitCount > 0;
   const leftAlone = teamsRelyingOn(user, teams, users).map(({name}) => name);
 
   return (
@@ -48,25 +52,32 @@ export function ConsequencesSheet({
       title={title}
       onClose={onClose}
       footer={
-        <>
-          <Checkbox
-            label={t('understood')}
-            value={isUnderstood}
-            onChange={setIsUnderstood}
-          />
-          <FormProblem error={error} />
+        isBlocked ? (
           <Button
-            variant="danger"
-            label={confirmLabel}
-            disabled={!data || !isUnderstood}
-
-            onPress={async () => (await onConfirm()) && onClose()}
+            variant="secondary"
+            label={t('actions.goBack')}
+            onPress={onClose}
           />
-        </>
+        ) : (
+          <>
+            <Checkbox
+              label={t('understood')}
+              value={isUnderstood}
+              onChange={setIsUnderstood}
+            />
+            <FormProblem error={error} />
+            <Button
+              variant="danger"
+              label={confirmLabel}
+              disabled={!data || !isUnderstood}
+              onPress={async () => (await onConfirm()) && onClose()}
+            />
+          </>
+        )
       }>
       <Stack gap="sm">
         <Banner tone="error" message={warning} />
-        {user.role === 'agent' && visitCount > 0 && (
+        {visitCount > 0 && (
           <Banner
             tone="warning"
             message={t('stranded.visits', {count: visitCount})}

@@ -43,7 +43,6 @@ export function PersonFormScreen({route}: ScreenProps<'PersonForm'>) {
           <FormProblem error={error} mistakes={form.errorCount} />
           <Button
             label={t(user ? 'actions.save' : 'invitation.send')}
-
             onPress={submit}
           />
         </>
@@ -110,6 +109,7 @@ export function PersonFormScreen({route}: ScreenProps<'PersonForm'>) {
       </Card>
       {leavingRole && (
         <ConsequencesSheet
+          awaitsReassignment
           user={leavingRole}
           title={t('newRole.title', {name: leavingRole.name})}
           warning={t(`newRole.from.${leavingRole.role}`)}

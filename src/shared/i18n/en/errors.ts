@@ -40,6 +40,8 @@ export const errors = {
   core_still_answers:
     'Not saved: the old core may hold an undecided application. Retry any failures and wait for its decision, or add a second connection.',
   in_use: 'This is still in use, so it cannot be removed.',
+  open_visits:
+    'Open visits would be left with no supervisor. Have them reassigned or closed first.',
   too_many_webhooks:
     'You have reached the webhook limit. Delete one to add another.',
   erased: 'This person’s data has been erased.',

@@ -42,6 +42,8 @@ export const errors: Translation<typeof english> = {
   core_still_answers:
     'No se guardó: el core anterior puede tener una solicitud sin decidir. Reintenta las fallidas y espera su decisión, o agrega otra conexión.',
   in_use: 'Todavía está en uso, así que no se puede quitar.',
+  open_visits:
+    'Quedarían visitas abiertas sin supervisión. Antes, pide a un supervisor que las reasigne o las cierre.',
   too_many_webhooks:
     'Llegaste al límite de webhooks. Elimina uno para agregar otro.',
   erased: 'Los datos de esta persona fueron eliminados.',
