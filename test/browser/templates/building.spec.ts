@@ -221,6 +221,12 @@ test('a draft can be deleted, and its product renamed and withdrawn', async ({
       {name: 'Stock loan', active: false, coreProductCode: 'MICRO'},
     ]);
   expect(await storedForm(lender)).toBeUndefined();
+
+  await phone.press('Back');
+  await phone.press('New product');
+  await phone.fill('Name', ' STÓCKloan');
+  await phone.press('Save product');
+  await phone.see('Another product has this name');
 });
 
 test('a long form is drawn as it is scrolled, and its last field can be edited', async ({

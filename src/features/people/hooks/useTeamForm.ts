@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {removeTeam, saveTeam} from '@vereda/domain/accounts/wire';
 import type {Team} from '@vereda/domain/records/user';
-import {foldText} from '@vereda/domain/text/search';
+import {isNameTaken} from '@vereda/domain/text/names';
 import {useServerCommand, useWorkspace} from '@core/hooks';
 import {useConfirm} from '@shared/components';
 import {readWith, useForm} from '@shared/hooks/useForm';
@@ -16,15 +16,13 @@ export function useTeamForm(team: Team | undefined, teams: Team[]) {
   const saving = useServerCommand(saveTeam);
   const removal = useServerCommand(removeTeam);
 
-  const isFree = (name: string) =>
-    teams.every(
-      other => other.id === id || foldText(other.name) !== foldText(name),
-    );
   const form = useForm(
     {name: team?.name ?? '', supervisorIds: team?.supervisorIds ?? []},
     typed =>
       readWith(
-        saveTeam.body.refine(({name}) => isFree(name), {path: ['name']}),
+        saveTeam.body.refine(({name}) => !isNameTaken({id, name}, teams), {
+          path: ['name'],
+        }),
         typed,
       ),
   );

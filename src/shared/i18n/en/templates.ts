@@ -18,6 +18,7 @@ export const templates = {
     save: 'Save product',
     name: 'Name',
     needsName: 'Give the product a name.',
+    nameTaken: 'Another product has this name.',
     type: 'Type',
     retyped: 'You will need to choose its core product and terms again.',
     terms: 'Core product and terms',
@@ -54,7 +55,6 @@ export const templates = {
     count_other: '{{count}} drafts',
     saved: 'Draft · Saved',
     savedHere: 'Draft · Saved on this phone',
-    unsent: 'Only on this phone',
     delete: 'Delete draft',
     deleteTitle: 'Delete this draft?',
     deleteMessage:

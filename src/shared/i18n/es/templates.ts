@@ -21,6 +21,7 @@ export const templates: Translation<typeof english> = {
     save: 'Guardar producto',
     name: 'Nombre',
     needsName: 'Ponle un nombre al producto.',
+    nameTaken: 'Otro producto ya tiene este nombre.',
     type: 'Tipo',
     retyped:
       'Tendrás que elegir de nuevo su producto del core y sus condiciones.',
@@ -28,7 +29,7 @@ export const templates: Translation<typeof english> = {
     noCode: 'Sin producto del core',
     active: 'Disponible para los asesores',
     activeHelp:
-      'Si lo desactivas, no se inician solicitudes nuevas. Las abiertas siguen.',
+      'Si lo desactivas, no se inician solicitudes nuevas. Las ya iniciadas continúan.',
     inactive: 'No disponible',
     inactiveNotice:
       'Los asesores no ven este producto. Edítalo para activarlo de nuevo.',
@@ -59,7 +60,6 @@ export const templates: Translation<typeof english> = {
     count_other: '{{count}} borradores',
     saved: 'Borrador · Guardado',
     savedHere: 'Borrador · Solo en este teléfono',
-    unsent: 'Solo en este teléfono',
     delete: 'Eliminar borrador',
     deleteTitle: '¿Eliminar este borrador?',
     deleteMessage:
@@ -299,7 +299,7 @@ export const templates: Translation<typeof english> = {
     message:
       'Los asesores la reciben al sincronizar y ya no se podrá cambiar. Las solicitudes ya iniciadas conservan su versión.',
     overtaken:
-      'La versión {{version}} se publicó después de iniciar este borrador. Sus cambios no están en este borrador, que la reemplazaría.',
+      'La versión {{version}} se publicó después de iniciar este borrador. Si continúas, la reemplazarás sin incluir sus cambios.',
     done: 'Versión {{version}} publicada',
     wholeForm: 'El formulario',
     problems_one: 'Corrige 1 problema para publicar',
@@ -351,6 +351,6 @@ export const templates: Translation<typeof english> = {
     keepBoth: 'Conservar ambos',
     takeTheirs: 'Usar el suyo',
     discardMessage:
-      'Perderás los tuyos y quedará la versión de tu colega. No se puede deshacer.',
+      'Perderás tus cambios y quedará la versión de tu colega. No se puede deshacer.',
   },
 };

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useEntry} from '@core/hooks';
 import {SyncTrouble} from '@features/sync';
 import {Banner, Button, Row} from '@shared/components';
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
@@ -13,6 +14,7 @@ interface DraftFooterProps {
 export function DraftFooter({template, onMoved, onPublish}: DraftFooterProps) {
   const {t} = useTranslation('templates');
   const conflict = useConflict(template, onMoved);
+  const isRefused = useEntry('formTemplate', template.id)?.item?.isRefused;
   return conflict ? (
     <>
       <Banner
@@ -20,7 +22,7 @@ export function DraftFooter({template, onMoved, onPublish}: DraftFooterProps) {
         title={t('conflict.title')}
         message={t('conflict.message')}
       />
-      <Row>
+      <Row wrap>
         <Button
           fill
           compact
@@ -39,11 +41,13 @@ export function DraftFooter({template, onMoved, onPublish}: DraftFooterProps) {
   ) : (
     <>
       <SyncTrouble entity="formTemplate" id={template.id} />
-      <Button
-        icon="cloud-upload"
-        label={t('publish.action')}
-        onPress={onPublish}
-      />
+      {!isRefused && (
+        <Button
+          icon="cloud-upload"
+          label={t('publish.action')}
+          onPress={onPublish}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {useRecords} from '@core/hooks';
+import {useEntry, useRecords} from '@core/hooks';
 import {ListCard, Pill, PRODUCT_ICONS} from '@shared/components';
 import {currentVersion} from '@vereda/domain/forms/versions';
 import type {Product} from '@vereda/domain/records/product';
-import {useProductConflict} from '../../hooks/useProductConflict';
 import {draftsOf} from '../../services/drafts';
+import {UnsentPill} from './UnsentPill';
 
 interface ProductCardProps {
   product: Product;
@@ -14,7 +14,7 @@ interface ProductCardProps {
 export function ProductCard({product, onPress}: ProductCardProps) {
   const {t} = useTranslation('templates');
   const templates = useRecords('formTemplate');
-  const conflict = useProductConflict(product);
+  const unsent = useEntry('product', product.id)?.item;
   const {id, name, type, active, coreProductCode} = product;
   const current = currentVersion(templates, id);
   const drafts = draftsOf(templates, id).length;
@@ -27,7 +27,7 @@ export function ProductCard({product, onPress}: ProductCardProps) {
       meta={t(`productTypes.${type}`)}
       pill={
         <>
-          {conflict && <Pill tone="error" label={t('conflict.pill')} />}
+          {unsent && <UnsentPill delivery={unsent} />}
           {!active && <Pill icon="pause" label={t('product.inactive')} />}
           {active && current && (
             <Pill

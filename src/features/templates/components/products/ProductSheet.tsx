@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useWorkspace} from '@core/hooks';
+import {useRecords, useWorkspace} from '@core/hooks';
 import {
   Button,
   SelectField,
@@ -9,6 +9,7 @@ import {
 } from '@shared/components';
 import {useTrySaving} from '@shared/hooks/useTrySaving';
 import {PRODUCT_TYPES, type Product} from '@vereda/domain/records/product';
+import {isNameTaken} from '@vereda/domain/text/names';
 import {useSheetDraft} from '../../hooks/useSheetDraft';
 
 const NEW_PRODUCT = {
@@ -35,6 +36,7 @@ interface ProductSheetProps {
 export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
   const {t} = useTranslation('templates');
   const {records, newId} = useWorkspace();
+  const products = useRecords('product');
   const trySaving = useTrySaving();
   // Only what was changed here is held, so that a colleague's other changes stand.
   const {draft, change, dirty, showErrors, revealErrors} = useSheetDraft<
@@ -43,12 +45,13 @@ export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
   const edited = {...(product ?? NEW_PRODUCT), ...draft};
   const isRetyped = product && edited.type !== product.type;
   const name = edited.name.trim();
+  const isNamed = name && !isNameTaken(edited, products);
 
   function save() {
     revealErrors();
     const id = product?.id ?? newId();
     const saved = {...edited, ...(isRetyped && NO_TERMS), id, name};
-    if (name && trySaving(() => records.save('product', saved))) {
+    if (isNamed && trySaving(() => records.save('product', saved))) {
       onClose();
       onSaved?.(id);
     }
@@ -64,7 +67,11 @@ export function ProductSheet({product, onSaved, onClose}: ProductSheetProps) {
       <TextField
         wraps
         label={t('product.name')}
-        error={showErrors && !name ? t('product.needsName') : undefined}
+        error={
+          showErrors && !isNamed
+            ? t(name ? 'product.nameTaken' : 'product.needsName')
+            : undefined
+        }
         maxLength={120}
         value={edited.name}
         onChangeText={text => change({name: text})}

@@ -5,6 +5,7 @@ import {useFormat} from '@shared/format';
 import {fieldsOf} from '@vereda/domain/forms/fields';
 import type {FormTemplate} from '@vereda/domain/records/formTemplate';
 import {standingOf} from '../../services/drafts';
+import {UnsentPill} from './UnsentPill';
 
 export function TemplateCard({
   template,
@@ -22,15 +23,13 @@ export function TemplateCard({
   const meta = (when?: string) => [size, when].filter(Boolean).join(' · ');
 
   if (status === 'draft') {
-    const warning =
-      unsent?.lastError === 'edit_conflict' ? 'conflict.pill' : 'draft.unsent';
     return (
       <ListCard
         icon="pencil"
         tone="warning"
         title={t('draft.name')}
         meta={meta(updatedAt && format.dateTime(updatedAt))}
-        pill={unsent && <Pill tone="warning" label={t(warning)} />}
+        pill={unsent && <UnsentPill delivery={unsent} />}
         onPress={onPress}
       />
     );
