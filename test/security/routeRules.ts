@@ -95,6 +95,7 @@ export const ROUTE_RULES: Record<string, Rule> = {
   'PATCH /users/:id': [ADMIN, withBody(({owner}) => owner, {role: 'agent'})],
   'GET /users/:id/activity': [ADMIN, ({owner: {id}}) => ({id})],
   'POST /users/:id/invitation': [ADMIN, make.invitedUser],
+  'GET /invitations/expired': [ADMIN],
   'POST /users/:id/sign-out': [ADMIN, make.invitedUser],
   'PUT /teams/:id': [
     ADMIN,

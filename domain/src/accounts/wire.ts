@@ -31,6 +31,13 @@ export const resendInvitation = endpoint({
   reply: userSchema,
 });
 
+export const listExpiredInvitations = endpoint({
+  method: 'GET',
+  path: '/invitations/expired',
+  summary: 'List the invited users whose code no longer works',
+  reply: z.object({userIds: z.array(id)}),
+});
+
 export const changeUser = endpoint({
   method: 'PATCH',
   path: '/users/:id',
@@ -77,7 +84,7 @@ export const saveTeam = endpoint({
 export const removeTeam = endpoint({
   method: 'DELETE',
   path: '/teams/:id',
-  summary: 'Remove a team that has no active agent',
+  summary: 'Remove a team that has no active agent and no open visit',
   params,
   reply: z.object({}),
 });

@@ -1,17 +1,17 @@
 import {INVITATION_DAYS} from '@vereda/domain/accounts/codes';
 import type {inviteUser} from '@vereda/domain/accounts/wire';
-import {DAY_MS} from '@vereda/domain/time/units';
+import type {User} from '@vereda/domain/records/user';
+import {DAY_MS, toInstant} from '@vereda/domain/time/units';
 import type {InputOf} from '@vereda/domain/wire/endpoint';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {audit} from '../platform/audit';
 import type {Services} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
-import {keepCode, newCode} from './codes';
+import {keepCode, newCode, stillWorks} from './codes';
 import {mailCode} from './letters';
 import {administer, lockUser, readUser, toUser, type UserRow} from './store';
 import {checkFit, createUser} from './users';
-import type {User} from '@vereda/domain/records/user';
 
 /** The mail goes first, so that when it fails nothing has changed. */
 async function sendInvitation(
@@ -68,3 +68,18 @@ export const inviteAgain = async (
     stillInvited(await readUser(services, id)),
     async tx => toUser(stillInvited(await lockUser(tx, id))),
   );
+
+export async function expiredInvitations({db, clock}: Services) {
+  const codeHolders = db
+    .selectFrom('mailedCodes')
+    .select('userId')
+    .where(stillWorks(toInstant(clock.now())));
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where('active', '=', true)
+    .where('passwordHash', 'is', null)
+    .where('id', 'not in', codeHolders)
+    .execute();
+  return {userIds: users.map(({id}) => id)};
+}

@@ -1,6 +1,7 @@
 import {
   changeUser,
   inviteUser,
+  listExpiredInvitations,
   readUserActivity,
   removeTeam,
   resendInvitation,
@@ -11,7 +12,7 @@ import {audit} from '../platform/audit';
 import type {Api} from '../platform/http/Api';
 import type {Services} from '../platform/subject';
 import {activityOf} from './activity';
-import {invite, inviteAgain} from './invitations';
+import {expiredInvitations, invite, inviteAgain} from './invitations';
 import {endSessions} from './sessions';
 import {administer, lockUser, toUser} from './store';
 import {dissolveTeam, writeTeam} from './teams';
@@ -24,6 +25,10 @@ export function rosterRoutes(api: Api, services: Services) {
 
   api.route(resendInvitation, ['admin'], ({viewer, params}) =>
     inviteAgain(services, viewer, params.id),
+  );
+
+  api.route(listExpiredInvitations, ['admin'], () =>
+    expiredInvitations(services),
   );
 
   api.route(readUserActivity, ['admin'], ({params}) =>

@@ -39,6 +39,13 @@ test('an administrator invites someone, who accepts and lands in the app', async
   await office.goOnline();
   await office.press('Send invitation');
   await office.press(/Luz Marina Rojas.*Invited/);
+  await office.see('The code works until');
+  await lender.server.services.db
+    .updateTable('mailedCodes')
+    .set({expiresAt: new Date(0).toISOString()})
+    .execute();
+  await office.press('Back');
+  await office.press(/Luz Marina Rojas.*Invitation expired/);
   await office.press('Resend invitation');
 
   const phone = await openPhone();

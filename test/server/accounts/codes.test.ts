@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {
   changeUser,
+  listExpiredInvitations,
   readUserActivity,
   resendInvitation,
 } from '@vereda/domain/accounts/wire';
@@ -40,6 +41,8 @@ const resend = ({id}) =>
   outcome(lender.admin.call(resendInvitation, {params: {id}}));
 const change = ({id}, body) =>
   lender.admin.call(changeUser, {params: {id}, body});
+const expiredIds = async () =>
+  (await lender.admin.call(listExpiredInvitations, {})).userIds;
 const breakMail = () =>
   jest
     .spyOn(lender.ports.mailer, 'send')
@@ -88,6 +91,7 @@ describe('an invitation', () => {
       'invalid_code',
     );
     expect(await activity()).not.toHaveProperty('codeExpiresAt');
+    expect(await expiredIds()).toEqual([id]);
   });
 
   it('expires after seven days, and is sent again in the same language', async () => {
@@ -96,9 +100,11 @@ describe('an invitation', () => {
     expect(await tryCode(nobody, user.email, await codeFor(user.email))).toBe(
       'invalid_code',
     );
+    expect(await expiredIds()).toContain(user.id);
 
     await resend(user);
     await resend(user);
+    expect(await expiredIds()).not.toContain(user.id);
     expect(mailsTo(lender.mail, user.email)[2].subject).toBe(
       'Tu invitación a Vereda',
     );

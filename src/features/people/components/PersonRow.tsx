@@ -5,11 +5,22 @@ import {ListCard, Pill} from '@shared/components';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import {toneOf} from '../services/directory';
 
-export function PersonRow({user}: {user: User}) {
+const INVITATION_LOOKS = {
+  pending: {tone: 'warning', icon: 'envelope-o'},
+  expired: {tone: 'error', icon: 'clock-o'},
+} as const;
+
+interface PersonRowProps {
+  user: User;
+  hasInvitationExpired: boolean;
+}
+
+export function PersonRow({user, hasInvitationExpired}: PersonRowProps) {
   const {t} = useTranslation('people');
   const navigation = useNavigation();
   const role = t(`roles.${user.role}`);
   const isTablet = useIsTablet();
+  const invitation = hasInvitationExpired ? 'expired' : 'pending';
   return (
     <ListCard
       avatar={user.name}
@@ -19,7 +30,10 @@ export function PersonRow({user}: {user: User}) {
       pill={
         user.active &&
         user.invited && (
-          <Pill tone="warning" icon="envelope-o" label={t('invitation.pill')} />
+          <Pill
+            {...INVITATION_LOOKS[invitation]}
+            label={t(`invitation.${invitation}`)}
+          />
         )
       }
       onPress={() => navigation.navigate('Person', {id: user.id})}

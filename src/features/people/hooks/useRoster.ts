@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
+import {byName} from '@vereda/domain/text/order';
 import {useRecords} from '@core/hooks';
-import {inNameOrder} from '../services/directory';
 
 export function useRoster() {
   const users = useRecords('user');
   const teams = useRecords('team');
   return useMemo(
-    () => ({users: inNameOrder(users), teams: inNameOrder(teams)}),
+    () => ({users: [...users].sort(byName), teams: [...teams].sort(byName)}),
     [users, teams],
   );
 }

@@ -13,6 +13,7 @@ import {
 import type {ScreenProps} from '@shared/types/navigation';
 import {PersonRow} from '../components/PersonRow';
 import {TeamRow} from '../components/TeamRow';
+import {useExpiredInvitations} from '../hooks/useExpiredInvitations';
 import {useRoster} from '../hooks/useRoster';
 import {directoryOf} from '../services/directory';
 
@@ -22,6 +23,7 @@ export function PeopleScreen({navigation}: ScreenProps<'People'>) {
   const {t} = useTranslation('people');
   const {sync} = useWorkspace();
   const {users, teams} = useRoster();
+  const expiredIds = useExpiredInvitations();
   const directory = useMemo(() => directoryOf(users, teams), [users, teams]);
   const [view, setView] = useState<(typeof VIEWS)[number]>('users');
   const [query, setQuery] = useState('');
@@ -83,7 +85,12 @@ export function PeopleScreen({navigation}: ScreenProps<'People'>) {
       groupOf={({section, teamName}) =>
         section === 'team' ? teamName : t(`sections.${section}`)
       }
-      renderItem={({user}) => <PersonRow user={user} />}
+      renderItem={({user}) => (
+        <PersonRow
+          user={user}
+          hasInvitationExpired={expiredIds.includes(user.id)}
+        />
+      )}
       empty={<NoMatches />}
       after={!query && noTeams}
       action={{

@@ -13,6 +13,7 @@ import {
 } from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {PersonRow} from '../components/PersonRow';
+import {useExpiredInvitations} from '../hooks/useExpiredInvitations';
 import {useRoster} from '../hooks/useRoster';
 import {useTeamForm} from '../hooks/useTeamForm';
 
@@ -20,6 +21,7 @@ export function TeamFormScreen({route}: ScreenProps<'TeamForm'>) {
   const {t} = useTranslation('people');
   const team = useRecord('team', route.params?.id);
   const {users, teams} = useRoster();
+  const expiredIds = useExpiredInvitations();
   const {form, save, remove, error} = useTeamForm(team, teams);
   const {name, supervisorIds} = form.typed;
 
@@ -73,7 +75,12 @@ export function TeamFormScreen({route}: ScreenProps<'TeamForm'>) {
       items={agents}
       keyOf={({id}) => id}
       groupOf={() => t('team.agentCount', {count: agents.length})}
-      renderItem={user => <PersonRow user={user} />}
+      renderItem={user => (
+        <PersonRow
+          user={user}
+          hasInvitationExpired={expiredIds.includes(user.id)}
+        />
+      )}
       empty={<></>}
       after={
         <Stack gap="lg">

@@ -1,5 +1,5 @@
 import type {Role, Team, User} from '@vereda/domain/records/user';
-import {foldText} from '@vereda/domain/text/search';
+import {byName} from '@vereda/domain/text/order';
 import type {Tone} from '@shared/constants/theme';
 
 const ROLE_TONES: Record<Role, Tone> = {
@@ -23,19 +23,6 @@ function sectionOf({active, role, teamId}: User): (typeof SECTIONS)[number] {
   return teamId ? 'team' : 'noTeam';
 }
 
-const sortedBy = <Item>(
-  items: readonly Item[],
-  textOf: (item: Item) => string,
-) =>
-  items
-    .map(item => ({item, text: foldText(textOf(item))}))
-    .sort((a, b) => Number(a.text > b.text) - Number(a.text < b.text))
-    .map(({item}) => item);
-
-export const inNameOrder = <Named extends {name: string}>(
-  records: readonly Named[],
-) => sortedBy(records, ({name}) => name);
-
 /** Everyone but the erased, by section and team, with supervisors ahead of their agents. */
 export function directoryOf(users: readonly User[], teams: readonly Team[]) {
   const teamNames = new Map(teams.map(({id, name}) => [id, name]));
@@ -46,12 +33,11 @@ export function directoryOf(users: readonly User[], teams: readonly Team[]) {
       section: sectionOf(user),
       teamName: teamNames.get(user.teamId ?? '') ?? '',
     }));
-  return sortedBy(entries, ({user, section, teamName}) =>
-    [
-      SECTIONS.indexOf(section),
-      teamName,
-      Number(user.role === 'agent'),
-      user.name,
-    ].join('\0'),
+  return entries.sort(
+    (a, b) =>
+      SECTIONS.indexOf(a.section) - SECTIONS.indexOf(b.section) ||
+      byName({name: a.teamName}, {name: b.teamName}) ||
+      Number(a.user.role === 'agent') - Number(b.user.role === 'agent') ||
+      byName(a.user, b.user),
   );
 }

@@ -37,7 +37,8 @@ export const people = {
     language: 'Language of the invitation',
   },
   invitation: {
-    pill: 'Invited',
+    pending: 'Invited',
+    expired: 'Invitation expired',
     send: 'Send invitation',
     sent: 'Invitation sent',
     resend: 'Resend invitation',
@@ -107,7 +108,7 @@ export const people = {
     agentCount_one: '{{count}} agent',
     agentCount_other: '{{count}} agents',
     noAgents:
-      'No agents yet. Choose this team when you invite one, or in their details.',
+      'No active agents. Choose this team when you invite one, or in their details.',
     agentsHelp:
       'An agent’s team is set in their own details. Only a team with no agents can be deleted.',
     remove: 'Delete team',

@@ -41,7 +41,8 @@ export const people: Translation<typeof english> = {
     language: 'Idioma de la invitación',
   },
   invitation: {
-    pill: 'Invitación pendiente',
+    pending: 'Invitación pendiente',
+    expired: 'Invitación vencida',
     send: 'Enviar invitación',
     sent: 'Invitación enviada',
     resend: 'Reenviar invitación',
@@ -113,7 +114,7 @@ export const people: Translation<typeof english> = {
     agentCount_one: '{{count}} asesor',
     agentCount_other: '{{count}} asesores',
     noAgents:
-      'Aún no tiene asesores. Elige este equipo al invitar a uno, o en sus datos.',
+      'No tiene asesores activos. Elige este equipo al invitar a uno, o en sus datos.',
     agentsHelp:
       'El equipo de cada asesor se elige en sus datos. Solo se puede eliminar un equipo sin asesores.',
     remove: 'Eliminar equipo',
