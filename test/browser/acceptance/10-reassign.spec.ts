@@ -27,6 +27,7 @@ test('a reassigned visit leaves one agent and reaches the other, with its notes'
   await writeNote(supervisor, 'Ask for her at the shop.');
   await supervisor.press('Reassign');
   await reassignTo(supervisor, 'Beto Calderón');
+  await supervisor.see('Sending the visit to Beto Calderón');
   await supervisor.see('Reassigned from Ana Trujillo to Beto Calderón');
   await supervisor.press('Back');
   await expect(row(supervisor, 'Alba Rojas')).toContainText('Beto Calderón');

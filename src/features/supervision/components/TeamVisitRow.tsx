@@ -8,6 +8,11 @@ import {IconButton, Pill} from '@shared/components';
 import {isStranded} from '../services/queue';
 import type {TeamVisit} from '../services/reassignment';
 
+const MOVE_LOOKS = {
+  unsent: {tone: 'warning', icon: 'clock-o'},
+  refused: {tone: 'error', icon: 'exclamation-circle'},
+} as const;
+
 interface TeamVisitRowProps {
   visit: TeamVisit;
   showAgent?: boolean;
@@ -19,14 +24,14 @@ export function TeamVisitRow(row: TeamVisitRowProps) {
   const navigation = useNavigation();
   const name = useApplicantName()(row.visit);
   const agent = useRecord('user', row.visit.agentId);
-  const {id, status, isMoving} = row.visit;
+  const {id, status, move} = row.visit;
   return (
     <VisitRow
       {...row}
       pills={
         <>
-          {isMoving && (
-            <Pill tone="warning" icon="clock-o" label={t('queue.moving')} />
+          {move && (
+            <Pill {...MOVE_LOOKS[move]} label={t(`queue.move.${move}`)} />
           )}
           {isStranded(row.visit, agent) && (
             <Pill tone="error" icon="flag" label={t('member.deactivated')} />

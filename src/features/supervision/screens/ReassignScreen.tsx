@@ -43,10 +43,11 @@ export function ReassignScreen({route, navigation}: ScreenProps<'Reassign'>) {
     const done = reassign();
     if (done) {
       toast(
-        t(isOnline ? 'reassign.done' : 'reassign.queued', {
+        t(isOnline ? 'reassign.sending' : 'reassign.queued', {
           count: done.count,
           name: done.name,
         }),
+        'info',
       );
     }
     if (done?.isFinished) {

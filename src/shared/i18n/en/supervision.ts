@@ -62,7 +62,7 @@ export const supervision = {
     anyDay: 'Any day',
     clear: 'Clear the filters',
     scheduleFor: 'Who will make the visit?',
-    moving: 'Reassignment not sent yet',
+    move: {unsent: 'Reassignment not sent yet', refused: 'Not reassigned'},
     empty: {application: 'No applications yet', appointment: 'No visits yet'},
     emptyHint: {
       application:
@@ -94,10 +94,11 @@ export const supervision = {
     chooseAgent: 'Choose an agent',
     chooseVisits: 'Tick the visits to move',
     to: 'Reassign to {{name}}',
-    done_one: 'Visit reassigned to {{name}}',
-    done_other: '{{count}} visits reassigned to {{name}}',
-    queued_one: '{{name}} will get the visit once you have signal',
-    queued_other: '{{name}} will get {{count}} visits once you have signal',
+    sending_one: 'Sending the visit to {{name}}',
+    sending_other: 'Sending {{count}} visits to {{name}}',
+    queued_one: 'Saved. The reassignment is sent once you have signal.',
+    queued_other:
+      'Saved. The {{count}} reassignments are sent once you have signal.',
     offline:
       'No connection. The agents will not know until you have signal again.',
     nothing: 'Nothing left to reassign',
