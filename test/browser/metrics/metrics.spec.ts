@@ -1,3 +1,5 @@
+import {MAX_METRICS} from '@vereda/domain/records/metricDefinition';
+import {aMetric} from '../../security/support/fixtures';
 import {expect, test} from '../support';
 import {choose} from '../templates/builder';
 import {cardOf, decideApplications} from './steps';
@@ -128,4 +130,22 @@ test('an agent gets a tip from their own figures, which their supervisor reaches
   await supervisor.expectAccessible();
   await supervisor.press(/Ana Trujillo/);
   await supervisor.see('Check before you submit');
+});
+
+test('a metric that a colleague has left no room for says so', async ({
+  lender: {admin},
+  openPhone,
+}) => {
+  const phone = await openPhone(admin);
+  await phone.goOffline();
+  await phone.openTab('Metrics');
+  await phone.press('New metric');
+  await phone.fill('Name', 'New zones');
+  await phone.press('Save metric');
+  const {length} = await admin.download('metricDefinition');
+  for (let count = length; count < MAX_METRICS; count++) {
+    await admin.save('metricDefinition', aMetric());
+  }
+  await phone.goOnline();
+  await phone.see(`${MAX_METRICS} metrics`);
 });

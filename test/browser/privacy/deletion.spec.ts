@@ -1,3 +1,4 @@
+import {Refusal} from '@vereda/domain/wire/errors';
 import {aRequest, close} from '../../security/support/requests';
 import {NAME, openFromList, syncNow} from '../applications/steps';
 import {openLink} from '../integrations/steps';
@@ -68,6 +69,17 @@ test('a colleague reads why their request was rejected, a reason first typed wit
 
   await syncNow(agent);
   await agent.see(reason);
+
+  const {entities} = lender.server.services;
+  entities.deletionRequest = {
+    ...entities.deletionRequest,
+    upsert: async (_tx, _viewer, [{id}]) =>
+      new Map([[id, new Refusal('forbidden')]]),
+  };
+  await agent.press('Ask to delete my data');
+  await agent.press('Send request');
+  await agent.see('Your role or team does not allow this.');
+  await agent.seeNo('Saved on this phone');
 });
 
 test('the administrator finds someone by ID number, and the audit log tells of it', async ({

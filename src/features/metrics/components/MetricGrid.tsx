@@ -1,17 +1,16 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isSameFormula} from '@vereda/domain/metrics/formula';
 import type {Report} from '@vereda/domain/metrics/wire';
 import type {MetricDefinition} from '@vereda/domain/records/metricDefinition';
 import {SyncTrouble} from '@features/sync';
-import {AppText} from '@shared/components';
 import {spacing} from '@shared/constants/theme';
 import {useIsTablet} from '@shared/hooks/useIsTablet';
 import {useMetricName} from '@shared/hooks/useMetricName';
 import {useDefinitions} from '../hooks/useFigures';
 import {MetricCard} from './MetricCard';
 import {MetricFiguresView} from './MetricFiguresView';
+import {NoFigures} from './NoFigures';
 
 interface MetricGridProps {
   report: Report | undefined;
@@ -30,7 +29,6 @@ const figuresOf = (report: Report | undefined, held: MetricDefinition) =>
   );
 
 export function MetricGrid({report, renderActions, children}: MetricGridProps) {
-  const {t} = useTranslation('metrics');
   const nameOf = useMetricName();
   const cell = [styles.cell, useIsTablet() && styles.half];
   return (
@@ -47,9 +45,7 @@ export function MetricGrid({report, renderActions, children}: MetricGridProps) {
               {report && figures ? (
                 <MetricFiguresView figures={figures} report={report} />
               ) : (
-                <AppText variant="meta" tone="muted">
-                  {t(report ? 'awaitingFigures' : 'notLoaded')}
-                </AppText>
+                <NoFigures id={definition.id} hasReport={Boolean(report)} />
               )}
             </MetricCard>
           </View>

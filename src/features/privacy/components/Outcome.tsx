@@ -17,16 +17,18 @@ export function Outcome({request}: {request: DeletionRequest}) {
   }
   return (
     <>
-      <Banner
-        tone={stage === 'rejected' ? 'error' : 'info'}
-        icon={pill.icon}
-        title={t(`outcome.${stage}`, {day})}
-        message={
-          stage === 'rejected'
-            ? (request.rejectionReason ?? '')
-            : t(`outcome.${stage}Hint`)
-        }
-      />
+      {stage !== 'refused' && (
+        <Banner
+          tone={stage === 'rejected' ? 'error' : 'info'}
+          icon={pill.icon}
+          title={t(`outcome.${stage}`, {day})}
+          message={
+            stage === 'rejected'
+              ? (request.rejectionReason ?? '')
+              : t(`outcome.${stage}Hint`)
+          }
+        />
+      )}
       <SyncTrouble entity="deletionRequest" id={request.id} />
     </>
   );

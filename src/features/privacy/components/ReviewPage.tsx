@@ -20,13 +20,13 @@ import {UserUnderReview} from './UserUnderReview';
 
 export function ReviewPage({request}: {request: DeletionRequest}) {
   const {t} = useTranslation('privacy');
-  const {isSent, user, holdings, activity, query, erase, eraseError} =
+  const {name, isSent, user, holdings, activity, query, erase, eraseError} =
     useReview(request);
   const [isRejecting, setIsRejecting] = useState(false);
 
   if (!query.data) {
     return (
-      <Page title={t('review.title')}>
+      <Page title={t('review.title')} subtitle={isSent ? undefined : name}>
         {isSent ? <Awaiting query={query} /> : <Outcome request={request} />}
       </Page>
     );

@@ -4,6 +4,7 @@ import {useEntry, useRecord, useUserNames} from '@core/hooks';
 
 const LOOKS = {
   unsent: {tone: 'neutral', icon: 'cloud-upload'},
+  refused: {tone: 'error', icon: 'exclamation-circle'},
   open: {tone: 'warning', icon: 'clock-o'},
   done: {tone: 'success', icon: 'check'},
   rejected: {tone: 'error', icon: 'ban'},
@@ -15,8 +16,9 @@ export function useRequestLook(request: DeletionRequest) {
   const {id, status, subjectType, subjectId} = request;
   const applicant = useRecord('applicant', subjectId);
   const nameOf = useUserNames();
-  const isQueued = Boolean(useEntry('deletionRequest', id)?.item);
-  const stage = isQueued && status === 'open' ? 'unsent' : status;
+  const item = useEntry('deletionRequest', id)?.item;
+  const queued = item?.isRefused ? 'refused' : 'unsent';
+  const stage = item && status === 'open' ? queued : status;
   return {
     stage,
     name:

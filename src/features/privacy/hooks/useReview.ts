@@ -48,6 +48,7 @@ export function useReview(request: DeletionRequest) {
   }
 
   return {
+    name,
     isSent,
     user,
     holdings,

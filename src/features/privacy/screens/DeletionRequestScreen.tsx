@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useRecord} from '@core/hooks';
+import {useRecord, useUserNames} from '@core/hooks';
 import {Banner, GonePage, Page} from '@shared/components';
 import type {ScreenProps} from '@shared/types/navigation';
 import {Outcome} from '../components/Outcome';
@@ -9,7 +9,7 @@ import {ReviewPage} from '../components/ReviewPage';
 export function DeletionRequestScreen({route}: ScreenProps<'DeletionRequest'>) {
   const {t} = useTranslation('privacy');
   const request = useRecord('deletionRequest', route.params.id);
-  const user = useRecord('user', request?.subjectId);
+  const nameOf = useUserNames();
 
   if (!request) {
     return (
@@ -24,7 +24,7 @@ export function DeletionRequestScreen({route}: ScreenProps<'DeletionRequest'>) {
     return <ReviewPage request={request} />;
   }
   return (
-    <Page title={t('review.title')} subtitle={user?.name}>
+    <Page title={t('review.title')} subtitle={nameOf(request.subjectId)}>
       {request.status === 'done' ? (
         <Banner
           tone="success"

@@ -3,6 +3,7 @@ export const privacy = {
   through: 'Through {{name}}',
   stages: {
     unsent: 'Not sent yet',
+    refused: 'Not accepted',
     open: 'Open',
     done: 'Erased',
     rejected: 'Rejected',

@@ -6,6 +6,7 @@ export const privacy: Translation<typeof english> = {
   through: 'A través de {{name}}',
   stages: {
     unsent: 'Sin enviar',
+    refused: 'No se aceptó',
     open: 'Abierta',
     done: 'Datos eliminados',
     rejected: 'Rechazada',
