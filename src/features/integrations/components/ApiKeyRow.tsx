@@ -42,18 +42,15 @@ export function ApiKeyRow({apiKey}: {apiKey: ApiKey}) {
     active: <Pill tone={lastUsedAt ? 'success' : 'neutral'} label={use} />,
     suspended: <Pill tone="warning" icon="pause" label={t('keys.suspended')} />,
   };
+  const origin = [nameOf(apiKey.createdBy), format.day(createdAt)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListCard
       icon="key"
       tone={status === 'active' ? 'accent' : 'neutral'}
       title={name}
-      meta={[
-        t('keys.ending', {ending}),
-        nameOf(apiKey.createdBy),
-        format.day(createdAt),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      meta={`${t('keys.ending', {ending})}\n${origin}`}
       pill={status !== 'revoked' && pills[status]}
       footer={
         status !== 'revoked' && (

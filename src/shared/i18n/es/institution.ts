@@ -159,13 +159,13 @@ export const institution: Translation<typeof english> = {
     eitherWay: '{{duration}} antes o después',
     noFlex: 'Mantener las horas agendadas',
     retention: 'Conservar los recorridos por',
-    retentionHelp: 'Las posiciones más antiguas se borran para siempre.',
+    retentionHelp: 'Las ubicaciones más antiguas se borran para siempre.',
     days: 'días',
     confirmTitle: '¿Borrar los recorridos antiguos?',
     confirmMessage_one:
-      'Las posiciones de hace más de un día se borrarán para siempre.',
+      'Las ubicaciones de hace más de un día se borrarán para siempre.',
     confirmMessage_other:
-      'Las posiciones de hace más de {{count}} días se borrarán para siempre.',
+      'Las ubicaciones de hace más de {{count}} días se borrarán para siempre.',
     confirm: 'Guardar y borrar',
   },
   kinds: {
