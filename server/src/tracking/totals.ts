@@ -97,6 +97,9 @@ export async function addToTotals(
   shifts: SpannedShift[],
   institution: Institution,
 ) {
+  if (added.length === 0) {
+    return;
+  }
   const tally =
     trail.sealedTally &&
     sealedTally.open(trail.key, trail.id, trail.sealedTally);
