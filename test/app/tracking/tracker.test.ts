@@ -248,8 +248,9 @@ describe('pings', () => {
     const {link} = phone;
     hang('/pings');
     await phone.setSignal(true);
+    // It has no core to go to.
+    await lender.untilStatus({id}, 'error', agent);
     await phone.wait(30_000);
-    expect(await agent.find('application', id)).toBeDefined();
     expect(phone.records.get('formTemplate', template.id)).toBeDefined();
     expect(buffered()).toHaveLength(2000);
 
