@@ -3,6 +3,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useEffectEvent,
   useMemo,
   useSyncExternalStore,
 } from 'react';
@@ -14,6 +15,15 @@ import type {Session} from '../session/Session';
 export const LockContext = createContext<Session['state'] | undefined>(
   undefined,
 );
+
+export function useOnLock(run: () => void) {
+  const lock = useContext(LockContext);
+  const onLock = useEffectEvent(run);
+  useEffect(
+    () => lock?.subscribe(({phase}) => phase === 'locked' && onLock()),
+    [lock],
+  );
+}
 
 /** A screen is in view unless another one, or the lock, covers it. */
 function useView() {

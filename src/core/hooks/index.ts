@@ -1,5 +1,5 @@
 export {useDevice} from '../device/context';
-export {useIsInView, useWhileInView} from './focus';
+export {useIsInView, useOnLock, useWhileInView} from './focus';
 export {
   useEntry,
   useInstitution,

@@ -1,6 +1,8 @@
 import {listConnections} from '@vereda/domain/coreBanking/wire';
+import {MINUTE_MS} from '@vereda/domain/time/units';
 import {startFineract} from '../../../dev/standIns/core/fineract';
 import {startHttpCore} from '../../../dev/standIns/core/httpCore';
+import {unlockWith} from '../accounts/steps';
 import {expect, test} from '../support';
 import {choose, starting} from '../templates/builder';
 
@@ -70,6 +72,7 @@ test('an administrator connects Fineract, sets a product’s terms and rescues a
 test('a connection needs https, keeps its secret hidden, and asks for it again for another address', async ({
   lender,
   openPhone,
+  passTime,
 }) => {
   const {baseUrl} = await lender.connectCore();
   const phone = await openPhone(lender.admin);
@@ -77,6 +80,11 @@ test('a connection needs https, keeps its secret hidden, and asks for it again f
   await phone.see('No failed applications');
   await phone.expectAccessible();
   await phone.press(starting('Head office core'));
+  await expect(phone.field('Access token')).toHaveValue('');
+  await phone.fill('Access token', 'left-on-the-screen');
+  await passTime(16 * MINUTE_MS);
+  await phone.see('Vereda is locked');
+  await unlockWith(phone, 'Password', lender.admin.password);
   await expect(phone.field('Access token')).toHaveValue('');
 
   await phone.fill('Address', baseUrl.replace('https', 'http'));

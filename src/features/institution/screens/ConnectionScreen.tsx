@@ -1,6 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useInstitution, useServerCommand, useWorkspace} from '@core/hooks';
+import {
+  useInstitution,
+  useOnLock,
+  useServerCommand,
+  useWorkspace,
+} from '@core/hooks';
 import {Banner, Button, useConfirm} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
 import {useForm} from '@shared/hooks/useForm';
@@ -37,6 +42,8 @@ export function ConnectionScreen({
   const form = useForm(typeConnection(stored), typed =>
     readConnection(typed, stored, numberFormat),
   );
+  // A PIN lifts the lock, and must not be enough to read the core's password.
+  useOnLock(() => form.change({secret: ''}));
 
   async function remove() {
     const isSure = await confirm({
