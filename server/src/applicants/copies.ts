@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type Expression} from 'kysely';
 import type {Tables} from '../platform/database/connect';
 import {anyOf, byId} from '../platform/database/rows';
 import {streamsOf} from '../platform/feed/streams';
@@ -42,6 +42,18 @@ export async function readCopies(
   `.execute(db);
   return byId(rows);
 }
+
+/** No new work can name the applicant while they change hands. */
+export const lockToChangeHands = (
+  {db}: Transaction,
+  id: Expression<{applicantId: string}>,
+) =>
+  db
+    .selectFrom('applicants')
+    .select(['id', 'createdBy'])
+    .where('id', '=', sql<string>`${id}`)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
 
 /** Gives an agent as much of a locked applicant as the viewer sees. */
 export async function handOverApplicant(

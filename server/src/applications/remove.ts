@@ -2,6 +2,7 @@ import type {Application} from '@vereda/domain/records/application';
 import {DAY_MS, toInstant} from '@vereda/domain/time/units';
 import {DAYS_ON_PHONE} from '@vereda/domain/sync/entities';
 import {Refusal} from '@vereda/domain/wire/errors';
+import {lockToChangeHands, takeBackApplicant} from '../applicants/copies';
 import {anyOf} from '../platform/database/rows';
 import {withdrawAll} from '../platform/feed/withdrawAll';
 import type {Services} from '../platform/subject';
@@ -15,6 +16,10 @@ export async function deleteDraft(
   viewer: Viewer,
   {id}: {id: string},
 ) {
+  const applicant = await lockToChangeHands(
+    tx,
+    tx.db.selectFrom('applications').select('applicantId').where('id', '=', id),
+  );
   const stored = await lockApplication(tx, id);
   if (stored && stored.agentId !== viewer.id) {
     return new Refusal('forbidden');
@@ -27,6 +32,9 @@ export async function deleteDraft(
   }
   await tx.db.deleteFrom('applications').where('id', '=', id).execute();
   tx.feed.withdraw(viewer.id, 'application', id);
+  if (applicant) {
+    await takeBackApplicant(tx, viewer.id, applicant);
+  }
 }
 
 /** A delayed request must not bring a deleted draft back. Another phone may still submit it. */

@@ -2,7 +2,11 @@ import type {Reassignment} from '@vereda/domain/records/appointment';
 import {isOlderEdit} from '@vereda/domain/sync/edits';
 import {isUpcoming} from '@vereda/domain/visits/steps';
 import {Refusal} from '@vereda/domain/wire/errors';
-import {handOverApplicant, takeBackApplicant} from '../applicants/copies';
+import {
+  handOverApplicant,
+  lockToChangeHands,
+  takeBackApplicant,
+} from '../applicants/copies';
 import {moveNotes} from '../notes/holders';
 import {oneByOne} from '../platform/oneByOne';
 import type {Apply} from '../platform/subject';
@@ -10,15 +14,9 @@ import type {Transaction} from '../platform/transaction';
 import type {Viewer} from '../platform/viewer';
 import {outOfScope, readAssignees} from './assignment';
 
-/** Locks the applicant too, so that no new work names them while they change hands. */
-async function lockVisit({db}: Transaction, id: string) {
-  const visit = db.selectFrom('appointments').where('id', '=', id);
-  const applicant = await db
-    .selectFrom('applicants')
-    .select(['id', 'createdBy'])
-    .where('id', '=', visit.select('applicantId'))
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+async function lockVisit(tx: Transaction, id: string) {
+  const visit = tx.db.selectFrom('appointments').where('id', '=', id);
+  const applicant = await lockToChangeHands(tx, visit.select('applicantId'));
   const row = await visit.selectAll().forUpdate().executeTakeFirst();
   return applicant && row && {...row, applicant};
 }

@@ -60,7 +60,7 @@ it('tells a former agent nothing newer when their edit of the applicant comes to
   });
 });
 
-it('leaves the applicant with a former agent whose other work names them', async () => {
+it('leaves the applicant with a former agent for as long as their other work names them', async () => {
   const template = await lender.publishForm();
   const created = await book(ana);
   const revisited = await book(supervisor, {}, ana);
@@ -69,7 +69,7 @@ it('leaves the applicant with a former agent whose other work names them', async
     'appointment',
     anAppointment(ana, {id: revisited.applicantId}),
   );
-  await ana.save(
+  const draft = await ana.save(
     'application',
     anApplication(ana, {id: applied.applicantId}, template, {status: 'draft'}),
   );
@@ -78,6 +78,9 @@ it('leaves the applicant with a former agent whose other work names them', async
     await supervisor.save('reassignment', aReassignment(visit, beto));
     expect(await ana.find('applicant', visit.applicantId)).toBeDefined();
   }
+
+  await ana.send('application', [draft], 'delete');
+  expect(await ana.find('applicant', draft.applicantId)).toBeUndefined();
 });
 
 it('leaves a moved visit with its new agent when the former one confirms it offline', async () => {
