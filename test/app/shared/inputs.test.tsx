@@ -83,6 +83,12 @@ describe('a select field', () => {
     expect(screen.getByRole('button', {name: 'Answer, El Mesón'})).toBeTruthy();
   });
 
+  test('opens a long list with its choice first', () => {
+    renderField(SelectField, 'Sector 29', {options});
+    fireEvent.press(screen.getByRole('button'));
+    expect(screen.getAllByRole('radio')[0]).toBeChecked();
+  });
+
   test('with several answers adds and removes each one that is pressed', () => {
     const seen = renderField(MultiSelectField, ['Sector 0'], {
       options: options.slice(0, 3),

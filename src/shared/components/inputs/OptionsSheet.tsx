@@ -41,6 +41,12 @@ export function OptionsSheet<Value extends string>({
   const [query, setQuery] = useState('');
   const searchable = options.length > MOST_WITHOUT_SEARCH;
   const matches = searchMatcher(query);
+  // Else a long list would open with its one choice out of view.
+  const rank = ({value}: Option<Value>) =>
+    Number(searchable && !multiple && isSelected(value));
+  const shown = options
+    .filter(({label, description}) => matches(label, description))
+    .sort((a, b) => rank(b) - rank(a));
 
   return (
     <Overlay onBack={onClose}>
@@ -64,9 +70,7 @@ export function OptionsSheet<Value extends string>({
             )}
             <FlatList
               {...body}
-              data={options.filter(({label, description}) =>
-                matches(label, description),
-              )}
+              data={shown}
               keyExtractor={option => option.value}
               initialNumToRender={MOST_WITHOUT_SEARCH}
               contentContainerStyle={styles.list}
