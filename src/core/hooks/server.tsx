@@ -39,8 +39,7 @@ export function ServerDataProvider({children}: PropsWithChildren) {
   useEffect(
     () =>
       status.subscribe(
-        (now, before) =>
-          now.isOnline && !before.isOnline && askAgain(client),
+        (now, before) => now.isOnline && !before.isOnline && askAgain(client),
       ),
     [client, status],
   );
