@@ -86,10 +86,13 @@ export async function takeBackApplicant(
   userId: string,
   {id, createdBy}: Named,
 ) {
+  if (userId === createdBy) {
+    return;
+  }
   const {rows: work} = await sql`
     select from ${workNaming(id)} where agent_id = ${userId}
   `.execute(tx.db);
-  if (userId === createdBy || work.length > 0) {
+  if (work.length > 0) {
     return;
   }
   tx.feed.withdraw(userId, 'applicant', id);

@@ -20,6 +20,19 @@ type Row = Tables['applicants'];
 const anyHashOf = (hashes: (Buffer | null)[]) =>
   sql<Buffer>`any(${hashes}::bytea[])`;
 
+async function readFormerRecords({db}: Transaction, sent: Applicant[]) {
+  const ids = sent.flatMap(({formerId}) => formerId ?? []);
+  if (ids.length === 0) {
+    return [];
+  }
+  return db
+    .selectFrom('applicants')
+    .select(['id', 'updatedAt as erasedAt'])
+    .where('id', '=', anyOf(ids))
+    .where('wrappedKey', 'is', null)
+    .execute();
+}
+
 /** Whether someone was erased, by ID number or by former record, and has not consented again since. */
 async function readErasures(tx: Transaction, sent: Applicant[]) {
   const hashOf = ({idNumber}: Applicant) => hashIdNumber(tx.keyring, idNumber);
@@ -30,12 +43,7 @@ async function readErasures(tx: Transaction, sent: Applicant[]) {
       .where('idHash', '=', anyHashOf(sent.map(hashOf)))
       .forShare()
       .execute(),
-    tx.db
-      .selectFrom('applicants')
-      .select(['id', 'updatedAt as erasedAt'])
-      .where('id', '=', anyOf(sent.flatMap(({formerId}) => formerId ?? [])))
-      .where('wrappedKey', 'is', null)
-      .execute(),
+    readFormerRecords(tx, sent),
   ]);
   return (applicant: Applicant) =>
     [
