@@ -1,4 +1,8 @@
-import type {Appointment, AppointmentStatus} from '../records/appointment';
+import {
+  APPOINTMENT_STATUSES,
+  type Appointment,
+  type AppointmentStatus,
+} from '../records/appointment';
 import {MINUTE_MS} from '../time/units';
 
 /** How long after its start a visit is still on time, for either side. */
@@ -15,6 +19,8 @@ export const canStep = (from: AppointmentStatus, to: AppointmentStatus) =>
   NEXT[from]?.includes(to) ?? false;
 
 export const isClosed = (status: AppointmentStatus) => !NEXT[status];
+
+export const CLOSED_STATUSES = APPOINTMENT_STATUSES.filter(isClosed);
 
 /** Not yet begun, so it can be routed, rescheduled and reassigned. */
 export const isUpcoming = (status: AppointmentStatus) =>

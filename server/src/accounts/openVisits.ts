@@ -1,5 +1,4 @@
-import {APPOINTMENT_STATUSES} from '@vereda/domain/records/appointment';
-import {isClosed} from '@vereda/domain/visits/steps';
+import {CLOSED_STATUSES} from '@vereda/domain/visits/steps';
 import {Refusal} from '@vereda/domain/wire/errors';
 import {anyOf} from '../platform/database/rows';
 import type {Reader} from '../platform/transaction';
@@ -9,7 +8,7 @@ export async function countOpenVisits({db}: Reader, agentIds: string[]) {
     .selectFrom('appointments')
     .select(db.fn.countAll<number>().as('count'))
     .where('agentId', '=', anyOf(agentIds))
-    .where('status', 'not in', APPOINTMENT_STATUSES.filter(isClosed))
+    .where('status', 'not in', CLOSED_STATUSES)
     .where('sealedDetails', 'is not', null)
     .executeTakeFirstOrThrow();
   return count;

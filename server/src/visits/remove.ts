@@ -1,13 +1,10 @@
-import {APPOINTMENT_STATUSES} from '@vereda/domain/records/appointment';
 import {DAYS_ON_PHONE} from '@vereda/domain/sync/entities';
 import {DAY_MS, toInstant} from '@vereda/domain/time/units';
-import {isClosed} from '@vereda/domain/visits/steps';
+import {CLOSED_STATUSES} from '@vereda/domain/visits/steps';
 import {anyOf} from '../platform/database/rows';
 import {withdrawAll} from '../platform/feed/withdrawAll';
 import type {Services} from '../platform/subject';
 import type {Transaction} from '../platform/transaction';
-
-const CLOSED = APPOINTMENT_STATUSES.filter(isClosed);
 
 /** Keeps all that metrics count, the status of a visit that was still open included. */
 export async function eraseVisits(tx: Transaction, applicantIds: string[]) {
@@ -43,7 +40,7 @@ export function withdrawFinishedVisits({write, clock}: Services) {
   return withdrawAll(write, 'appointment', held =>
     held
       .innerJoin('appointments', 'appointments.id', 'feed.entityId')
-      .where('status', 'in', CLOSED)
+      .where('status', 'in', CLOSED_STATUSES)
       .where('start', '<', longAgo)
       .where('updatedAt', '<', longAgo),
   );
